@@ -1,0 +1,72 @@
+import { createDrawerNavigator, type DrawerNavigationOptions } from '@react-navigation/drawer';
+import { useNavigationState } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DrawerContent } from '@/components/navigation/DrawerContent';
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { usePalette } from '@/components/ui/styling';
+import { useLayout } from '@/components/ui/useLayout';
+import { BORDER_WIDTH, EXPANDED_DRAWER_WIDTH, RAIL_WIDTH } from '@/constants/dimensions';
+import { SECTIONS } from '@/constants/sections';
+import { useSession } from '@/hooks/sessionStore';
+import { OpenProjectContext } from '@/hooks/useProject';
+import { useProjectDetails } from '@/hooks/useProjectDetails';
+import type { RouteProps } from '@/types/navigation';
+
+import { getActiveSection } from './location';
+import { ProjectStack } from './ProjectStack';
+
+const PHONE_DRAWER_WIDTH = 288;
+
+// The drawer wraps one stack, so that it stays visible beside detail screens and forms.
+const Drawer = createDrawerNavigator<{ ProjectStack: undefined }>();
+
+export function ProjectDrawer({ route }: RouteProps<'Project'>): ReactElement {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const { isPhone, isWide } = useLayout();
+  const projectQuery = useProjectDetails(route.params.projectId);
+  const activeSection = useNavigationState((state) =>
+    getActiveSection(state.routes.find(({ key }) => key === route.key)?.state),
+  );
+  const isExpandedByUser = useSession((state) => state.isDrawerExpanded);
+  const isExpanded =
+    isPhone || (isWide && (isExpandedByUser ?? !SECTIONS[activeSection].prefersRail));
+  const permanentWidth = isExpanded ? EXPANDED_DRAWER_WIDTH : RAIL_WIDTH;
+
+  const screenOptions: DrawerNavigationOptions = {
+    headerShown: false,
+    drawerType: isPhone ? 'front' : 'permanent',
+    overlayColor: palette.scrim,
+    overlayAccessibilityLabel: 'Close menu',
+    drawerStyle: {
+      width: insets.left + (isPhone ? PHONE_DRAWER_WIDTH : permanentWidth),
+      borderRightWidth: BORDER_WIDTH,
+      borderRightColor: palette.separator,
+      borderTopRightRadius: 0,
+      borderBottomRightRadius: 0,
+    },
+  };
+
+  return (
+    <QueryBoundary query={projectQuery}>
+      {(project) => (
+        <OpenProjectContext value={project}>
+          <Drawer.Navigator
+            screenOptions={screenOptions}
+            drawerContent={({ navigation }) => (
+              <DrawerContent
+                activeSection={activeSection}
+                isExpanded={isExpanded}
+                onClose={() => navigation.closeDrawer()}
+              />
+            )}
+          >
+            <Drawer.Screen name="ProjectStack" component={ProjectStack} />
+          </Drawer.Navigator>
+        </OpenProjectContext>
+      )}
+    </QueryBoundary>
+  );
+}

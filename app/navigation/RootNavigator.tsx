@@ -1,0 +1,70 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationState,
+  type Theme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState, type ReactElement } from 'react';
+
+import { usePalette } from '@/components/ui/styling';
+import type { Palette } from '@/constants/palette';
+import { useSessionStore } from '@/hooks/sessionStore';
+import { useSavePreferences } from '@/hooks/usePreferences';
+import type { AppRoutes } from '@/types/navigation';
+
+import { createInitialState, getLocation } from './location';
+import { ProjectDrawer } from './ProjectDrawer';
+import { renderScreenLayout, useScreenOptions } from './stackOptions';
+import { ProjectEditorScreen } from '../screens/projects/ProjectEditorScreen';
+import { ProjectsScreen } from '../screens/projects/ProjectsScreen';
+
+const Stack = createNativeStackNavigator<AppRoutes>();
+
+function createNavigationTheme(palette: Palette): Theme {
+  return {
+    ...DefaultTheme,
+    dark: palette.colorScheme === 'dark',
+    colors: {
+      primary: palette.accent,
+      background: palette.page,
+      card: palette.card,
+      text: palette.text,
+      border: palette.separator,
+      notification: palette.danger,
+    },
+  };
+}
+
+export function RootNavigator(): ReactElement {
+  const palette = usePalette();
+  const sessionStore = useSessionStore();
+  const savePreferences = useSavePreferences();
+  const screenOptions = useScreenOptions();
+  const [initialState] = useState(() =>
+    createInitialState(sessionStore.getState().preferences.lastLocation),
+  );
+
+  function saveLocation(state: NavigationState | undefined): void {
+    const { lastLocation } = sessionStore.getState().preferences;
+    const location = getLocation(state);
+    const isUnchanged =
+      location?.projectId === lastLocation?.projectId &&
+      location?.section === lastLocation?.section;
+    if (!isUnchanged) savePreferences({ lastLocation: location });
+  }
+
+  return (
+    <NavigationContainer
+      theme={createNavigationTheme(palette)}
+      initialState={initialState}
+      onStateChange={saveLocation}
+    >
+      <Stack.Navigator screenOptions={screenOptions} screenLayout={renderScreenLayout}>
+        <Stack.Screen name="Projects" component={ProjectsScreen} />
+        <Stack.Screen name="ProjectEditor" component={ProjectEditorScreen} />
+        <Stack.Screen name="Project" component={ProjectDrawer} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,4 @@
+import type { ScreenComponents } from '@/types/navigation';
+import type { ImportRoutes } from '@/types/routes/import';
+
+export const IMPORT_SCREENS: ScreenComponents<ImportRoutes> = {};

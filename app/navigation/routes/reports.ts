@@ -1,0 +1,4 @@
+import type { ScreenComponents } from '@/types/navigation';
+import type { ReportRoutes } from '@/types/routes/reports';
+
+export const REPORT_SCREENS: ScreenComponents<ReportRoutes> = {};

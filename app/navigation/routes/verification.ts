@@ -1,0 +1,4 @@
+import type { ScreenComponents } from '@/types/navigation';
+import type { VerificationRoutes } from '@/types/routes/verification';
+
+export const VERIFICATION_SCREENS: ScreenComponents<VerificationRoutes> = {};

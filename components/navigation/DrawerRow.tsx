@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Column } from '@/components/ui/Flex';
+import { IconTile } from '@/components/ui/IconTile';
+import { createStyleHook } from '@/components/ui/styling';
+import { Touchable } from '@/components/ui/Touchable';
+import { CORNER_RADIUS, SPACING, STRIPE_WIDTH } from '@/constants/dimensions';
+import { applyOpacity } from '@/constants/palette';
+import type { IconName } from '@/types/ui';
+
+interface DrawerRowProps {
+  label: string;
+  icon: IconName;
+  description: string;
+  isActive: boolean;
+  isExpanded: boolean;
+  onPress: () => void;
+}
+
+export function DrawerRow({
+  label,
+  icon,
+  description,
+  isActive,
+  isExpanded,
+  onPress,
+}: DrawerRowProps): ReactElement {
+  const styles = useStyles();
+  const tone = isActive ? 'accent' : undefined;
+  return (
+    <Touchable
+      role="link"
+      aria-label={label}
+      aria-selected={isActive}
+      onPress={onPress}
+      style={[
+        styles.row,
+        isExpanded ? styles.expandedRow : styles.railRow,
+        isActive && styles.activeRow,
+      ]}
+    >
+      <IconTile icon={icon} tone={tone} size={isExpanded ? 36 : 32} />
+      {isExpanded ? (
+        <Column isFlexible>
+          <AppText variant={isActive ? 'bodyStrong' : 'body'} tone={tone} numberOfLines={1}>
+            {label}
+          </AppText>
+          <AppText variant="secondary" numberOfLines={1}>
+            {description}
+          </AppText>
+        </Column>
+      ) : (
+        <AppText
+          variant="caption"
+          tone={tone ?? 'secondaryText'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.1}
+        >
+          {label}
+        </AppText>
+      )}
+      {isActive && <View style={styles.activeBar} />}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  row: { alignItems: 'center', borderRadius: CORNER_RADIUS.control },
+  expandedRow: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 6,
+  },
+  railRow: { gap: 1, paddingVertical: SPACING.xs },
+  activeRow: { backgroundColor: applyOpacity(palette.accent, 0.12) },
+  activeBar: {
+    position: 'absolute',
+    top: 10,
+    right: 0,
+    bottom: 10,
+    width: STRIPE_WIDTH,
+    borderRadius: CORNER_RADIUS.badge,
+    backgroundColor: palette.accent,
+  },
+}));

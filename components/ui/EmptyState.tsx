@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { SPACING } from '@/constants/dimensions';
+import type { Tone } from '@/constants/palette';
+import type { Action, IconName } from '@/types/ui';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Row } from './Flex';
+import { IconTile } from './IconTile';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  /** One sentence that says what to do next. */
+  message: string;
+  /** The first action is the main one. */
+  actions?: readonly Action[];
+  tone?: Tone;
+}
+
+export function EmptyState({
+  icon,
+  title,
+  message,
+  actions = [],
+  tone = 'accent',
+}: EmptyStateProps): ReactElement {
+  return (
+    <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+      <IconTile icon={icon} tone={tone} size={64} />
+      <AppText variant="heading" role="heading" aria-level={2} style={styles.title}>
+        {title}
+      </AppText>
+      <AppText tone="secondaryText" style={styles.message}>
+        {message}
+      </AppText>
+      <Row isWrapping justify="center" style={styles.actions}>
+        {actions.map((action, index) => (
+          <Button key={action.label} {...action} variant={index === 0 ? 'filled' : 'outlined'} />
+        ))}
+      </Row>
+    </ScrollView>
+  );
+}
+
+export function NoResultsState({ onClear }: { onClear: () => void }): ReactElement {
+  return (
+    <EmptyState
+      icon="magnify"
+      tone="neutral"
+      title="No matches"
+      message="Nothing matches this search and these filters."
+      actions={[{ label: 'Clear filters', icon: 'filter-remove-outline', onPress: onClear }]}
+    />
+  );
+}
+
+interface ErrorStateProps {
+  title: string;
+  message: string;
+  onRetry: () => void;
+}
+
+export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactElement {
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="danger"
+      title={title}
+      message={message}
+      actions={[{ label: 'Retry', icon: 'refresh', onPress: onRetry }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xl },
+  title: { marginTop: SPACING.lg, textAlign: 'center' },
+  message: { maxWidth: 380, marginTop: SPACING.xs, textAlign: 'center' },
+  actions: { marginTop: SPACING.xl },
+});

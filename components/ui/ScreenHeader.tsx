@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+
+import { BORDER_WIDTH, HEADER_HEIGHT, SPACING } from '@/constants/dimensions';
+import type { Action } from '@/types/ui';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { useDialogs } from './dialogs/useDialogs';
+import { Column, Row } from './Flex';
+import { IconButton } from './IconButton';
+import { createStyleHook } from './styling';
+import { useLayout } from './useLayout';
+
+export interface HeaderAction extends Action {
+  /**
+   * On a tablet: an icon button (the default), a labelled button, or a row of the More menu.
+   * On a phone every action but a `pinned` icon goes into that menu.
+   */
+  display?: 'icon' | 'pinned' | 'labelled' | 'menu';
+}
+
+export interface ScreenHeaderProps {
+  title: string;
+  summary?: string | null;
+  leading?: ReactElement | null;
+  actions?: readonly HeaderAction[];
+  /** In the header on a tablet; `Screen` puts it at the bottom on a phone. */
+  primaryAction?: Action | null;
+}
+
+function listMenuActions(actions: readonly HeaderAction[], isPhone: boolean): HeaderAction[] {
+  return actions.filter(({ display }) => (isPhone ? display !== 'pinned' : display === 'menu'));
+}
+
+export function ScreenHeader({
+  title,
+  summary,
+  leading,
+  actions = [],
+  primaryAction,
+}: ScreenHeaderProps): ReactElement {
+  const styles = useStyles();
+  const dialogs = useDialogs();
+  const { isPhone } = useLayout();
+  const menuCandidates = listMenuActions(actions, isPhone);
+  // A menu of one row would cost a tap and save no space.
+  const menuActions = menuCandidates.length > 1 ? menuCandidates : [];
+  const labelledActions = isPhone ? [] : actions.filter(({ display }) => display === 'labelled');
+  const iconActions = actions.filter(
+    (action) => !menuActions.includes(action) && !labelledActions.includes(action),
+  );
+
+  return (
+    <Row gap="md" style={[styles.header, isPhone && styles.phoneHeader]}>
+      {leading}
+      <Column isFlexible>
+        <AppText variant="title" role="heading" numberOfLines={1}>
+          {title}
+        </AppText>
+        {Boolean(summary) && (
+          <AppText variant="secondary" numberOfLines={1}>
+            {summary}
+          </AppText>
+        )}
+      </Column>
+      <Row>
+        {iconActions.map((action) => (
+          <IconButton key={action.label} {...action} />
+        ))}
+        {menuActions.length > 0 && (
+          <IconButton
+            label="More actions"
+            icon="dots-vertical"
+            onPress={() => dialogs.showMenu({ title, actions: menuActions })}
+          />
+        )}
+        {labelledActions.map((action) => (
+          <Button key={action.label} {...action} />
+        ))}
+        {primaryAction && !isPhone && <Button {...primaryAction} variant="filled" />}
+      </Row>
+    </Row>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  header: {
+    minHeight: HEADER_HEIGHT,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+    borderBottomWidth: BORDER_WIDTH,
+    borderBottomColor: palette.separator,
+  },
+  phoneHeader: { minHeight: 64, paddingHorizontal: SPACING.md },
+}));

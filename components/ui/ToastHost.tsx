@@ -1,0 +1,88 @@
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/dimensions';
+import { DARK_PALETTE } from '@/constants/palette';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { InversePanel } from './InversePanel';
+import { createStyleHook } from './styling';
+import { useToastStore } from './toastStore';
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 7000;
+/** Keeps the toast clear of a screen's bottom bar. */
+const BOTTOM_OFFSET = 96;
+
+export function ToastHost(): ReactElement | null {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const toast = useToastStore((state) => state.toast);
+  const hideToast = useToastStore((state) => state.hideToast);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(
+      hideToast,
+      toast.isError || toast.action ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast, hideToast]);
+
+  if (!toast) return null;
+  const { message, isError, action } = toast;
+
+  return (
+    <View
+      style={[
+        styles.host,
+        !action && styles.passThrough,
+        { bottom: insets.bottom + BOTTOM_OFFSET },
+      ]}
+    >
+      <InversePanel role="status" style={styles.toast}>
+        <Icon
+          name={isError ? 'alert-circle-outline' : 'check'}
+          tone={isError ? 'danger' : 'success'}
+        />
+        <AppText style={styles.message}>{message}</AppText>
+        {action && (
+          <Button
+            variant="text"
+            label={action.label}
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          />
+        )}
+      </InversePanel>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  host: {
+    position: 'absolute',
+    left: SPACING.md,
+    right: SPACING.md,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  passThrough: { pointerEvents: 'none' },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    maxWidth: 560,
+    minHeight: TOUCH_TARGET_SIZE,
+    padding: 0,
+    paddingLeft: SPACING.md,
+    borderColor: DARK_PALETTE.outline,
+    boxShadow: `0 4px 16px ${palette.shadow}`,
+  },
+  message: { flexShrink: 1, paddingVertical: SPACING.md, paddingRight: SPACING.md },
+}));

@@ -1,0 +1,67 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { SPACING } from '@/constants/dimensions';
+
+import { createStyleHook } from '../styling';
+import { useLayout } from '../useLayout';
+import { useDialogStore } from './dialogStore';
+
+/**
+ * Draws dialogs over `children` in the same view tree. A native Modal would block the pickers and
+ * the share sheet on iOS while it closes.
+ */
+export function DialogHost({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const { isPhone } = useLayout();
+  const dialogs = useDialogStore((state) => state.dialogs);
+  const topDialog = dialogs.at(-1);
+
+  useEffect(() => {
+    if (!topDialog || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      topDialog.dismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [topDialog]);
+
+  return (
+    <>
+      <View aria-hidden={topDialog !== undefined} style={styles.content}>
+        {children}
+      </View>
+      {dialogs.map((dialog) => (
+        <View
+          key={dialog.id}
+          style={[StyleSheet.absoluteFill, dialog !== topDialog && styles.hidden]}
+        >
+          <Pressable
+            aria-hidden
+            accessible={false}
+            onPress={dialog.dismiss}
+            style={[StyleSheet.absoluteFill, styles.scrim]}
+          />
+          <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.content}>
+            <SafeAreaView
+              pointerEvents="box-none"
+              style={[styles.placement, isPhone && styles.phonePlacement]}
+            >
+              {dialog.content}
+            </SafeAreaView>
+          </KeyboardAvoidingView>
+        </View>
+      ))}
+    </>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  content: { flex: 1 },
+  hidden: { display: 'none' },
+  scrim: { backgroundColor: palette.scrim },
+  placement: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.md },
+  phonePlacement: { justifyContent: 'flex-end' },
+}));

@@ -1,0 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useFormState,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { FORM_MAX_WIDTH, SPACING } from '@/constants/dimensions';
+import { CanceledError, getUserMessage, ValidationError } from '@/lib/errors';
+import type { Action } from '@/types/ui';
+
+import { BackButton } from '../BackButton';
+import { Notice } from '../Notice';
+import { Screen } from '../Screen';
+import { ScrollBody } from '../ScreenBody';
+import type { HeaderAction } from '../ScreenHeader';
+import { useDiscardGuard } from './useDiscardGuard';
+
+interface FormScreenProps<Values extends FieldValues, Output, Result> {
+  title: string;
+  summary?: string;
+  actions?: readonly HeaderAction[];
+  form: UseFormReturn<Values, unknown, Output>;
+  submitLabel?: string;
+  /** A rejection is shown beside its field or above the form, and the form keeps its values. */
+  onSubmit: (values: Output) => Promise<Result>;
+  /** Defaults to going back. */
+  onSaved?: (result: Result) => void;
+  /** Unsaved state that is kept outside `form`. */
+  hasOtherChanges?: boolean;
+  /** Replaces the submit button with this explanation. */
+  readOnlyReason?: string | null;
+  children: ReactNode;
+}
+
+/** A screen that edits one form: submit button, error display and the discard prompt. */
+export function FormScreen<Values extends FieldValues, Output, Result>(
+  props: FormScreenProps<Values, Output, Result>,
+): ReactElement {
+  const { form, submitLabel = 'Save', readOnlyReason } = props;
+  const navigation = useNavigation();
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const disableDiscardGuard = useDiscardGuard(isDirty || props.hasOtherChanges === true);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  function showError(error: unknown): void {
+    if (error instanceof ValidationError && error.fieldName in form.getValues()) {
+      form.setError(
+        error.fieldName as FieldPath<Values>,
+        { message: error.message },
+        { shouldFocus: true },
+      );
+    } else if (!(error instanceof CanceledError)) {
+      setErrorMessage(getUserMessage(error));
+    }
+  }
+
+  function leaveScreen(result: Result): void {
+    disableDiscardGuard();
+    if (props.onSaved) props.onSaved(result);
+    else navigation.goBack();
+  }
+
+  function submitForm(): void {
+    setErrorMessage(null);
+    void form.handleSubmit((values) => props.onSubmit(values).then(leaveScreen, showError))();
+  }
+
+  const submitAction: Action = {
+    label: submitLabel,
+    icon: 'check',
+    isLoading: isSubmitting,
+    onPress: submitForm,
+  };
+
+  return (
+    <Screen
+      title={props.title}
+      summary={props.summary}
+      leading={<BackButton />}
+      actions={props.actions}
+      primaryAction={readOnlyReason ? null : submitAction}
+    >
+      {errorMessage !== null && (
+        <View style={styles.error}>
+          <Notice tone="danger" message={errorMessage} />
+        </View>
+      )}
+      <ScrollBody isNarrow>
+        {readOnlyReason ? <Notice tone="neutral" message={readOnlyReason} /> : null}
+        {props.children}
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: FORM_MAX_WIDTH,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+  },
+});

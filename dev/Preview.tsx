@@ -1,0 +1,26 @@
+import { App } from '@/app/App';
+import type { Services } from '@/lib/services/services';
+import type { ReactElement } from 'react';
+
+import type { DevControls } from './devControls';
+import { PdfOverlay, SampleProjectsBar, SettingsBar, ShareBar } from './PreviewBars';
+import { usePreviewStore } from './previewStore';
+
+interface PreviewProps {
+  services: Services;
+  controls: DevControls;
+}
+
+/** The unmodified app, with the stand-ins' bars drawn outside it. */
+export function Preview({ services, controls }: PreviewProps): ReactElement {
+  const state = usePreviewStore();
+  return (
+    <div style={{ display: 'flex', flexDirection: 'column', flex: 1, minWidth: 0 }}>
+      {state.projectCount === 0 && <SampleProjectsBar controls={controls} />}
+      {state.sharedFile && <ShareBar file={state.sharedFile} />}
+      {state.isSettingsBarVisible && <SettingsBar />}
+      <App key={state.launchCount} services={services} />
+      {state.previewedFile && <PdfOverlay file={state.previewedFile} />}
+    </div>
+  );
+}

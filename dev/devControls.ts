@@ -1,0 +1,42 @@
+import type { StoreContext } from '@/lib/commands/context';
+import type { CameraPermission } from '@/lib/services/scanner';
+import type { Services } from '@/lib/services/services';
+
+import { alterAuditEntry } from './alterAuditEntry';
+import { usePreviewStore } from './previewStore';
+import { generateProject, type GeneratedProjectOptions } from './samples/generateProject';
+import { createSampleProjects } from './samples/sampleProjects';
+
+/** Available in the browser console as `patchoverDev`. */
+export interface DevControls {
+  loadSampleProjects(): Promise<void>;
+  generateProject(options: GeneratedProjectOptions): Promise<void>;
+  /** Changes the operator of entry `seq` in every project, as an outside editor would. */
+  alterAuditEntry(seq: number): Promise<void>;
+  setFileWritesFailing(areFileWritesFailing: boolean): void;
+  setCameraPermission(cameraPermission: CameraPermission): void;
+}
+
+declare global {
+  interface Window {
+    patchoverDev: DevControls;
+  }
+}
+
+export function createDevControls(services: Services): DevControls {
+  async function writeAndRelaunch(
+    write: (context: StoreContext) => Promise<unknown>,
+  ): Promise<void> {
+    await write({ ...services, database: await services.openDatabase() });
+    usePreviewStore.setState(({ launchCount }) => ({ launchCount: launchCount + 1 }));
+  }
+
+  return {
+    loadSampleProjects: () => writeAndRelaunch(createSampleProjects),
+    generateProject: (options) => writeAndRelaunch((context) => generateProject(context, options)),
+    alterAuditEntry: (seq) => writeAndRelaunch(({ database }) => alterAuditEntry(database, seq)),
+    setFileWritesFailing: (areFileWritesFailing) =>
+      usePreviewStore.setState({ areFileWritesFailing }),
+    setCameraPermission: (cameraPermission) => usePreviewStore.setState({ cameraPermission }),
+  };
+}

@@ -1,0 +1,14 @@
+import { useEffect, useState } from 'react';
+
+import { useServices } from './useServices';
+
+/** Returns the current time and re-renders the caller every `intervalMs`. Call it in a leaf. */
+export function useNow(intervalMs: number): Date {
+  const { clock } = useServices();
+  const [now, setNow] = useState(clock.getNow);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(clock.getNow()), intervalMs);
+    return () => clearInterval(timer);
+  }, [clock, intervalMs]);
+  return now;
+}

@@ -1,0 +1,80 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { QueryState } from '@/components/ui/QueryBoundary';
+import type { Database } from '@/lib/database/schema';
+import { delay } from '@/lib/delay';
+import type { Page } from '@/types/page';
+
+import { useProject } from './useProject';
+import { useServices } from './useServices';
+
+const DEFERRED_QUERY_DELAY_MS = 250;
+const PAGE_SIZE = 100;
+
+interface ProjectQueryOptions {
+  /** Shows the previous key's data while the new key loads: for filters and selections. */
+  keepsPreviousData?: boolean;
+  /** Waits for the screen to paint first: for whole-project figures that may follow. */
+  isDeferred?: boolean;
+  isEnabled?: boolean;
+}
+
+/**
+ * Reads from the open project. `key` names the query and lists its parameters. A write marks
+ * every query stale, and only those of the focused screen refetch.
+ */
+export function useProjectQuery<Data>(
+  key: readonly unknown[],
+  readData: (database: Database, projectId: string) => Promise<Data>,
+  { keepsPreviousData, isDeferred, isEnabled = true }: ProjectQueryOptions = {},
+): UseQueryResult<Data> {
+  const { database } = useServices();
+  const projectId = useProject().id;
+  const isFocused = useIsFocused();
+  return useQuery({
+    queryKey: [projectId, ...key],
+    async queryFn({ signal }) {
+      if (isDeferred) await delay(DEFERRED_QUERY_DELAY_MS, signal);
+      return readData(database, projectId);
+    },
+    enabled: isFocused && isEnabled,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+  });
+}
+
+export interface PagedQuery<Item> extends QueryState<Item[]> {
+  /** Pass to a list's `onEndReached`. */
+  loadNextPage: () => void;
+}
+
+/** Reads a long list one page at a time, so that opening it costs the same at any size. */
+export function usePagedProjectQuery<Item>(
+  key: readonly unknown[],
+  readPage: (database: Database, projectId: string, page: Page) => Promise<Item[]>,
+): PagedQuery<Item> {
+  const { database } = useServices();
+  const projectId = useProject().id;
+  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey: [projectId, ...key],
+    queryFn: ({ pageParam }) =>
+      readPage(database, projectId, { offset: pageParam, limit: PAGE_SIZE }),
+    initialPageParam: 0,
+    getNextPageParam: (lastPage, _pages, offset) =>
+      lastPage.length < PAGE_SIZE ? undefined : offset + PAGE_SIZE,
+    enabled: useIsFocused(),
+    placeholderData: keepPreviousData,
+  });
+
+  function loadNextPage(): void {
+    // Canceling a refetch here would leave the loaded pages stale after a write.
+    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+  }
+
+  return { data: data?.pages.flat(), error, refetch, loadNextPage };
+}

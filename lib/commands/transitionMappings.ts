@@ -1,0 +1,131 @@
+/** The only code that moves a mapping through the transition table. */
+
+import { MAPPING_STATE_LABELS } from '@/constants/labels';
+import { insertRows } from '@/lib/database/bulkWrites';
+import { belongsToProject, isInList } from '@/lib/database/predicates';
+import { AppError } from '@/lib/errors';
+import { formatMappingEnds, formatMappingSource } from '@/lib/format/recordLabels';
+import { MAPPING_END_COLUMNS, queryMappings } from '@/lib/queries/mappingRows';
+import { groupBy } from '@/lib/rules/groupBy';
+import { parseInput, reasonSchema } from '@/lib/rules/inputSchemas';
+import {
+  getStateAfterActions,
+  STATES_AT_DESTINATION,
+  type MappingAction,
+} from '@/lib/rules/mappingTransitions';
+import type { AuditRecord } from '@/types/audit';
+import type { IsoDateTime, Mapping, MappingState, RollbackKind } from '@/types/entities';
+import type { MappingEnds } from '@/types/mappingRow';
+
+import type { CommandScope } from './context';
+
+/** A mapping and the state that the caller last saw, so that a repeated command is rejected. */
+export type ExpectedMapping = Pick<Mapping, 'id' | 'state'>;
+
+export interface MappingTransition {
+  mappings: readonly ExpectedMapping[];
+  /** Applied in order to each mapping. */
+  actions: readonly MappingAction[];
+  /** Required when `actions` includes `roll_back`. */
+  rollback?: { kind: RollbackKind; reason: string };
+}
+
+type StoredMapping = ExpectedMapping & MappingEnds;
+
+function createStateError(mapping: StoredMapping): AppError {
+  const stateLabel = MAPPING_STATE_LABELS[mapping.state].toLowerCase();
+  return new AppError(
+    'invalid_state',
+    `${formatMappingSource(mapping)} is ${stateLabel}, so nothing was changed.`,
+  );
+}
+
+async function loadExpectedMappings(
+  { transaction, project }: CommandScope,
+  expectedMappings: readonly ExpectedMapping[],
+): Promise<StoredMapping[]> {
+  const expectedStateById = new Map(expectedMappings.map(({ id, state }) => [id, state]));
+  const mappings = await queryMappings(transaction, project.id)
+    .select(['mappings.id', 'mappings.state', ...MAPPING_END_COLUMNS])
+    .where(isInList('mappings.id', [...expectedStateById.keys()]))
+    .execute();
+  if (mappings.length < expectedStateById.size) {
+    throw new AppError('not_found', 'A selected cable no longer exists.');
+  }
+  const staleMapping = mappings.find(({ id, state }) => state !== expectedStateById.get(id));
+  if (staleMapping) throw createStateError(staleMapping);
+  return mappings;
+}
+
+function getStateColumns(
+  fromState: MappingState,
+  state: MappingState,
+  now: IsoDateTime,
+): Partial<Mapping> {
+  const verifiedAt = state === 'verified' ? now : null;
+  if (fromState === 'moved' && STATES_AT_DESTINATION.includes(state)) return { state, verifiedAt };
+
+  // Any other transition starts a new attempt, to which an earlier verdict does not apply.
+  const columns = { state, verifiedAt, verdict: null, verdictEvidence: null, verdictAt: null };
+  if (!STATES_AT_DESTINATION.includes(state)) return { ...columns, movedAt: null };
+  return STATES_AT_DESTINATION.includes(fromState) ? columns : { ...columns, movedAt: now };
+}
+
+async function insertRollbacks(
+  scope: CommandScope,
+  mappings: readonly StoredMapping[],
+  rollback: MappingTransition['rollback'],
+): Promise<void> {
+  if (!rollback) throw new TypeError('rollback is required when actions include roll_back');
+  const reason = parseInput(reasonSchema, rollback.reason);
+  const rows = mappings.map((mapping) => ({
+    id: scope.createId(),
+    projectId: scope.project.id,
+    mappingId: mapping.id,
+    mappingLabel: formatMappingEnds(mapping),
+    kind: rollback.kind,
+    reason,
+    fromState: mapping.state,
+    operator: scope.operator,
+    at: scope.now,
+  }));
+  await insertRows(scope.transaction, 'rollbacks', rows);
+}
+
+/** Applies the transition to all of its mappings or throws. Returns their audit records. */
+export async function transitionMappings(
+  scope: CommandScope,
+  { mappings: expectedMappings, actions, rollback }: MappingTransition,
+): Promise<AuditRecord[]> {
+  if (expectedMappings.length === 0) return [];
+  if (actions.includes('mark_moved') && scope.project.status !== 'in_cutover') {
+    throw new AppError('invalid_state', 'Start the cutover before moving cables.');
+  }
+  const mappings = await loadExpectedMappings(scope, expectedMappings);
+
+  const records: AuditRecord[] = [];
+  for (const [fromState, group] of groupBy(mappings, (mapping) => mapping.state)) {
+    const state = getStateAfterActions(fromState, actions);
+    if (state === null) throw createStateError(group[0]);
+    await scope.transaction
+      .updateTable('mappings')
+      .set(getStateColumns(fromState, state, scope.now))
+      .where(belongsToProject('mappings', scope.project.id))
+      .where(
+        isInList(
+          'id',
+          group.map((mapping) => mapping.id),
+        ),
+      )
+      .execute();
+
+    const before = { state: fromState };
+    const after = { state };
+    for (const mapping of group) {
+      const label = formatMappingEnds(mapping);
+      records.push({ entity: 'mapping', id: mapping.id, label, before, after });
+    }
+  }
+  if (actions.includes('roll_back')) await insertRollbacks(scope, mappings, rollback);
+  return records;
+}

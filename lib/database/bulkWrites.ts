@@ -1,0 +1,73 @@
+/**
+ * Multi-row writes. On a phone each SQL call crosses to a native thread, so rows are sent in as
+ * few statements as the parameter limit allows. Table and column names come from code, never input.
+ */
+
+import { CompiledQuery } from 'kysely';
+
+import type { Database, Tables } from './schema';
+
+// SQLite's limit is 32,766; one parameter is reserved for the project id.
+const MAX_ROW_PARAMETER_COUNT = 32_765;
+
+type UpdatableTable = Exclude<
+  keyof Tables,
+  'projects' | 'stepMappings' | 'auditEntries' | 'preferences'
+>;
+
+interface ValuesClause {
+  sql: string;
+  parameters: unknown[];
+}
+
+function listColumns<Row extends object>(rows: readonly Row[]): (keyof Row & string)[] {
+  return Object.keys(rows[0] ?? {}) as (keyof Row & string)[];
+}
+
+function* generateValuesClauses<Row>(
+  rows: readonly Row[],
+  columns: readonly (keyof Row)[],
+): Generator<ValuesClause> {
+  const rowPlaceholders = `(${columns.map(() => '?').join()})`;
+  const batchSize = Math.floor(MAX_ROW_PARAMETER_COUNT / columns.length);
+  for (let offset = 0; offset < rows.length; offset += batchSize) {
+    const batch = rows.slice(offset, offset + batchSize);
+    const parameters: unknown[] = [];
+    for (const row of batch) {
+      for (const column of columns) parameters.push(row[column]);
+    }
+    yield { sql: `VALUES ${batch.map(() => rowPlaceholders).join()}`, parameters };
+  }
+}
+
+export async function insertRows<Table extends keyof Tables>(
+  transaction: Database,
+  table: Table,
+  rows: readonly Tables[Table][],
+): Promise<void> {
+  const columns = listColumns(rows);
+  const columnList = columns.map((column) => `"${column}"`).join();
+  for (const values of generateValuesClauses(rows, columns)) {
+    const sql = `INSERT INTO ${table} (${columnList}) ${values.sql}`;
+    await transaction.executeQuery(CompiledQuery.raw(sql, values.parameters));
+  }
+}
+
+/** Sets different values on each row, matched by `id`. All rows must have the same fields. */
+export async function updateRows<Table extends UpdatableTable>(
+  transaction: Database,
+  table: Table,
+  projectId: string,
+  rows: readonly (Partial<Tables[Table]> & { id: string })[],
+): Promise<void> {
+  const changedColumns = listColumns(rows).filter((column) => column !== 'id');
+  const assignments = changedColumns
+    .map((column, index) => `"${column}" = changes.column${index + 2}`)
+    .join();
+  for (const values of generateValuesClauses(rows, ['id', ...changedColumns])) {
+    // The unary plus stops the planner from scanning the project instead of looking up each id.
+    const sql = `UPDATE ${table} SET ${assignments} FROM (${values.sql}) AS changes
+      WHERE ${table}.id = changes.column1 AND +${table}.projectId = ?`;
+    await transaction.executeQuery(CompiledQuery.raw(sql, [...values.parameters, projectId]));
+  }
+}

@@ -1,0 +1,31 @@
+import type { MappingEnds } from '@/types/mappingRow';
+
+/** Joins the parts that are present into a dot-separated summary line. */
+export function joinSummary(parts: readonly (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** "idf3-old Gi1/0/5" */
+export function formatPortReference(deviceName: string, portLabel: string): string {
+  return `${deviceName} ${portLabel}`;
+}
+
+/** The label by which a mapping is known: its source port. */
+export function formatMappingSource(
+  ends: Pick<MappingEnds, 'sourceDeviceName' | 'sourcePortLabel'>,
+): string {
+  return formatPortReference(ends.sourceDeviceName, ends.sourcePortLabel);
+}
+
+/** "idf3-new Gi1/0/5", or null for an unmapped port. */
+export function formatMappingDestination(ends: MappingEnds): string | null {
+  if (ends.destDeviceName === null || ends.destPortLabel === null) return null;
+  return formatPortReference(ends.destDeviceName, ends.destPortLabel);
+}
+
+/** "idf3-old Gi1/0/5 → idf3-new Gi1/0/5", or the source alone for an unmapped port. */
+export function formatMappingEnds(ends: MappingEnds): string {
+  const source = formatMappingSource(ends);
+  const destination = formatMappingDestination(ends);
+  return destination === null ? source : `${source} → ${destination}`;
+}

@@ -1,0 +1,56 @@
+import { File } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
+
+import { AppError } from '@/lib/errors';
+
+import type { ExportFile } from '../fileStore';
+import type { PdfPrinter, PrintJob } from '../pdfPrinter';
+import { locateExportFile } from './exportDirectory';
+
+const PRINT_TIMEOUT_MS = 180_000;
+const PDF_MIME_TYPE = 'application/pdf';
+
+async function printToExportFile(job: PrintJob): Promise<ExportFile> {
+  const { uri } = await printToFileAsync({
+    html: job.html,
+    width: job.pageWidthPt,
+    height: job.pageHeightPt,
+    // Android's WebView otherwise applies the system font scale, which overflows the pages.
+    textZoom: 100,
+  });
+  const destination = locateExportFile(job.fileName);
+  await new File(uri).move(destination, { overwrite: true });
+  return { uri: destination.uri, fileName: job.fileName };
+}
+
+/** A WebView that runs out of memory never reports back. */
+function printWithTimeout(job: PrintJob): Promise<ExportFile> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => {
+      reject(new AppError('timeout', 'The PDF took too long. Try again with fewer sections.'));
+    }, PRINT_TIMEOUT_MS);
+    printToExportFile(job)
+      .finally(() => clearTimeout(timer))
+      .then(resolve, reject);
+  });
+}
+
+export function createExpoPdfPrinter(): PdfPrinter {
+  let queueTail: Promise<unknown> = Promise.resolve();
+  return {
+    printPdf(job) {
+      // The native renderer handles one job at a time.
+      const result = queueTail.then(() => printWithTimeout(job));
+      queueTail = Promise.allSettled([result]);
+      return result;
+    },
+    async previewPdf({ uri, fileName }) {
+      const file = new File(uri);
+      if (await file.canPreview({ mimeType: PDF_MIME_TYPE })) {
+        await file.preview({ title: fileName, mimeType: PDF_MIME_TYPE });
+      } else {
+        await printAsync({ uri });
+      }
+    },
+  };
+}

@@ -1,0 +1,26 @@
+import { captureScreen } from './captureScreen';
+import { fillField, loadSampleProjects, openProject, pressButton } from '../e2e/support/actions';
+import { test } from '../e2e/support/fixtures';
+
+test('new project', async ({ page }) => {
+  await captureScreen(page, 'projects-empty');
+  await pressButton(page, 'Create project');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'project-editor-invalid');
+  await fillField(page, 'Project name', 'Floor 3 access refresh');
+  await fillField(page, 'Operator', 'Night shift');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'home-empty');
+});
+
+test('sample projects', async ({ page }) => {
+  await loadSampleProjects(page);
+  await captureScreen(page, 'projects');
+  await pressButton(page, 'Actions for Floor 3 access refresh');
+  await captureScreen(page, 'projects-menu');
+  await pressButton(page, 'Delete');
+  await captureScreen(page, 'projects-delete');
+  await pressButton(page, 'Cancel');
+  await openProject(page, 'Floor 3 access refresh');
+  await captureScreen(page, 'home-cutover');
+});

@@ -1,0 +1,16 @@
+export type HelpTopicId =
+  | 'overview'
+  | 'devices'
+  | 'import'
+  | 'portMap'
+  | 'cablePaths'
+  | 'comparison'
+  | 'checklist'
+  | 'cutover'
+  | 'switchOutput'
+  | 'issues'
+  | 'scanning'
+  | 'history'
+  | 'signOff'
+  | 'reports'
+  | 'projectFile';

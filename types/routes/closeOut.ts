@@ -1,0 +1,5 @@
+export type CloseOutRoutes = {
+  /** `record` limits the log to the entries that changed one record. */
+  History: { record: { id: string; label: string } } | undefined;
+  SignOff: undefined;
+};

@@ -1,0 +1,3 @@
+export type VerificationRoutes = {
+  SwitchCheck: undefined;
+};
