@@ -1,0 +1,53 @@
+import type { MappingState } from '@/types/entities';
+
+import { normalizePortLabel } from './portLabels';
+import { splitSearchWords } from './text';
+
+/** `undecided` is a port in use that is neither mapped nor excluded; `excluded` is Not moving. */
+export type MappingStateFilter = MappingState | 'undecided' | 'excluded';
+
+export interface MappingFilter {
+  state: MappingStateFilter | null;
+  /** Matches the device of the source, of the destination or of a hop. */
+  deviceId: string | null;
+  searchText: string;
+}
+
+export const EMPTY_MAPPING_FILTER: MappingFilter = { state: null, deviceId: null, searchText: '' };
+
+/** One word of a search, with the other forms in which it can match. */
+export interface SearchTerm {
+  word: string;
+  /** The normalized port label, if the word has a digit. */
+  portKey: string | null;
+  /** The hexadecimal digits, if the word can be part of a MAC address. */
+  macDigits: string | null;
+}
+
+export interface MappingSearch {
+  /** A mapping matches if it matches every term. */
+  terms: SearchTerm[];
+  /** It also matches if the words together are a port or a MAC address: `Gig 1/0/5`. */
+  joinedTerm: SearchTerm | null;
+}
+
+// Shorter runs, such as a VLAN or a desk number, would match unrelated addresses.
+const MAC_FRAGMENT = /^[\da-f]{4,12}$/;
+const MAC_SEPARATORS = /[:.-]/g;
+
+function createSearchTerm(word: string): SearchTerm {
+  const digits = word.replace(MAC_SEPARATORS, '');
+  return {
+    word,
+    portKey: /\d/.test(word) ? normalizePortLabel(word) : null,
+    macDigits: MAC_FRAGMENT.test(digits) ? digits : null,
+  };
+}
+
+export function parseMappingSearch(searchText: string): MappingSearch {
+  const words = splitSearchWords(searchText);
+  return {
+    terms: words.map(createSearchTerm),
+    joinedTerm: words.length > 1 ? createSearchTerm(words.join('')) : null,
+  };
+}
