@@ -1,5 +1,6 @@
 /** The tone and icon of each state. State is never shown by color alone. */
 
+import type { FindingSeverity } from '@/types/comparison';
 import type {
   DeviceType,
   IssueSeverity,
@@ -50,4 +51,10 @@ export const DEVICE_TYPE_ICONS: Record<DeviceType, IconName> = {
   switch: 'dns-outline',
   patch_panel: 'ray-start-vertex-end',
   endpoint: 'monitor',
+};
+
+export const FINDING_SEVERITY_APPEARANCE: Record<FindingSeverity, Appearance> = {
+  error: { tone: 'danger', icon: 'alert-circle-outline' },
+  warning: { tone: 'warning', icon: 'alert-outline' },
+  note: { tone: 'neutral', icon: 'information-outline' },
 };

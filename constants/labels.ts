@@ -1,5 +1,6 @@
 /** The words that screens, reports and exports use for each enum value. */
 
+import type { FindingKind, FindingSeverity } from '@/types/comparison';
 import type {
   DeviceRole,
   DeviceType,
@@ -75,4 +76,23 @@ export const ISSUE_SEVERITY_LABELS: Record<IssueSeverity, string> = {
 export const ISSUE_STATUS_LABELS: Record<IssueStatus, string> = {
   open: 'Open',
   resolved: 'Resolved',
+};
+
+export const FINDING_SEVERITY_LABELS: Record<FindingSeverity, string> = {
+  error: 'Fix',
+  warning: 'Check',
+  note: 'Note',
+};
+
+export const FINDING_KIND_LABELS: Record<FindingKind, string> = {
+  destination_used_twice: 'Used twice',
+  capacity_shortfall: 'Capacity',
+  unmapped_in_use: 'Unmapped',
+  faulty_destination: 'Faulty port',
+  vlan_mismatch: 'VLAN',
+  speed_mismatch: 'Speed',
+  broken_path: 'Broken path',
+  shared_panel_port: 'Panel port',
+  rack_overlap: 'Rack',
+  unmapped_spare: 'Spare ports',
 };

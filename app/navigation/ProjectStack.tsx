@@ -13,12 +13,14 @@ import { MAPPING_SCREENS } from './routes/mappings';
 import { REPORT_SCREENS } from './routes/reports';
 import { VERIFICATION_SCREENS } from './routes/verification';
 import { renderScreenLayout, useScreenOptions } from './stackOptions';
+import { ComparisonScreen } from '../screens/comparison/ComparisonScreen';
 import { HomeScreen } from '../screens/projects/HomeScreen';
 
 const Stack = createNativeStackNavigator();
 
 const SCREENS = {
   Home: HomeScreen,
+  Comparison: ComparisonScreen,
   ...CLOSE_OUT_SCREENS,
   ...CUTOVER_SCREENS,
   ...DEVICE_SCREENS,

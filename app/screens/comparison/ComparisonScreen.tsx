@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { FindingList } from '@/components/comparison/FindingList';
+import { ProjectScreen } from '@/components/navigation/ProjectScreen';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { useComparison } from '@/hooks/comparison/useComparison';
+import { useIsReadOnly } from '@/hooks/useProject';
+import { describeReviewCount } from '@/lib/format/sectionSummaries';
+import { countFindingsToReview } from '@/lib/rules/comparison';
+import type { RouteProps } from '@/types/navigation';
+import type { Action } from '@/types/ui';
+
+export function ComparisonScreen({ navigation }: RouteProps<'Comparison'>): ReactElement {
+  const query = useComparison();
+  const isReadOnly = useIsReadOnly();
+  const startActions: Action[] = [
+    { label: 'Import', icon: 'tray-arrow-down', onPress: () => navigation.navigate('Import') },
+    { label: 'Add device', icon: 'plus', onPress: () => navigation.navigate('DeviceEditor', {}) },
+  ];
+
+  return (
+    <ProjectScreen
+      title="Comparison"
+      summary={describeReviewCount(query.data && countFindingsToReview(query.data))}
+      helpTopicId="comparison"
+    >
+      <QueryBoundary query={query}>
+        {(comparison) =>
+          comparison.current.switches.length + comparison.target.switches.length === 0 ? (
+            <EmptyState
+              icon="compare-horizontal"
+              title="Nothing to compare yet"
+              message="Add the current and target switches to check ports, VLANs, speeds and capacity."
+              actions={isReadOnly ? [] : startActions}
+            />
+          ) : (
+            <FindingList comparison={comparison} />
+          )
+        }
+      </QueryBoundary>
+    </ProjectScreen>
+  );
+}

@@ -1,0 +1,81 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Column } from '@/components/ui/Flex';
+import { Notice } from '@/components/ui/Notice';
+import { useLayout } from '@/components/ui/useLayout';
+import { FINDING_SEVERITY_APPEARANCE } from '@/constants/appearance';
+import { SPACING } from '@/constants/dimensions';
+import { FINDING_KIND_LABELS } from '@/constants/labels';
+import { formatNumber } from '@/lib/format/numbers';
+import { groupBy } from '@/lib/rules/groupBy';
+import type { Comparison, FindingKind } from '@/types/comparison';
+
+import { CheckCards } from './CheckCards';
+import { FindingRow } from './FindingRow';
+import { SidePanels } from './SidePanels';
+
+/** The findings under the two sides and their checks, as one scrolling list. */
+export function FindingList({ comparison }: { comparison: Comparison }): ReactElement {
+  const { isPhone } = useLayout();
+  const [selectedKind, setSelectedKind] = useState<FindingKind | null>(null);
+  const { findings } = comparison;
+  const findingsByKind = groupBy(findings, (finding) => finding.kind);
+  // Fixing the last finding of the selected kind returns the list to all findings.
+  const selectedFindings = selectedKind && findingsByKind.get(selectedKind);
+
+  const header = (
+    <Column gap="md" style={styles.header}>
+      <SidePanels comparison={comparison} />
+      <CheckCards comparison={comparison} />
+      {findings.length === 0 ? (
+        <Notice
+          tone="success"
+          title="Nothing to review"
+          message="Every port in use has a decision, and no recorded value conflicts."
+        />
+      ) : (
+        <ChipRow>
+          <Chip
+            label={`All ${formatNumber(findings.length)}`}
+            isSelected={!selectedFindings}
+            onPress={() => setSelectedKind(null)}
+          />
+          {[...findingsByKind].map(([kind, group]) => (
+            <Chip
+              key={kind}
+              label={`${FINDING_KIND_LABELS[kind]} ${formatNumber(group.length)}`}
+              swatchTone={FINDING_SEVERITY_APPEARANCE[group[0].severity].tone}
+              isSelected={kind === selectedKind}
+              onPress={() => setSelectedKind(kind)}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </Column>
+  );
+
+  return (
+    <FlashList
+      data={selectedFindings ?? findings}
+      ListHeaderComponent={header}
+      contentContainerStyle={isPhone ? styles.phoneContent : styles.content}
+      maintainVisibleContentPosition={{ disabled: true }}
+      renderItem={({ item }) => (
+        <Card style={styles.finding}>
+          <FindingRow finding={item} />
+        </Card>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: SPACING.lg },
+  phoneContent: { padding: SPACING.md },
+  header: { paddingBottom: SPACING.md },
+  finding: { marginBottom: SPACING.xs },
+});

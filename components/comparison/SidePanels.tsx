@@ -1,0 +1,131 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Divider';
+import { Figure } from '@/components/ui/Figure';
+import { Row } from '@/components/ui/Flex';
+import { InversePanel } from '@/components/ui/InversePanel';
+import { SegmentBar, type Segment } from '@/components/ui/SegmentBar';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/dimensions';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { formatCount, formatNumber } from '@/lib/format/numbers';
+import { joinSummary } from '@/lib/format/recordLabels';
+import type { Comparison } from '@/types/comparison';
+import type { Device } from '@/types/entities';
+
+const INITIAL_SWITCH_COUNT = 3;
+const SWITCH_COUNT_INCREMENT = 20;
+
+interface SwitchLine {
+  device: Device;
+  summary: string;
+}
+
+function SwitchLink({ device, summary }: SwitchLine): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <View>
+      <Divider />
+      <Touchable
+        aria-label={`${device.name}, ${summary}`}
+        onPress={() => navigation.navigate('DeviceDetail', { deviceId: device.id })}
+        style={styles.switchLink}
+      >
+        <AppText variant="secondaryStrong" isMonospace numberOfLines={1}>
+          {device.name}
+        </AppText>
+        <AppText variant="secondary">{joinSummary([device.model, summary])}</AppText>
+      </Touchable>
+    </View>
+  );
+}
+
+interface SidePanelProps {
+  title: string;
+  portCount: number;
+  segments: Segment[];
+  switchLines: SwitchLine[];
+}
+
+function SidePanel({ title, portCount, segments, switchLines }: SidePanelProps): ReactElement {
+  const [visibleCount, setVisibleCount] = useState(INITIAL_SWITCH_COUNT);
+  const portNoun = portCount === 1 ? 'port' : 'ports';
+  return (
+    <InversePanel style={styles.panel}>
+      <Row>
+        <Figure
+          label={title}
+          value={formatNumber(portCount)}
+          caption={`${portNoun} on ${formatCount(switchLines.length, 'switch', 'switches')}`}
+        />
+      </Row>
+      <SegmentBar segments={segments} hasLegend />
+      <View style={styles.switchLinks}>
+        {switchLines.slice(0, visibleCount).map((line) => (
+          <SwitchLink key={line.device.id} {...line} />
+        ))}
+        {switchLines.length > visibleCount && (
+          <Button
+            variant="text"
+            label="Show more"
+            accessibilityLabel={`Show more ${title.toLowerCase()} switches`}
+            onPress={() => setVisibleCount(visibleCount + SWITCH_COUNT_INCREMENT)}
+          />
+        )}
+      </View>
+    </InversePanel>
+  );
+}
+
+/** The current and the target switches, side by side. */
+export function SidePanels({
+  comparison: { current, target },
+}: {
+  comparison: Comparison;
+}): ReactElement {
+  const { mappedCount, excludedCount, unmappedCount, unmappedInUseCount } = current.totals;
+  return (
+    <Row gap="md" align="stretch">
+      <SidePanel
+        title="Current"
+        portCount={current.totals.portCount}
+        segments={[
+          { label: 'mapped', count: mappedCount, tone: 'info' },
+          { label: 'to map', count: unmappedInUseCount, tone: 'danger' },
+          { label: 'spare', count: unmappedCount - unmappedInUseCount, tone: 'secondaryText' },
+          { label: 'not moving', count: excludedCount, tone: 'neutral', isRemaining: true },
+        ]}
+        switchLines={current.switches.map(({ device, counts }) => ({
+          device,
+          summary: `${formatNumber(counts.mappedCount)} of ${formatNumber(counts.portCount)} mapped`,
+        }))}
+      />
+      <SidePanel
+        title="Target"
+        portCount={target.totals.portCount}
+        segments={[
+          { label: 'used', count: target.totals.usedCount, tone: 'info' },
+          { label: 'faulty', count: target.totals.faultyCount, tone: 'danger' },
+          { label: 'free', count: target.totals.freeCount, tone: 'success', isRemaining: true },
+        ]}
+        switchLines={target.switches.map(({ device, counts }) => ({
+          device,
+          summary: `${formatNumber(counts.freeCount)} of ${formatNumber(counts.portCount)} free`,
+        }))}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flex: 1, minWidth: 0, paddingBottom: SPACING.xs },
+  switchLinks: { marginTop: 'auto' },
+  switchLink: {
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingVertical: SPACING.sm,
+  },
+});

@@ -1,0 +1,11 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { getComparison } from '@/lib/queries/comparison';
+import type { Comparison } from '@/types/comparison';
+
+import { useProjectQuery } from '../useProjectQuery';
+
+/** The comparison reads the whole project, so it follows the screen's first paint. */
+export function useComparison(isEnabled = true): UseQueryResult<Comparison> {
+  return useProjectQuery(['comparison'], getComparison, { isDeferred: true, isEnabled });
+}

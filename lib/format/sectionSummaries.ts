@@ -1,0 +1,80 @@
+/** The one-line descriptions of the drawer's rows. */
+
+import type { SectionName } from '@/constants/sections';
+import { calculateProgressPercent } from '@/lib/rules/progress';
+import type { ProjectDetails } from '@/types/entities';
+import type { ProjectOverview } from '@/types/projectOverview';
+
+import { formatDuration } from './dates';
+import { formatCount, formatNumber } from './numbers';
+import { joinSummary } from './recordLabels';
+
+/** What each section is for; shown while it has nothing to count. */
+export const SECTION_PURPOSES: Record<SectionName, string> = {
+  Home: 'Status and next step',
+  Devices: 'Switches and panels',
+  Racks: 'Where devices sit',
+  PortMap: 'Where cables go',
+  Comparison: 'Current and target',
+  Checklist: 'Steps in order',
+  Cutover: 'Not started',
+  Issues: 'None open',
+  History: 'Every change',
+  SignOff: 'Review and sign',
+  Reports: 'PDF and CSV',
+};
+
+/** `reviewCount` is undefined while the comparison runs. */
+export function describeReviewCount(reviewCount: number | undefined): string {
+  return reviewCount ? `${formatNumber(reviewCount)} to review` : SECTION_PURPOSES.Comparison;
+}
+
+function describeCutover({ status, windowEnd }: ProjectDetails, now: Date): string {
+  if (status === 'planning') return SECTION_PURPOSES.Cutover;
+  if (status === 'signed_off') return 'Closed';
+  if (windowEnd === null) return 'In progress';
+  const remainingMs = Date.parse(windowEnd) - now.getTime();
+  return `${formatDuration(Math.abs(remainingMs))} ${remainingMs >= 0 ? 'left' : 'over'}`;
+}
+
+interface SectionFacts {
+  project: ProjectDetails;
+  overview: ProjectOverview;
+  reviewCount: number | undefined;
+  blockerCount: number | undefined;
+  now: Date;
+}
+
+export function describeSections({
+  project,
+  overview,
+  reviewCount,
+  blockerCount,
+  now,
+}: SectionFacts): Record<SectionName, string> {
+  const { mappingCounts, switchCount, panelCount, rackCount, stepCount, openIssueCount } = overview;
+  const summaries = {
+    ...SECTION_PURPOSES,
+    Comparison: describeReviewCount(reviewCount),
+    Cutover: describeCutover(project, now),
+    History: formatCount(overview.auditEntryCount, 'entry', 'entries'),
+  };
+  if (project.status !== 'planning')
+    summaries.Home = `${calculateProgressPercent(mappingCounts)}% verified`;
+  if (switchCount + panelCount > 0) {
+    summaries.Devices = joinSummary([
+      formatCount(switchCount, 'switch', 'switches'),
+      panelCount > 0 && formatCount(panelCount, 'panel'),
+    ]);
+  }
+  if (rackCount > 0) summaries.Racks = formatCount(rackCount, 'rack');
+  if (mappingCounts.total > 0) {
+    summaries.PortMap = `${formatNumber(mappingCounts.withDestination)} of ${formatNumber(mappingCounts.total)} mapped`;
+  }
+  if (stepCount > 0)
+    summaries.Checklist = `${formatNumber(overview.doneStepCount)} of ${formatCount(stepCount, 'step')}`;
+  if (openIssueCount > 0) summaries.Issues = `${formatNumber(openIssueCount)} open`;
+  if (project.signedBy !== null) summaries.SignOff = `Signed by ${project.signedBy}`;
+  else if (blockerCount) summaries.SignOff = formatCount(blockerCount, 'blocker');
+  return summaries;
+}

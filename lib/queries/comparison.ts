@@ -1,0 +1,54 @@
+import type { Database } from '@/lib/database/schema';
+import { compareSwitches } from '@/lib/rules/comparison';
+import type { ComparedMapping, Comparison, FaultyPort } from '@/types/comparison';
+import type { Device } from '@/types/entities';
+
+import { IS_SOURCE_PORT_IN_USE, MAPPING_END_COLUMNS, queryMappingsInOrder } from './mappingRows';
+
+function listComparedDevices(database: Database, projectId: string): Promise<Device[]> {
+  return database
+    .selectFrom('devices')
+    .selectAll()
+    .where('projectId', '=', projectId)
+    .where((builder) => builder('type', '=', 'switch').or('uPosition', 'is not', null))
+    .orderBy('sortKey')
+    .execute();
+}
+
+function listComparedMappings(database: Database, projectId: string): Promise<ComparedMapping[]> {
+  return queryMappingsInOrder(database, projectId)
+    .select([
+      ...MAPPING_END_COLUMNS,
+      'mappings.id',
+      'mappings.sourcePortId',
+      'mappings.destPortId',
+      'mappings.isExcluded',
+      'sourcePort.deviceId as sourceDeviceId',
+      'sourcePort.vlan',
+      'sourcePort.speed',
+      IS_SOURCE_PORT_IN_USE.as('isInUse'),
+      'destPort.deviceId as destDeviceId',
+      'destPort.vlan as destVlan',
+      'destPort.speed as destSpeed',
+    ])
+    .execute();
+}
+
+function listFaultyTargetPorts(database: Database, projectId: string): Promise<FaultyPort[]> {
+  return database
+    .selectFrom('devices')
+    .innerJoin('ports', 'ports.deviceId', 'devices.id')
+    .select(['ports.id', 'ports.deviceId'])
+    .where('devices.projectId', '=', projectId)
+    .where('devices.role', '=', 'target')
+    .where('ports.isFaulty', '=', true)
+    .execute();
+}
+
+export async function getComparison(database: Database, projectId: string): Promise<Comparison> {
+  return compareSwitches({
+    devices: await listComparedDevices(database, projectId),
+    mappings: await listComparedMappings(database, projectId),
+    faultyPorts: await listFaultyTargetPorts(database, projectId),
+  });
+}

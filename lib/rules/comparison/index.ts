@@ -1,0 +1,47 @@
+import type { ComparedMapping, Comparison, FaultyPort, FindingKind } from '@/types/comparison';
+import type { Device } from '@/types/entities';
+
+import {
+  listCapacityShortfall,
+  listDuplicateDestinations,
+  listFaultyDestinations,
+  listUnmappedPortsInUse,
+  listUnmappedSparePorts,
+} from './capacityFindings';
+import { summarizeCurrentSide, summarizeTargetSide } from './portCounts';
+import { comparePortSetting, SPEED_SETTING, VLAN_SETTING } from './settingFindings';
+
+export interface ComparisonInput {
+  /** All switches, and any other device that has a rack position. */
+  devices: readonly Device[];
+  mappings: readonly ComparedMapping[];
+  /** The faulty ports of the target switches. */
+  faultyPorts: readonly FaultyPort[];
+}
+
+/** Compares the current and target switches. Comparison, Home, Sign-off and the report use it. */
+export function compareSwitches({ devices, mappings, faultyPorts }: ComparisonInput): Comparison {
+  const current = summarizeCurrentSide(devices, mappings);
+  const target = summarizeTargetSide(devices, mappings, faultyPorts);
+  const vlans = comparePortSetting(mappings, VLAN_SETTING);
+  const speeds = comparePortSetting(mappings, SPEED_SETTING);
+  const findings = [
+    ...listDuplicateDestinations(mappings),
+    ...listCapacityShortfall({ current, target }),
+    ...listUnmappedPortsInUse(mappings),
+    ...listFaultyDestinations(mappings, faultyPorts),
+    ...vlans.findings,
+    ...speeds.findings,
+    ...listUnmappedSparePorts(current),
+  ];
+  return { current, target, vlanCounts: vlans.counts, speedCounts: speeds.counts, findings };
+}
+
+export function countFindings({ findings }: Comparison, kind: FindingKind): number {
+  return findings.filter((finding) => finding.kind === kind).length;
+}
+
+/** Counts the errors and warnings. */
+export function countFindingsToReview({ findings }: Comparison): number {
+  return findings.filter((finding) => finding.severity !== 'note').length;
+}
