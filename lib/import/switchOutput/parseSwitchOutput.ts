@@ -1,0 +1,47 @@
+import { MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_ROW_COUNT } from '@/constants/limits';
+import { AppError } from '@/lib/errors';
+import { formatNumber } from '@/lib/format/numbers';
+import { groupBy } from '@/lib/rules/groupBy';
+import { sanitizeText } from '@/lib/rules/text';
+import type { SwitchOutput } from '@/types/switchOutput';
+
+import { mergeCommandOutputs } from './mergeCommandOutputs';
+import { scanCommands } from './scanCommands';
+
+/** Parses a terminal log into one result per switch that printed a recognized table. */
+export function parseTerminalLog(text: string): SwitchOutput[] {
+  if (text.length > MAX_IMPORT_BYTE_COUNT) {
+    throw new AppError(
+      'limit_exceeded',
+      `This output is over the limit of ${MAX_IMPORT_BYTE_COUNT / 2 ** 20} MB. Copy only the interface status and the MAC table.`,
+    );
+  }
+  const outputs = Array.from(
+    groupBy(scanCommands(sanitizeText(text)), (command) => command.hostname),
+    ([hostname, commands]) => mergeCommandOutputs(hostname, commands),
+  );
+
+  const portCount = outputs.reduce((sum, output) => sum + output.ports.length, 0);
+  if (portCount > MAX_IMPORT_ROW_COUNT) {
+    throw new AppError(
+      'limit_exceeded',
+      `This output lists ${formatNumber(portCount)} ports. The limit is ${formatNumber(MAX_IMPORT_ROW_COUNT)} at a time.`,
+    );
+  }
+  return outputs;
+}
+
+/**
+ * Parses the terminal log of one switch. Returns null when it has no recognized table, and throws
+ * an `AppError` when it exceeds a limit or covers several switches.
+ */
+export function parseSwitchOutput(text: string): SwitchOutput | null {
+  const [output, otherOutput] = parseTerminalLog(text);
+  if (output && otherOutput) {
+    throw new AppError(
+      'invalid_file',
+      `This log has output of both ${output.hostname} and ${otherOutput.hostname}. Import one switch at a time.`,
+    );
+  }
+  return output ?? null;
+}
