@@ -73,7 +73,10 @@ export interface AuditChange {
   after?: AuditValues;
 }
 
-/** The parsed `after` column. It repeats the columns that the hash formula omits. */
+/**
+ * The parsed `after` column. It repeats the columns that the hash formula omits. The order of the
+ * fields is part of the format, since queries read a prefix of the JSON text.
+ */
 export interface AuditPayload {
   id: string;
   projectId: string;
@@ -84,8 +87,13 @@ export interface AuditPayload {
   summary: string;
   values: AuditValues | null;
   recordCount: number;
+  /** The distinct case-folded words of the entry's readable text, separated by spaces. */
+  searchText: string;
   records: AuditRecord[];
 }
+
+/** The readable fields of a payload whose size does not depend on the number of records. */
+export type AuditOverview = Pick<AuditPayload, 'before' | 'summary' | 'values' | 'recordCount'>;
 
 export interface AuditEntry {
   id: string;
@@ -102,4 +110,18 @@ export interface AuditEntry {
   after: string;
   hash: string;
   prevHash: string;
+}
+
+/** An entry as lists show it. In an altered log, `entity` and `action` can be any text. */
+export interface AuditEntryRow
+  extends AuditOverview, Pick<AuditEntry, 'seq' | 'operator' | 'entity' | 'action' | 'hash'> {
+  /** Null when the column was altered to something that is not a time. */
+  at: IsoDateTime | null;
+}
+
+export interface AuditChainStatus {
+  /** The first expected `seq` that is missing or altered; null for an intact chain. */
+  brokenAtSeq: number | null;
+  entryCount: number;
+  headHash: string;
 }

@@ -4,19 +4,30 @@ import type { AuditChange } from '@/types/audit';
 
 import type { CommandScope } from './context';
 
+/** Skips entries that were placed beyond the head, so that an altered log cannot block a write. */
+async function getNextSeq({ transaction, project }: CommandScope): Promise<number> {
+  const { maxSeq } = await transaction
+    .selectFrom('auditEntries')
+    .select(({ fn }) => fn.max<number | null>('seq').as('maxSeq'))
+    .where('projectId', '=', project.id)
+    .executeTakeFirstOrThrow();
+  return Math.max(project.auditHeadSeq, maxSeq ?? 0) + 1;
+}
+
 /**
  * Continues the chain from the head on the project row, not from the last stored entry, so that a
  * truncated log stays detectable after later writes.
  */
 export async function appendAuditEntry(
-  { transaction, project, operator, now }: CommandScope,
+  scope: CommandScope,
   crypto: CryptoService,
   change: AuditChange,
 ): Promise<void> {
+  const { transaction, project, operator, now } = scope;
   const header = {
     id: crypto.createId(),
     projectId: project.id,
-    seq: project.auditHeadSeq + 1,
+    seq: await getNextSeq(scope),
     at: now,
     operator,
     prevHash: project.auditHeadHash,

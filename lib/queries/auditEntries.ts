@@ -1,0 +1,97 @@
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+
+import type { Database } from '@/lib/database/schema';
+import { requireRecord } from '@/lib/errors';
+import {
+  parseAuditOverview,
+  parseAuditRecords,
+  SEARCH_TEXT_END,
+  SEARCH_TEXT_START,
+} from '@/lib/rules/auditPayload';
+import { isIsoDateTime } from '@/lib/rules/isoDateTime';
+import type { AuditAction, AuditEntity, AuditEntryRow, AuditRecord } from '@/types/audit';
+import type { Page } from '@/types/page';
+
+export interface AuditEntryFilter {
+  seq?: number;
+  entity?: AuditEntity;
+  actions?: readonly AuditAction[];
+  /** Keeps the entries that changed this record, alone or in bulk. */
+  recordId?: string;
+  /** From `splitSearchWords`. */
+  searchWords?: readonly string[];
+}
+
+/** The payload without its search text and records, which are large in a bulk entry. */
+const PAYLOAD_PREFIX = sql<string>`substr(after, 1, instr(after, ${SEARCH_TEXT_START}) - 1)`;
+
+function hasWordInSearchText(word: string): RawBuilder<SqlBool> {
+  const storedWord = JSON.stringify(word).slice(1, -1);
+  const escapedWord = storedWord.replace(/[\\%_]/g, '\\$&');
+  return sql`after LIKE ${`%${SEARCH_TEXT_START}%${escapedWord}%${SEARCH_TEXT_END}%`} ESCAPE '\\'`;
+}
+
+/** Ids occur only in id fields, so the payload needs no parsing. */
+function hasRecord(recordId: string): RawBuilder<SqlBool> {
+  return sql`instr(after, ${`${recordId}"`}) > 0`;
+}
+
+/** Lists entries newest first. Without `page`, lists all that match. */
+export async function listAuditEntries(
+  database: Database,
+  projectId: string,
+  filter: AuditEntryFilter = {},
+  page?: Page,
+): Promise<AuditEntryRow[]> {
+  let query = database
+    .selectFrom('auditEntries')
+    .select(['seq', 'at', 'operator', 'entity', 'action', 'hash', PAYLOAD_PREFIX.as('prefix')])
+    .where('projectId', '=', projectId)
+    .orderBy('seq', 'desc');
+  if (filter.seq !== undefined) query = query.where('seq', '=', filter.seq);
+  if (filter.entity) query = query.where('entity', '=', filter.entity);
+  if (filter.actions) query = query.where('action', 'in', filter.actions);
+  if (filter.recordId) query = query.where(hasRecord(filter.recordId));
+  for (const word of filter.searchWords ?? []) query = query.where(hasWordInSearchText(word));
+  if (page) query = query.limit(page.limit).offset(page.offset);
+
+  const rows = await query.execute();
+  return rows.map(({ prefix, at, ...columns }) => ({
+    ...columns,
+    ...parseAuditOverview(prefix),
+    at: isIsoDateTime(at) ? at : null,
+  }));
+}
+
+export async function getAuditEntry(
+  database: Database,
+  projectId: string,
+  seq: number,
+): Promise<AuditEntryRow> {
+  const [entry] = await listAuditEntries(database, projectId, { seq });
+  return requireRecord(entry, 'entry');
+}
+
+/** Lists the records that one entry changed. This reads and parses its whole payload. */
+export async function listAuditRecords(
+  database: Database,
+  projectId: string,
+  seq: number,
+): Promise<AuditRecord[]> {
+  const entry = await database
+    .selectFrom('auditEntries')
+    .select('after')
+    .where('projectId', '=', projectId)
+    .where('seq', '=', seq)
+    .executeTakeFirst();
+  return parseAuditRecords(requireRecord(entry, 'entry').after);
+}
+
+export async function countAuditEntries(database: Database, projectId: string): Promise<number> {
+  const { entryCount } = await database
+    .selectFrom('auditEntries')
+    .select(({ fn }) => fn.countAll<number>().as('entryCount'))
+    .where('projectId', '=', projectId)
+    .executeTakeFirstOrThrow();
+  return entryCount;
+}

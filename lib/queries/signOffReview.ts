@@ -1,0 +1,149 @@
+import { sql } from 'kysely';
+
+import type { Database } from '@/lib/database/schema';
+import { traceCablePath } from '@/lib/rules/cableTrace';
+import { groupBy } from '@/lib/rules/groupBy';
+import {
+  listSignOffBlockers,
+  listSignOffWarnings,
+  type SignOffBlockers,
+  type SignOffFinding,
+  type SignOffWarningFacts,
+} from '@/lib/rules/signOffFindings';
+import { compareSpeeds } from '@/lib/rules/speeds';
+import { compareVlans } from '@/lib/rules/vlans';
+import type { CryptoService } from '@/lib/services/crypto';
+import type { AuditChainStatus } from '@/types/audit';
+import { FAILING_VERDICTS, type Project } from '@/types/entities';
+
+import { verifyAuditChain } from './auditChainStatus';
+import { listCableHops } from './cablePaths';
+import { getMappingCounts } from './mappingCounts';
+import { IS_SOURCE_PORT_IN_USE, listMappingRows } from './mappingRows';
+import { getProject } from './projects';
+
+export interface SignOffReview {
+  /** The sum of the counts of `blockers`. */
+  blockerCount: number;
+  blockers: SignOffFinding[];
+  warnings: SignOffFinding[];
+  chainStatus: AuditChainStatus;
+}
+
+type PlanCounts = Pick<SignOffWarningFacts, 'mismatchCount' | 'brokenPathCount'>;
+type WorkCounts = Pick<
+  SignOffWarningFacts,
+  'unfinishedStepCount' | 'flaggedMappingCount' | 'downgradedIssueCount' | 'excludedPortCount'
+>;
+
+const ROW_COUNT = sql<number>`count(*)`.as('rowCount');
+
+/** Counts only, cheap enough for Home and the drawer. */
+export async function getSignOffBlockers(
+  database: Database,
+  projectId: string,
+): Promise<SignOffBlockers> {
+  const mappingCounts = await getMappingCounts(database, projectId);
+  const undecidedPorts = await database
+    .selectFrom('mappings')
+    .innerJoin('ports as sourcePort', 'sourcePort.id', 'mappings.sourcePortId')
+    .select(ROW_COUNT)
+    .where('mappings.projectId', '=', projectId)
+    .where('mappings.state', '=', 'unmapped')
+    .where('mappings.isExcluded', '=', false)
+    .where(IS_SOURCE_PORT_IN_USE)
+    .executeTakeFirstOrThrow();
+  const criticalIssues = await database
+    .selectFrom('issues')
+    .select(ROW_COUNT)
+    .where('projectId', '=', projectId)
+    .where('status', '=', 'open')
+    .where('severity', '=', 'critical')
+    .executeTakeFirstOrThrow();
+
+  const unverifiedMappingCount = mappingCounts.withDestination - mappingCounts.verified;
+  return {
+    mappingCounts,
+    unverifiedMappingCount,
+    undecidedPortCount: undecidedPorts.rowCount,
+    openCriticalIssueCount: criticalIssues.rowCount,
+    totalCount: unverifiedMappingCount + undecidedPorts.rowCount + criticalIssues.rowCount,
+  };
+}
+
+async function getWorkCounts(database: Database, project: Project): Promise<WorkCounts> {
+  const unfinishedSteps = await database
+    .selectFrom('checklistSteps')
+    .select(ROW_COUNT)
+    .where('projectId', '=', project.id)
+    .where('state', 'not in', ['done', 'skipped'])
+    .executeTakeFirstOrThrow();
+  const mappings = database
+    .selectFrom('mappings')
+    .select(ROW_COUNT)
+    .where('projectId', '=', project.id);
+  const flaggedMappings = await mappings
+    .where('state', '=', 'verified')
+    .where('verdict', 'in', FAILING_VERDICTS)
+    .executeTakeFirstOrThrow();
+  // Before the cutover `cutoverStartedAt` is NULL, and a comparison with it matches no row.
+  const excludedPorts = await mappings
+    .where('state', '=', 'unmapped')
+    .where('isExcluded', '=', true)
+    .where('excludedAt', '>=', project.cutoverStartedAt)
+    .executeTakeFirstOrThrow();
+  const downgradedIssues = await database
+    .selectFrom('issues')
+    .select(ROW_COUNT)
+    .where('projectId', '=', project.id)
+    .where('severity', '<>', 'critical')
+    .where('downgradedAt', '>=', project.cutoverStartedAt)
+    .executeTakeFirstOrThrow();
+
+  return {
+    unfinishedStepCount: unfinishedSteps.rowCount,
+    flaggedMappingCount: flaggedMappings.rowCount,
+    excludedPortCount: excludedPorts.rowCount,
+    downgradedIssueCount: downgradedIssues.rowCount,
+  };
+}
+
+async function getPlanCounts(database: Database, projectId: string): Promise<PlanCounts> {
+  const rows = await listMappingRows(database, projectId);
+  const hopsByMappingId = groupBy(await listCableHops(database, projectId), (hop) => hop.mappingId);
+  return {
+    mismatchCount: rows.filter(
+      (row) =>
+        compareVlans(row.vlan, row.destVlan) === 'mismatch' ||
+        compareSpeeds(row.speed, row.destSpeed) === 'mismatch',
+    ).length,
+    brokenPathCount: rows.filter(
+      (row) =>
+        traceCablePath(hopsByMappingId.get(row.id) ?? [], row.sourcePortId).status === 'broken',
+    ).length,
+  };
+}
+
+/** Reads the whole project and verifies its audit chain, so a screen defers it. */
+export async function getSignOffReview(
+  database: Database,
+  crypto: CryptoService,
+  projectId: string,
+): Promise<SignOffReview> {
+  const project = await getProject(database, projectId);
+  const blockers = await getSignOffBlockers(database, projectId);
+  const chainStatus = await verifyAuditChain(database, crypto, projectId);
+  const warnings = listSignOffWarnings({
+    hasMappings: blockers.mappingCounts.withDestination > 0,
+    hasCutoverStarted: project.cutoverStartedAt !== null,
+    brokenAtSeq: chainStatus.brokenAtSeq,
+    ...(await getWorkCounts(database, project)),
+    ...(await getPlanCounts(database, projectId)),
+  });
+  return {
+    blockerCount: blockers.totalCount,
+    blockers: listSignOffBlockers(blockers),
+    warnings,
+    chainStatus,
+  };
+}
