@@ -23,6 +23,9 @@ const TRANSITIONS: Record<MappingAction, { from: readonly MappingState[]; to: Ma
 /** The legal route from `verified` or `failed` back to `moved`. */
 export const RETEST_ACTIONS: readonly MappingAction[] = ['roll_back', 'retry', 'mark_moved'];
 
+/** The legal route from any of `STATES_AT_DESTINATION` back to `mapped`. */
+export const UNDO_MOVE_ACTIONS: readonly MappingAction[] = ['roll_back', 'retry'];
+
 export function canApplyMappingAction(state: MappingState, action: MappingAction): boolean {
   return TRANSITIONS[action].from.includes(state);
 }
@@ -43,4 +46,14 @@ export function getStateAfterActions(
 /** A mapping's source and destination cannot be edited while it is moved or failed. */
 export function arePortsLocked(state: MappingState): boolean {
   return state === 'moved' || state === 'failed';
+}
+
+/** Returns the actions that bring a mapping with a destination to `mapped`. */
+export function listActionsToMapped(state: MappingState): readonly MappingAction[] {
+  if (state === 'mapped') return [];
+  return state === 'rolled_back' ? ['retry'] : UNDO_MOVE_ACTIONS;
+}
+
+export function countCablesAtDestination(counts: Record<MappingState, number>): number {
+  return STATES_AT_DESTINATION.reduce((sum, state) => sum + counts[state], 0);
 }

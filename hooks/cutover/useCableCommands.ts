@@ -1,0 +1,134 @@
+import { useDialogs } from '@/components/ui/dialogs/useDialogs';
+import { useShowToast } from '@/components/ui/toastStore';
+import { useProjectCommand } from '@/hooks/useCommand';
+import { useHaptics } from '@/hooks/useHaptics';
+import {
+  markMappingsMoved,
+  retestMappings,
+  retryMappings,
+  rollBackMappings,
+  undoMappings,
+  verifyMappings,
+} from '@/lib/commands/cutover';
+import { formatCount } from '@/lib/format/numbers';
+import { reasonSchema } from '@/lib/rules/inputSchemas';
+import type { CableReference } from '@/types/cutover';
+import type { MappingState } from '@/types/entities';
+
+import { useTapGuard } from './useTapGuard';
+
+const ROLLBACK_REASONS = ['No link', 'Wrong VLAN', 'No power (PoE)', 'Out of time'];
+
+type Cables = readonly CableReference[];
+
+export interface CableCommands {
+  /** True during a write and just after it; see `useTapGuard`. */
+  isGuarded: boolean;
+  markMoved: (cables: Cables) => void;
+  passCheck: (cables: Cables) => void;
+  failCheck: (cables: Cables) => void;
+  retestLink: (cables: Cables) => void;
+  retryMove: (cables: Cables) => void;
+  undoLastAction: (cables: Cables) => void;
+  rollBack: (cables: Cables, reason: string) => void;
+  /** Asks for a reason and rolls back. Resolves to the reason, or to null if the user cancels. */
+  promptRollBack: (cables: Cables, initialReason?: string) => Promise<string | null>;
+}
+
+/** Called after a write with its cables in their new state. */
+export type CablesChangedListener = (cables: Cables) => void;
+
+/** "Gi1/0/5" or "12 cables" */
+function formatSubject(cables: Cables): string {
+  const [firstCable] = cables;
+  return firstCable && cables.length === 1
+    ? firstCable.sourcePortLabel
+    : formatCount(cables.length, 'cable');
+}
+
+function applyState(cables: Cables, state: MappingState): Cables {
+  return cables.map((cable) => ({ ...cable, state }));
+}
+
+/** Binds the cutover commands to haptics, a result message with Undo, and the tap guard. */
+export function useCableCommands(onChanged?: CablesChangedListener): CableCommands {
+  const dialogs = useDialogs();
+  const showToast = useShowToast();
+  const playHaptics = useHaptics();
+  const { isGuarded, guardWrite } = useTapGuard();
+  const moveCommand = useProjectCommand(markMappingsMoved);
+  const verifyCommand = useProjectCommand(verifyMappings);
+  const retestCommand = useProjectCommand(retestMappings);
+  const retryCommand = useProjectCommand(retryMappings);
+  const undoCommand = useProjectCommand(undoMappings);
+  const rollBackCommand = useProjectCommand(rollBackMappings);
+
+  function reportResult(cables: Cables, outcome: string, onUndo?: () => void): void {
+    playHaptics('success');
+    showToast({
+      message: `${formatSubject(cables)} ${outcome}`,
+      action: onUndo && { label: 'Undo', onPress: onUndo },
+    });
+    onChanged?.(cables);
+  }
+
+  function undoLastAction(mappings: Cables): void {
+    const isMoveUndone = mappings.every(({ state }) => state === 'moved');
+    guardWrite(undoCommand.execute({ mappings }), () => {
+      if (isMoveUndone) reportResult(applyState(mappings, 'mapped'), 'no longer marked moved');
+      else reportResult(applyState(mappings, 'moved'), 'waiting for a check again');
+    });
+  }
+
+  function reportUndoableResult(cables: Cables, outcome: string): void {
+    reportResult(cables, outcome, () => undoLastAction(cables));
+  }
+
+  function reportRollback(cables: Cables): void {
+    reportResult(applyState(cables, 'rolled_back'), 'rolled back');
+  }
+
+  async function promptRollBack(mappings: Cables, initialReason?: string): Promise<string | null> {
+    const enteredReason = await dialogs.promptText({
+      title: `Roll back ${formatSubject(mappings)}?`,
+      message: `Plug ${mappings.length === 1 ? 'the' : 'each'} cable back into its port on the current switch. The report lists the reason.`,
+      fieldLabel: 'Reason',
+      initialValue: initialReason,
+      suggestions: ROLLBACK_REASONS,
+      schema: reasonSchema,
+      confirmLabel: 'Roll back',
+      isDestructive: true,
+      onSubmit: (reason) => rollBackCommand.execute({ mappings, reason }),
+    });
+    if (enteredReason !== null) reportRollback(mappings);
+    return enteredReason;
+  }
+
+  return {
+    isGuarded,
+    undoLastAction,
+    promptRollBack,
+    markMoved: (mappings) =>
+      guardWrite(moveCommand.execute({ mappings }), () =>
+        reportUndoableResult(applyState(mappings, 'moved'), 'moved'),
+      ),
+    passCheck: (mappings) =>
+      guardWrite(verifyCommand.execute({ mappings, isPassed: true }), () =>
+        reportUndoableResult(applyState(mappings, 'verified'), 'verified'),
+      ),
+    failCheck: (mappings) =>
+      guardWrite(verifyCommand.execute({ mappings, isPassed: false }), () =>
+        reportUndoableResult(applyState(mappings, 'failed'), 'marked failed'),
+      ),
+    retestLink: (mappings) =>
+      guardWrite(retestCommand.execute({ mappings }), () =>
+        reportResult(applyState(mappings, 'moved'), 'ready to check again'),
+      ),
+    retryMove: (mappings) =>
+      guardWrite(retryCommand.execute({ mappings }), () =>
+        reportResult(applyState(mappings, 'mapped'), 'ready to move again'),
+      ),
+    rollBack: (mappings, reason) =>
+      guardWrite(rollBackCommand.execute({ mappings, reason }), () => reportRollback(mappings)),
+  };
+}

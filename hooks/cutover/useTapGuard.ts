@@ -1,0 +1,44 @@
+import { useEffect, useState } from 'react';
+
+import { useHaptics } from '@/hooks/useHaptics';
+import { useShowError } from '@/hooks/useShowError';
+import { CanceledError } from '@/lib/errors';
+
+const TAP_GUARD_DURATION_MS = 400;
+
+interface TapGuard {
+  /** Disable the controls while this is true. */
+  isGuarded: boolean;
+  /** Guards while `write` is pending and for 400 ms after `onSuccess`. Shows a failure. */
+  guardWrite: (write: Promise<unknown>, onSuccess: () => void) => void;
+}
+
+/** Keeps the second tap of a double tap from acting on whatever replaced the first tap's target. */
+export function useTapGuard(): TapGuard {
+  const playHaptics = useHaptics();
+  const showError = useShowError();
+  const [phase, setPhase] = useState<'idle' | 'writing' | 'written'>('idle');
+
+  useEffect(() => {
+    if (phase !== 'written') return;
+    const timer = setTimeout(() => setPhase('idle'), TAP_GUARD_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [phase]);
+
+  function guardWrite(write: Promise<unknown>, onSuccess: () => void): void {
+    setPhase('writing');
+    write.then(
+      () => {
+        setPhase('written');
+        onSuccess();
+      },
+      (error: unknown) => {
+        setPhase('idle');
+        if (!(error instanceof CanceledError)) playHaptics('error');
+        showError(error);
+      },
+    );
+  }
+
+  return { isGuarded: phase !== 'idle', guardWrite };
+}
