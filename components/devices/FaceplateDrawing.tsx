@@ -1,0 +1,142 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import Svg, { Path, Rect, Text } from 'react-native-svg';
+
+import { Touchable } from '@/components/ui/Touchable';
+import { MAPPING_STATE_APPEARANCE } from '@/constants/appearance';
+import { DARK_PALETTE } from '@/constants/palette';
+import { MONOSPACE_FONT_FAMILY } from '@/constants/typography';
+import {
+  getSocketPath,
+  getSocketText,
+  SOCKET_SIZE,
+  type FaceplateSection,
+  type FaceplateSocket,
+} from '@/lib/rules/faceplateGeometry';
+import { groupBy } from '@/lib/rules/groupBy';
+import type { PortStatus } from '@/types/portStatus';
+
+/** Room around the sockets for the marker. */
+const MARGIN = 3;
+const MARKER_OUTSET = 1.5;
+const MAX_SCALE = 1.3;
+
+export type FaceplatePort = Pick<PortStatus, 'id' | 'label' | 'isUplink' | 'state'>;
+
+export interface FaceplateOptions<Item> {
+  markedPortId?: string | null;
+  /** Fades every port but the marked one. */
+  isDimmed?: boolean;
+  /** A shortcut only: sockets are under 44 pt, so the screen also offers a list or a port grid. */
+  onPortPress?: (port: Item) => void;
+}
+
+interface FaceplateDrawingProps<Item> extends FaceplateOptions<Item> {
+  section: FaceplateSection<Item>;
+  /** The width of the widest section in the panel, so that all have one scale. */
+  contentWidth: number;
+}
+
+/** One section of a faceplate, scaled to the available width. */
+export function FaceplateDrawing<Item extends FaceplatePort>({
+  section,
+  contentWidth,
+  markedPortId,
+  isDimmed,
+  onPortPress,
+}: FaceplateDrawingProps<Item>): ReactElement {
+  const width = contentWidth + 2 * MARGIN;
+  const height = section.height + 2 * MARGIN;
+  const markedSocket = section.sockets.find(({ port }) => port && port.id === markedPortId);
+
+  function isFilled(socket: FaceplateSocket<Item>): boolean {
+    if (isDimmed) return socket === markedSocket;
+    return socket.port !== null && socket.port.state !== 'unmapped';
+  }
+
+  function getTouchArea({ x, y }: FaceplateSocket<Item>): ViewStyle {
+    return {
+      left: `${((x + MARGIN) * 100) / width}%`,
+      top: `${((y + MARGIN) * 100) / height}%`,
+      width: `${(SOCKET_SIZE * 100) / width}%`,
+      height: `${(SOCKET_SIZE * 100) / height}%`,
+    };
+  }
+
+  // Each SVG element is a native view, so sockets that look alike share one path.
+  const socketGroups = groupBy(
+    section.sockets,
+    (socket) => `${socket.port?.state}/${isFilled(socket)}`,
+  );
+
+  return (
+    <View style={{ maxWidth: width * MAX_SCALE }}>
+      <View style={{ aspectRatio: width / height }}>
+        <Svg width="100%" height="100%" viewBox={`${-MARGIN} ${-MARGIN} ${width} ${height}`}>
+          {Array.from(socketGroups, ([key, sockets]) => {
+            const { port } = sockets[0];
+            const color = DARK_PALETTE[MAPPING_STATE_APPEARANCE[port?.state ?? 'unmapped'].tone];
+            return (
+              <Path
+                key={key}
+                d={sockets.map(getSocketPath).join('')}
+                fill={port ? color : 'none'}
+                fillOpacity={isFilled(sockets[0]) ? 1 : 0.2}
+                stroke={isFilled(sockets[0]) ? 'none' : color}
+                strokeOpacity={port ? 0.45 : 0.2}
+              />
+            );
+          })}
+          {section.sockets.map((socket) => {
+            const { text, ...textLayout } = getSocketText(socket);
+            return (
+              socket.port && (
+                <Text
+                  key={socket.port.id}
+                  {...textLayout}
+                  textAnchor="middle"
+                  fontFamily={MONOSPACE_FONT_FAMILY}
+                  fontWeight="bold"
+                  fill={isFilled(socket) ? DARK_PALETTE.onAccent : DARK_PALETTE.text}
+                  fillOpacity={isFilled(socket) ? 1 : 0.85}
+                >
+                  {text}
+                </Text>
+              )
+            );
+          })}
+          {markedSocket && (
+            <Rect
+              x={markedSocket.x - MARKER_OUTSET}
+              y={markedSocket.y - MARKER_OUTSET}
+              width={SOCKET_SIZE + 2 * MARKER_OUTSET}
+              height={SOCKET_SIZE + 2 * MARKER_OUTSET}
+              rx={3}
+              fill="none"
+              stroke={DARK_PALETTE.text}
+              strokeWidth={2.2}
+            />
+          )}
+        </Svg>
+        {onPortPress &&
+          section.sockets.map((socket) => {
+            const { port } = socket;
+            return (
+              port && (
+                <Touchable
+                  key={port.id}
+                  aria-hidden
+                  accessible={false}
+                  tabIndex={-1}
+                  onPress={() => onPortPress(port)}
+                  style={[styles.touchArea, getTouchArea(socket)]}
+                />
+              )
+            );
+          })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ touchArea: { position: 'absolute' } });

@@ -1,0 +1,52 @@
+import { belongsToProject } from '@/lib/database/predicates';
+import type { Database } from '@/lib/database/schema';
+import { requireRecord } from '@/lib/errors';
+import type { Device, Port } from '@/types/entities';
+
+export interface DeviceWithPorts {
+  device: Device;
+  /** In natural order. */
+  ports: Port[];
+}
+
+/** Lists devices in natural order of their names. */
+export function listDevices(
+  database: Database,
+  projectId: string,
+  { type, role }: Partial<Pick<Device, 'type' | 'role'>> = {},
+): Promise<Device[]> {
+  let query = database.selectFrom('devices').selectAll().where('projectId', '=', projectId);
+  if (type) query = query.where('type', '=', type);
+  if (role) query = query.where('role', '=', role);
+  return query.orderBy('sortKey').orderBy('id').execute();
+}
+
+export async function getDevice(
+  database: Database,
+  projectId: string,
+  deviceId: string,
+): Promise<Device> {
+  const device = await database
+    .selectFrom('devices')
+    .selectAll()
+    .where('id', '=', deviceId)
+    .where(belongsToProject('devices', projectId))
+    .executeTakeFirst();
+  return requireRecord(device, 'device');
+}
+
+export async function getDeviceWithPorts(
+  database: Database,
+  projectId: string,
+  deviceId: string,
+): Promise<DeviceWithPorts> {
+  const device = await getDevice(database, projectId, deviceId);
+  const ports = await database
+    .selectFrom('ports')
+    .selectAll()
+    .where('deviceId', '=', deviceId)
+    .where(belongsToProject('ports', projectId))
+    .orderBy('sortKey')
+    .execute();
+  return { device, ports };
+}
