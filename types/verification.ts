@@ -4,8 +4,9 @@ import type { SwitchOutput } from './switchOutput';
 
 /** A mapping with what is known of its source before the move. Port keys are normalized labels. */
 export interface PlannedMapping
-  extends MappingEnds, Pick<Mapping, 'id' | 'state' | 'verdict' | 'verdictEvidence'> {
-  sourceDeviceId: string;
+  extends
+    MappingEnds,
+    Pick<Mapping, 'id' | 'destPortId' | 'state' | 'verdict' | 'verdictEvidence'> {
   sourcePortKey: string;
   destDeviceId: string | null;
   destPortKey: string | null;

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/ui/Card';
+import { useProjectQuery } from '@/hooks/useProjectQuery';
+import { formatDateTime } from '@/lib/format/dates';
+import { joinSummary } from '@/lib/format/recordLabels';
+import { findStoredVerdict } from '@/lib/queries/verification';
+import { parseEvidence } from '@/lib/rules/verdictEvidence';
+
+import { VerdictSummary } from './VerdictSummary';
+
+/** The last verdict applied to a mapping. Renders nothing without one. */
+export function MappingEvidence({ mappingId }: { mappingId: string }): ReactElement | null {
+  const { data: mapping } = useProjectQuery(['storedVerdict', mappingId], (database, projectId) =>
+    findStoredVerdict(database, projectId, mappingId),
+  );
+  if (!mapping?.verdict) return null;
+
+  const checkedAt = mapping.verdictAt && formatDateTime(mapping.verdictAt);
+  return (
+    <Card title={joinSummary(['Switch check', checkedAt])} layout="padded">
+      <VerdictSummary
+        state={mapping.state}
+        verdict={mapping.verdict}
+        evidence={parseEvidence(mapping.verdictEvidence)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,146 @@
+import { updateRows } from '@/lib/database/bulkWrites';
+import { belongsToProject, isInList } from '@/lib/database/predicates';
+import { AppError } from '@/lib/errors';
+import { formatCount, formatNumber } from '@/lib/format/numbers';
+import { formatMappingEnds } from '@/lib/format/recordLabels';
+import { groupBy } from '@/lib/rules/groupBy';
+import { getStateAfterActions, type MappingAction } from '@/lib/rules/mappingTransitions';
+import { describeVerdict } from '@/lib/rules/verdictEvidence';
+import {
+  getVerdictActions,
+  getVerdictOutcome,
+  isVerdictApplicable,
+  PASS_ACTIONS_BY_STATE,
+} from '@/lib/rules/verification/verdictOutcomes';
+import type { AuditRecord } from '@/types/audit';
+import type { MappingState } from '@/types/entities';
+import type { VerdictResult } from '@/types/verification';
+
+import type { CommandScope, ProjectContext } from './context';
+import { runProjectCommand } from './runProjectCommand';
+import { transitionMappings, type ExpectedMapping } from './transitionMappings';
+
+const RETEST_ROLLBACK = { kind: 'correction', reason: 'Retested from switch output' } as const;
+
+export interface AppliedVerdictCounts {
+  verifiedCount: number;
+  failedCount: number;
+  /** Mappings that kept their state and got new evidence. */
+  recordedCount: number;
+}
+
+async function requireUnchangedStates(
+  { transaction, project }: CommandScope,
+  mappings: readonly ExpectedMapping[],
+): Promise<void> {
+  const stateById = new Map(mappings.map(({ id, state }) => [id, state]));
+  const rows = await transaction
+    .selectFrom('mappings')
+    .select(['id', 'state'])
+    .where(belongsToProject('mappings', project.id))
+    .where(isInList('id', [...stateById.keys()]))
+    .execute();
+  if (rows.length < stateById.size || rows.some(({ id, state }) => state !== stateById.get(id))) {
+    throw new AppError('invalid_state', 'A cable changed during the check. Apply it again.');
+  }
+}
+
+function createAuditRecord(
+  { mapping, verdict, evidence }: VerdictResult,
+  actions: readonly MappingAction[] | undefined,
+): AuditRecord {
+  const { id, state } = mapping;
+  const label = formatMappingEnds(mapping);
+  const finding = describeVerdict(verdict, evidence);
+  if (!actions) return { entity: 'mapping', id, label, after: { verdict, evidence: finding } };
+  const after = { state: getStateAfterActions(state, actions), verdict, evidence: finding };
+  return { entity: 'mapping', id, label, before: { state }, after };
+}
+
+/** Makes the transition that `getActions` gives each result, if any, and stores its evidence. */
+async function saveVerdicts(
+  scope: CommandScope,
+  results: readonly VerdictResult[],
+  getActions: (result: VerdictResult) => readonly MappingAction[] | undefined,
+): Promise<AuditRecord[]> {
+  for (const [actions, group] of groupBy(results, getActions)) {
+    const mappings = group.map((result) => result.mapping);
+    if (actions) await transitionMappings(scope, { mappings, actions, rollback: RETEST_ROLLBACK });
+    else await requireUnchangedStates(scope, mappings);
+  }
+  // After the transitions, because a retest clears the stored verdict.
+  const rows = results.map(({ mapping, verdict, evidence }) => ({
+    id: mapping.id,
+    verdict,
+    verdictEvidence: JSON.stringify(evidence),
+    verdictAt: scope.now,
+  }));
+  await updateRows(scope.transaction, 'mappings', scope.project.id, rows);
+  return results.map((result) => createAuditRecord(result, getActions(result)));
+}
+
+/** "57 verified, 6 failed, 5 with evidence only" */
+export function formatAppliedCounts(counts: AppliedVerdictCounts): string {
+  const parts = [
+    [counts.verifiedCount, 'verified'],
+    [counts.failedCount, 'failed'],
+    [counts.recordedCount, 'with evidence only'],
+  ] as const;
+  return parts
+    .filter(([count]) => count > 0)
+    .map(([count, label]) => `${formatNumber(count)} ${label}`)
+    .join(', ');
+}
+
+function formatSwitchNames(results: readonly VerdictResult[]): string {
+  const names = new Set(results.map((result) => result.mapping.destDeviceName));
+  return names.size > 2 ? `${names.size} switches` : [...names].join(' and ');
+}
+
+/** Verifies the passed mappings, fails the faulty ones and stores the evidence of all moved ones. */
+export function applyVerdicts(
+  context: ProjectContext,
+  input: { results: readonly VerdictResult[] },
+): Promise<AppliedVerdictCounts> {
+  return runProjectCommand(context, async (scope) => {
+    const results = input.results.filter(isVerdictApplicable);
+    const records = await saveVerdicts(scope, results, getVerdictActions);
+
+    const countRecords = (state?: MappingState): number =>
+      records.filter((record) => record.after?.state === state).length;
+    const counts = {
+      verifiedCount: countRecords('verified'),
+      failedCount: countRecords('failed'),
+      recordedCount: countRecords(undefined),
+    };
+    if (records.length === 0) return { result: counts, audit: null };
+    const summary = `Checked ${formatSwitchNames(results)} from switch output: ${formatAppliedCounts(counts)}`;
+    const entityId = scope.project.id;
+    return {
+      result: counts,
+      audit: { entity: 'mapping', entityId, action: 'apply_verdicts', summary, records },
+    };
+  });
+}
+
+/** Verifies, on a person's word, mappings that the output left undecided. Returns their count. */
+export function passUndecidedMappings(
+  context: ProjectContext,
+  input: { results: readonly VerdictResult[] },
+): Promise<number> {
+  return runProjectCommand(context, async (scope) => {
+    const results = input.results.filter((result) => getVerdictOutcome(result) === 'undecided');
+    if (results.length === 0) return { result: 0, audit: null };
+    const records = await saveVerdicts(
+      scope,
+      results,
+      ({ mapping }) => PASS_ACTIONS_BY_STATE[mapping.state],
+    );
+    const summary = `Passed ${formatCount(records.length, 'cable')} that the output of ${formatSwitchNames(results)} left undecided`;
+    const entityId = scope.project.id;
+    return {
+      result: records.length,
+      audit: { entity: 'mapping', entityId, action: 'verify_pass', summary, records },
+    };
+  });
+}
