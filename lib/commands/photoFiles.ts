@@ -4,7 +4,7 @@ import { insertRows } from '@/lib/database/bulkWrites';
 import { AppError } from '@/lib/errors';
 import { decodeBase64, isCompleteJpeg } from '@/lib/rules/jpegBytes';
 import { getPhotoPath } from '@/lib/rules/photoPaths';
-import { createFileWriteError } from '@/lib/services/fileStore';
+import { createPhotoWriteError } from '@/lib/services/fileStore';
 import type { ImageEncoder, JpegOptions } from '@/lib/services/imageEncoder';
 import type { Photo, PhotoOwner } from '@/types/entities';
 
@@ -24,7 +24,7 @@ async function writePhotoFile(context: PhotoContext, uri: string): Promise<Photo
   const { base64, width, height } = await context.imageEncoder.encodeJpeg(uri, PHOTO_JPEG_OPTIONS);
   const bytes = decodeBase64(base64);
   if (!isCompleteJpeg(bytes)) {
-    throw createFileWriteError(new Error(`JPEG is truncated at ${bytes.length} bytes`));
+    throw createPhotoWriteError(new Error(`JPEG is truncated at ${bytes.length} bytes`));
   }
   const id = context.crypto.createId();
   const filePath = getPhotoPath(context.projectId, id);
@@ -50,8 +50,7 @@ export async function runPhotoCommand<Result>(
     // A file that cannot be deleted here is removed at the next startup.
     await Promise.allSettled(files.map((file) => context.fileStore.deleteFile(file.filePath)));
     const isStorageFull = error instanceof AppError && error.errorCode === 'storage_full';
-    if (!isStorageFull || uris.length === 0) throw error;
-    throw new AppError('storage_full', 'Not enough space; photo not saved', { cause: error });
+    throw isStorageFull && uris.length > 0 ? createPhotoWriteError(error) : error;
   }
 }
 

@@ -23,7 +23,7 @@ export interface FileStore {
   deleteDirectory(directoryPath: string): Promise<void>;
   /** Writes a temporary file one chunk at a time. */
   writeExportFile(fileName: string, chunks: ByteChunks): Promise<ExportFile>;
-  /** Deletes exports and the copies that pickers left in the cache. */
+  /** Deletes exports and the copies that pickers left in the cache, except recently picked images. */
   deleteTemporaryFiles(): Promise<void>;
 }
 
@@ -34,4 +34,8 @@ export function createFileWriteError(cause?: unknown): AppError {
     'Not enough space; file not saved. Free some space and try again.',
     { cause },
   );
+}
+
+export function createPhotoWriteError(cause: unknown): AppError {
+  return new AppError('storage_full', 'Not enough space; photo not saved', { cause });
 }

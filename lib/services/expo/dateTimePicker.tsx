@@ -17,6 +17,7 @@ function AndroidDateTimePicker({ initialValue, onChange, onClose }: DateTimePick
           onClose();
         },
         onDismiss: onClose,
+        onError: onClose,
       });
     }
 
@@ -25,6 +26,7 @@ function AndroidDateTimePicker({ initialValue, onChange, onClose }: DateTimePick
       value: initialValue,
       onValueChange: (_event, date) => openTimeDialog(date),
       onDismiss: onClose,
+      onError: onClose,
     });
   });
   useEffect(() => openDialogs(), []);

@@ -6,5 +6,6 @@ export const EXPORT_DIRECTORY_NAME = 'exports';
 export function locateExportFile(fileName: string): File {
   const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
   directory.create({ idempotent: true });
-  return new File(directory, fileName);
+  // Joining path segments leaves `[` and `]` unescaped, and Android's URI parser rejects them.
+  return new File(`${directory.uri}/${encodeURIComponent(fileName)}`);
 }

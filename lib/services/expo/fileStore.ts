@@ -1,6 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
-
-import { AppError } from '@/lib/errors';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import { createFileWriteError, type ByteChunks, type FileStore } from '../fileStore';
 import { EXPORT_DIRECTORY_NAME, locateExportFile } from './exportDirectory';
@@ -10,9 +8,10 @@ const TEMPORARY_DIRECTORY_NAMES = [
   EXPORT_DIRECTORY_NAME,
   'DocumentPicker',
   'ImageManipulator',
-  'ImagePicker',
   'Print',
 ];
+const PICKED_IMAGE_DIRECTORY_NAME = 'ImagePicker';
+const PICKED_IMAGE_MAX_AGE_MS = 24 * 60 * 60 * 1000;
 
 function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) entry.delete();
@@ -27,28 +26,58 @@ function listFilePaths(directoryPath: string): string[] {
   });
 }
 
-async function writeChunks(locateFile: () => File, chunks: ByteChunks): Promise<File> {
-  let file: File | undefined;
+/** Keeps recent images, which photo recovery needs after Android stopped the app. */
+function deleteExpiredPickedImages(): void {
+  const directory = new Directory(Paths.cache, PICKED_IMAGE_DIRECTORY_NAME);
+  if (!directory.exists) return;
+  const cutoffMs = Date.now() - PICKED_IMAGE_MAX_AGE_MS;
+  for (const entry of directory.list()) {
+    if (entry instanceof File && (entry.lastModified ?? 0) < cutoffMs) entry.delete();
+  }
+}
+
+async function runWriteOperation<Result>(
+  operation: () => Result | Promise<Result>,
+): Promise<Result> {
   try {
-    file = locateFile();
-    file.create({ intermediates: true, overwrite: true });
-    let byteCount = 0;
-    for await (const chunk of chunks) {
-      await file.write(chunk, { append: true });
-      byteCount += chunk.length;
-    }
-    if (file.size !== byteCount) throw new Error(`Wrote ${file.size} of ${byteCount} bytes`);
-    return file;
+    return await operation();
   } catch (error) {
-    if (file) deleteIfExists(file);
-    throw error instanceof AppError ? error : createFileWriteError(error);
+    throw createFileWriteError(error);
+  }
+}
+
+/**
+ * Writes through a handle, because on iOS `File.write` with `append` raises an uncatchable
+ * exception on a full disk. An error thrown by `chunks` itself is passed on unchanged.
+ */
+async function writeChunks(file: File, chunks: ByteChunks): Promise<void> {
+  try {
+    const handle = await runWriteOperation(() => {
+      file.create({ intermediates: true, overwrite: true });
+      return file.open(FileMode.WriteOnly);
+    });
+    let byteCount = 0;
+    try {
+      for await (const chunk of chunks) {
+        await runWriteOperation(() => handle.writeBytes(chunk));
+        byteCount += chunk.length;
+      }
+    } finally {
+      await runWriteOperation(() => handle.close());
+    }
+    if (file.size !== byteCount) {
+      throw createFileWriteError(new Error(`Wrote ${file.size} of ${byteCount} bytes`));
+    }
+  } catch (error) {
+    deleteIfExists(file);
+    throw error;
   }
 }
 
 export function createExpoFileStore(): FileStore {
   return {
     async writeFile(path, bytes) {
-      await writeChunks(() => new File(Paths.document, path), [bytes]);
+      await writeChunks(new File(Paths.document, path), [bytes]);
     },
     async readFile(path) {
       const file = new File(Paths.document, path);
@@ -68,12 +97,15 @@ export function createExpoFileStore(): FileStore {
       deleteIfExists(new Directory(Paths.document, directoryPath));
     },
     async writeExportFile(fileName, chunks) {
-      const file = await writeChunks(() => locateExportFile(fileName), chunks);
+      const file = await runWriteOperation(() => locateExportFile(fileName));
+      await writeChunks(file, chunks);
       return { uri: file.uri, fileName };
     },
     async deleteTemporaryFiles() {
-      for (const name of TEMPORARY_DIRECTORY_NAMES)
+      for (const name of TEMPORARY_DIRECTORY_NAMES) {
         deleteIfExists(new Directory(Paths.cache, name));
+      }
+      deleteExpiredPickedImages();
     },
   };
 }

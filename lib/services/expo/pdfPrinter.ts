@@ -6,21 +6,31 @@ import { AppError } from '@/lib/errors';
 import type { ExportFile } from '../fileStore';
 import type { PdfPrinter, PrintJob } from '../pdfPrinter';
 import { locateExportFile } from './exportDirectory';
+import { getNativeErrorCode } from './nativeErrors';
 
 const PRINT_TIMEOUT_MS = 180_000;
 const PDF_MIME_TYPE = 'application/pdf';
 
 async function printToExportFile(job: PrintJob): Promise<ExportFile> {
-  const { uri } = await printToFileAsync({
-    html: job.html,
-    width: job.pageWidthPt,
-    height: job.pageHeightPt,
-    // Android's WebView otherwise applies the system font scale, which overflows the pages.
-    textZoom: 100,
-  });
-  const destination = locateExportFile(job.fileName);
-  await new File(uri).move(destination, { overwrite: true });
-  return { uri: destination.uri, fileName: job.fileName };
+  try {
+    const { uri } = await printToFileAsync({
+      html: job.html,
+      width: job.pageWidthPt,
+      height: job.pageHeightPt,
+      // Android's WebView otherwise applies the system font scale, which overflows the pages.
+      textZoom: 100,
+    });
+    const destination = locateExportFile(job.fileName);
+    await new File(uri).move(destination, { overwrite: true });
+    return { uri: destination.uri, fileName: job.fileName };
+  } catch (cause) {
+    // The native errors do not distinguish a full disk from a failed render.
+    throw new AppError(
+      'storage_full',
+      'The PDF could not be created. Check that the device has free space, then try again.',
+      { cause },
+    );
+  }
 }
 
 /** A WebView that runs out of memory never reports back. */
@@ -33,6 +43,15 @@ function printWithTimeout(job: PrintJob): Promise<ExportFile> {
       .finally(() => clearTimeout(timer))
       .then(resolve, reject);
   });
+}
+
+async function showPrintDialog(uri: string): Promise<void> {
+  try {
+    await printAsync({ uri });
+  } catch (error) {
+    // iOS rejects when the user closes the dialog without printing.
+    if (getNativeErrorCode(error) !== 'ERR_PRINT_INCOMPLETE') throw error;
+  }
 }
 
 export function createExpoPdfPrinter(): PdfPrinter {
@@ -49,7 +68,7 @@ export function createExpoPdfPrinter(): PdfPrinter {
       if (await file.canPreview({ mimeType: PDF_MIME_TYPE })) {
         await file.preview({ title: fileName, mimeType: PDF_MIME_TYPE });
       } else {
-        await printAsync({ uri });
+        await showPrintDialog(uri);
       }
     },
   };
