@@ -3,8 +3,8 @@
  * size in px that fits the sheet in both; a block sized in mm doubles the page count in WebKit.
  */
 export const PAPER_FORMATS = {
-  a4: { label: 'A4', widthPt: 595, heightPt: 842, widthPx: 736, heightPx: 1030 },
-  letter: { label: 'Letter', widthPt: 612, heightPt: 792, widthPx: 757, heightPx: 968 },
+  a4: { widthPt: 595, heightPt: 842, widthPx: 736, heightPx: 1030 },
+  letter: { widthPt: 612, heightPt: 792, widthPx: 757, heightPx: 968 },
 } as const;
 
 /** The width between the margins in px, on either paper. */

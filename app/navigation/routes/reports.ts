@@ -1,4 +1,5 @@
+import { ReportsScreen } from '@/app/screens/reports/ReportsScreen';
 import type { ScreenComponents } from '@/types/navigation';
 import type { ReportRoutes } from '@/types/routes/reports';
 
-export const REPORT_SCREENS: ScreenComponents<ReportRoutes> = {};
+export const REPORT_SCREENS: ScreenComponents<ReportRoutes> = { Reports: ReportsScreen };

@@ -25,6 +25,8 @@ export interface ContentsEntry {
 export interface PrintDocument {
   /** Printed at the top of every page. */
   headerText: string;
+  /** CSS for the classes that only this document uses. */
+  styleRules?: string;
   blocks: Iterable<Block>;
   /**
    * Lays out what precedes `blocks`; each part starts a page. The heights must not depend on the
@@ -98,7 +100,7 @@ export async function renderDocument(
 <head>
 <meta charset="utf-8">
 <title>${escapeHtml(projectName)}</title>
-<style>${renderStyleSheet(paperSize)}</style>
+<style>${renderStyleSheet(paperSize)}${document.styleRules ?? ''}</style>
 </head>
 <body>${pageElements.join('')}</body>
 </html>`;

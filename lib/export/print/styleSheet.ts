@@ -68,11 +68,5 @@ h2 p { margin-right: 12px; }
 .tableHeader, .highlighted { background: ${panel}; }
 .tableHeader + .row { border-top-color: ${outline}; }
 .numeric p { text-align: right; }
-.first:not(.tableHeader) > .tickBox::before {
-  content: "";
-  display: block;
-  width: 12px;
-  height: 12px;
-  border: 1px solid ${text};
-}`;
+.row:not(.tableHeader) > .tickBox p { width: 14px; text-align: center; outline: 1px solid ${text}; }`;
 }

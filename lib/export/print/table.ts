@@ -21,7 +21,7 @@ export interface TableColumn {
   title?: string;
   /** In px. The one column without a width takes what the others leave. */
   width?: number;
-  /** `numeric` aligns right; `tickBox` draws an empty box in each row. */
+  /** `numeric` aligns right; `tickBox` draws a box around the cell's one character. */
   kind?: 'numeric' | 'tickBox';
 }
 

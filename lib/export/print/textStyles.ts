@@ -12,6 +12,7 @@ export interface PrintTextStyle {
 }
 
 const STYLES = {
+  overline: { fontSize: 11, lineHeight: 26, letterSpacing: 1, isBold: true, isUppercase: true },
   title: { fontSize: 34, lineHeight: 42, isBold: true },
   subtitle: { fontSize: 16, lineHeight: 24, tone: 'secondaryText' },
   figure: { fontSize: 28, lineHeight: 36, isBold: true },

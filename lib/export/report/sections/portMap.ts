@@ -1,0 +1,67 @@
+import { MAPPING_STATE_APPEARANCE } from '@/constants/appearance';
+import { MAPPING_STATE_LABELS } from '@/constants/labels';
+import { formatPanelPort, isProblemState, type WithCablePath } from '@/lib/export/print/cableText';
+import type { Block } from '@/lib/export/print/paginate';
+import { layOutTable, type TableColumn, type TableRow } from '@/lib/export/print/table';
+import { layOutIntroduction, layOutParagraph } from '@/lib/export/print/textBlocks';
+import { styleText, type StyledText } from '@/lib/export/print/textLines';
+import { formatCount, formatNumber } from '@/lib/format/numbers';
+import {
+  formatMappingDestination,
+  formatMappingSource,
+  joinSummary,
+} from '@/lib/format/recordLabels';
+import { formatSpeed } from '@/lib/rules/speeds';
+import { formatVlan } from '@/lib/rules/vlans';
+import type { MappingRow } from '@/types/mappingRow';
+
+const COLUMNS: TableColumn[] = [
+  { title: 'Source', width: 158 },
+  { title: 'Destination', width: 158 },
+  { title: 'Connects to' },
+  { title: 'VLAN', width: 56 },
+  { title: 'Speed', width: 48 },
+  { title: 'State', width: 92 },
+];
+
+export function styleMappingState({
+  state,
+  isExcluded,
+}: Pick<MappingRow, 'state' | 'isExcluded'>): StyledText | null {
+  const label = isExcluded ? 'Not moving' : MAPPING_STATE_LABELS[state];
+  const styleName = state === 'unmapped' ? 'body' : 'strong';
+  return styleText(styleName, label, MAPPING_STATE_APPEARANCE[state].tone);
+}
+
+function createRow(mapping: WithCablePath<MappingRow>): TableRow {
+  const { endpointName, description, vlan, speed } = mapping;
+  const title = endpointName ?? description;
+  return {
+    cells: [
+      [styleText('code', formatMappingSource(mapping))],
+      [styleText('code', formatMappingDestination(mapping))],
+      [
+        styleText('body', title),
+        styleText('secondary', description !== title && description),
+        styleText('secondary', joinSummary([mapping.cableLabel, formatPanelPort(mapping)])),
+      ],
+      [styleText('body', vlan && formatVlan(vlan))],
+      [styleText('body', speed && formatSpeed(speed))],
+      [styleMappingState(mapping)],
+    ],
+    details: [styleText('secondary', mapping.note)],
+    isHighlighted: isProblemState(mapping.state),
+  };
+}
+
+export function* layOutPortMap(mappings: readonly WithCablePath<MappingRow>[]): Generator<Block> {
+  if (mappings.length === 0) {
+    yield layOutParagraph('The project has no ports on a current switch.');
+    return;
+  }
+  const mappedCount = mappings.filter((mapping) => mapping.destPortId !== null).length;
+  yield layOutIntroduction(
+    `${formatCount(mappings.length, 'port')} on the current switches, ${formatNumber(mappedCount)} with a destination. VLAN and speed are those of the source port.`,
+  );
+  yield* layOutTable(COLUMNS, mappings, createRow);
+}

@@ -1,0 +1,76 @@
+import { describeDeviceKind } from '@/lib/export/print/deviceText';
+import type { Block } from '@/lib/export/print/paginate';
+import { layOutTable, type TableColumn, type TableRow } from '@/lib/export/print/table';
+import { layOutParagraph, layOutSubheading } from '@/lib/export/print/textBlocks';
+import { styleText } from '@/lib/export/print/textLines';
+import { formatCount, formatNumber } from '@/lib/format/numbers';
+import { formatDeviceLocation } from '@/lib/rules/deviceLocation';
+import { calculateProgressPercent, type MappingCounts } from '@/lib/rules/progress';
+import { DEVICE_ROLES, type Device, type DeviceRole } from '@/types/entities';
+import type { PortStatus } from '@/types/portStatus';
+
+import { layOutFaceplates } from './faceplates';
+import { layOutRackElevations } from './rackElevations';
+
+const COLUMNS: TableColumn[] = [
+  { title: 'Device' },
+  { title: 'Type', width: 98 },
+  { title: 'Model', width: 146 },
+  { title: 'Position', width: 106 },
+  { title: 'Asset tag', width: 100 },
+  { title: 'Ports', width: 48, kind: 'numeric' },
+];
+
+export interface SummaryData {
+  mappingCounts: MappingCounts;
+  /** The devices for which `isRackEquipment` holds. */
+  equipment: readonly Device[];
+  ports: readonly PortStatus[];
+}
+
+/** Endpoints outside a rack appear in the port map instead. */
+export function isRackEquipment(device: Device): boolean {
+  return device.type !== 'endpoint' || device.uPosition !== null;
+}
+
+function describeScope({ mappingCounts, equipment }: SummaryData): string {
+  function formatSwitchCount(role: DeviceRole): string {
+    const switchCount = equipment.filter((device) => device.role === role).length;
+    return formatCount(switchCount, `${role} switch`, `${role} switches`);
+  }
+
+  const { withDestination, verified, excluded, unmapped } = mappingCounts;
+  if (withDestination === 0) return 'No port has been given a destination.';
+  const sentences = [
+    `This migration moves ${formatCount(withDestination, 'cable')} from ${formatSwitchCount('current')} to ${formatSwitchCount('target')}.`,
+    `${formatCount(verified, 'cable is', 'cables are')} verified (${calculateProgressPercent(mappingCounts)}%).`,
+    excluded > 0 && `${formatCount(excluded, 'port is', 'ports are')} marked Not moving.`,
+    unmapped > excluded && `${formatCount(unmapped - excluded, 'port is', 'ports are')} unmapped.`,
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
+function createRow(device: Device): TableRow {
+  return {
+    cells: [
+      [styleText('code', device.name)],
+      [styleText('body', describeDeviceKind(device))],
+      [styleText('body', device.model)],
+      [styleText('body', formatDeviceLocation(device))],
+      [styleText('code', device.assetTag)],
+      [styleText('body', formatNumber(device.portCount))],
+    ],
+  };
+}
+
+export function* layOutSummary(data: SummaryData): Generator<Block> {
+  const devices = DEVICE_ROLES.flatMap((role) =>
+    data.equipment.filter((device) => device.role === role),
+  );
+  const switches = devices.filter((device) => device.type === 'switch');
+  yield layOutParagraph(describeScope(data));
+  if (devices.length > 0) yield layOutSubheading('Equipment');
+  yield* layOutTable(COLUMNS, devices, createRow);
+  yield* layOutRackElevations(devices, data.ports);
+  yield* layOutFaceplates(switches, data.ports);
+}
