@@ -91,3 +91,11 @@ export function isLogicalInterface(label: string): boolean {
   const isSubinterface = prefix !== '' && PREFIX_RANK_BY_KEY.has(prefix) && /^\.\d+$/.test(suffix);
   return isSubinterface || LOGICAL_INTERFACE_PREFIXES.has(prefix.replace(/[-_.]/g, ''));
 }
+
+/** Returns whether text is unmistakably an interface: `Gi0/1`, `1/1/5` or `Vlan10`, but not `5`. */
+export function isInterfaceName(text: string): boolean {
+  const { prefix, path, portNumber, suffix } = splitLabel(text);
+  if (portNumber === '' || !/^(?:[.:]\d+)?$/.test(suffix)) return false;
+  if (prefix === '') return path !== '';
+  return PREFIX_RANK_BY_KEY.has(prefix) || isLogicalInterface(text);
+}

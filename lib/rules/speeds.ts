@@ -1,28 +1,41 @@
+import { BLANK_MARKERS } from '@/constants/csvFields';
+import type { SpeedUnit } from '@/types/portImport';
+
 import type { ValueComparison } from './valueComparison';
 
-/** The unit of a speed that is written as a bare number. */
-export type SpeedUnit = 'mbps' | 'kbps' | 'bps';
-
-const UNITS_PER_MBPS: Record<SpeedUnit, number> = { mbps: 1, kbps: 1e3, bps: 1e6 };
-const MBPS_PER_MULTIPLIER: Record<string, number> = { k: 1e-3, m: 1, g: 1e3 };
-const BLANK_CELLS = new Set(['', '-', '--', 'n/a', 'none', 'tbd', '0']);
-const AUTO_SPEED = /^auto(?:-?neg(?:otiat(?:e|ion))?)?$/;
-const BARE_NUMBER = /^\d+$/;
+const BITS_PER_UNIT: Record<SpeedUnit, number> = { gbps: 1e9, mbps: 1e6, kbps: 1e3, bps: 1 };
+const UNIT_BY_LETTER: Record<string, SpeedUnit> = { g: 'gbps', m: 'mbps', k: 'kbps', b: 'bps' };
+const AUTO_SPEED = /^auto(?:-?neg(?:otiat(?:e|ion))?|\/auto)?$/;
+const GROUPED_INTEGER = /^[1-9]\d{0,2}(?:[,.']\d{3})+(?!\d|e)/;
+/** Spreadsheets write large numbers as `1E+09`. */
+const BARE_NUMBER = /^\d{1,15}(?:\.\d+)?(?:e\+?[01]?\d)?$/;
 /** `a-1000`, `1G`, `2.5 Gb/s`, `1000FDx`, `100-full`, `10gbase-x-sfpp` */
 const NUMBER_WITH_QUALIFIERS =
-  /^(?:a-)?(\d+(?:\.\d+)?)(?:([kmg])(?:b(?:it)?(?:ps|\/s|s|e)?|ig(?:e|abit)?|e)?)?(?:base.*|[-/,]?(?:fdx?|hdx?|full|half)(?:-?duplex)?)?$/;
+  /^(?:a-)?(\d{1,12}(?:\.\d+)?)(?:([kmg])(?:b(?:its?)?(?:ps|\/s|s|e)?|ig(?:e|abit)?|e)?|(b)(?:ps|it\/s))?(?:base.*|[-/,]?(?:f(?:dx?|ull)?|h(?:dx?|alf)?)(?:-?duplex)?)?$/;
+/** NetBox's `SFP+ (10GE)` and Meraki's `Auto negotiate (1 Gbps)` */
+const PARENTHESIZED_SPEED = /^[a-z][^(]*\((\d[^()]*)\)$/;
+
+function convertToMbps(amount: string, unit: SpeedUnit): string | null {
+  const bitsPerSecond = Math.round(Number(amount) * BITS_PER_UNIT[unit]);
+  return bitsPerSecond === 0 ? null : String(bitsPerSecond / BITS_PER_UNIT.mbps);
+}
 
 /** Returns the speed in Mb/s as digits, `auto`, null when blank, or the text when unrecognized. */
 export function normalizeSpeed(cellText: string, bareUnit: SpeedUnit = 'mbps'): string | null {
-  const text = cellText.toLowerCase().replace(/\s+/g, '');
-  if (BLANK_CELLS.has(text)) return null;
+  const text = cellText
+    .toLowerCase()
+    .replace(/\s+/g, '')
+    .replace(PARENTHESIZED_SPEED, '$1')
+    .replace(GROUPED_INTEGER, (digits) => digits.replace(/\D/g, ''))
+    .replace(/^(\d),(?=\d)/, '$1.');
+  if (BLANK_MARKERS.has(text)) return null;
   if (AUTO_SPEED.test(text)) return 'auto';
-  if (BARE_NUMBER.test(text)) return String(Number(text) / UNITS_PER_MBPS[bareUnit]);
+  if (BARE_NUMBER.test(text)) return convertToMbps(text, bareUnit);
 
   const match = NUMBER_WITH_QUALIFIERS.exec(text);
   if (!match) return cellText.trim();
-  const [, amount, multiplier = 'm'] = match;
-  return String(Number(amount) * (MBPS_PER_MULTIPLIER[multiplier] ?? 1));
+  const [, amount = '', multiplier, bitLetter = 'm'] = match;
+  return convertToMbps(amount, UNIT_BY_LETTER[multiplier ?? bitLetter] ?? 'mbps');
 }
 
 /** Returns the Mb/s of a normalized speed, or null for `auto`, text or no speed. */

@@ -1,5 +1,7 @@
+import { BLANK_MARKERS } from '@/constants/csvFields';
 import { MAX_VLAN_ID, MIN_VLAN_ID } from '@/constants/limits';
 
+import { isSpreadsheetDate } from './spreadsheetDates';
 import type { ValueComparison } from './valueComparison';
 
 export type VlanParseResult =
@@ -8,26 +10,36 @@ export type VlanParseResult =
   | { status: 'name_only'; name: string; message: string }
   | { status: 'invalid'; message: string };
 
-const BLANK_CELLS = new Set(['', '-', '--', 'n/a', 'none', 'tbd']);
 const MODE_BY_SPELLING = new Map([
   ['trunk', 'trunk'],
+  ['trunking', 'trunk'],
+  ['tagged', 'trunk'],
   ['all', 'trunk'],
   ['routed', 'routed'],
 ]);
-const LIST_SEPARATOR = /[\s,;:|/]+/;
-const ID_OR_RANGE = /^(\d+)(?:-(\d+))?$/;
-const NAMED_ID_PATTERNS = [/\((?:vlan ?)?(\d+)\)$/, /^(?:vlan ?)?(\d+)(?: ?[(:_-] ?| )[^\d\s,;-]/];
+/** `Trunk: 10,20`, `trunk (10,20)`, `access 10` */
+const MODE_BEFORE_IDS = /^(?:trunk|access|(?:un)?tagged|native)[ :-]*(?:\((.+)\)|(\d.*))$/;
+const ITEM_SEPARATOR = /[,;|&]| and /;
+const NUMBER_SEPARATOR = /[ :/+]/;
+/** A data frame writes a column of integers that has blanks as `10.0`. */
+const ID_OR_RANGE = /^(\d+)(?:-(\d+)|\.00?)?$/;
+/** Each captures the only number that can be the VLAN's. */
+const NAMED_ID_PATTERNS = [
+  // Data (10)
+  /^(?!\d+ ?\()[^()]*\((\d+)\)$/,
+  // 111 (HMI2)
+  /^(\d+) ?\([^()\d][^()]*\)$/,
+  // 10 - Floor 2
+  /^(\d+) ?[:_-] ?[^\d ()-][^()]*$/,
+  // 10 Data
+  /^(\d+) [^\d()-][^\d()]*$/,
+];
 
 type VlanRange = [first: number, last: number];
 
-function parseRanges(text: string): VlanRange[] | null {
-  const tokens = text
-    .replace(/vlans?[ _-]?(?=\d)/g, '')
-    .replace(/ ?[-–] ?/g, '-')
-    .split(LIST_SEPARATOR)
-    .filter(Boolean);
+function parseNumbers(item: string): VlanRange[] | null {
   const ranges: VlanRange[] = [];
-  for (const token of tokens) {
+  for (const token of item.split(NUMBER_SEPARATOR).filter(Boolean)) {
     const match = ID_OR_RANGE.exec(token);
     if (!match) return null;
     ranges.push([Number(match[1]), Number(match[2] ?? match[1])]);
@@ -35,9 +47,25 @@ function parseRanges(text: string): VlanRange[] | null {
   return ranges.length > 0 ? ranges : null;
 }
 
-function parseNamedId(text: string): VlanRange[] | null {
-  const digits = NAMED_ID_PATTERNS.map((pattern) => pattern.exec(text)?.[1]).find(Boolean);
+function parseNamedId(item: string): VlanRange[] | null {
+  const digits = NAMED_ID_PATTERNS.map((pattern) => pattern.exec(item)?.[1]).find(Boolean);
   return digits === undefined ? null : [[Number(digits), Number(digits)]];
+}
+
+/** Returns null unless every item of the list has a number, so that none is dropped silently. */
+function parseRanges(text: string): VlanRange[] | null {
+  const itemRanges = text
+    .replace(/\bvlans?[ _:-]?(?=\d)/g, '')
+    .replace(MODE_BEFORE_IDS, '$1$2')
+    .replace(/ ?[-–] ?| to (?=\d)/g, '-')
+    .replace(/[[\]']/g, '')
+    .split(ITEM_SEPARATOR)
+    .map((item) => item.trim())
+    .filter(Boolean)
+    .map((item) => parseNumbers(item) ?? parseNamedId(item));
+  return itemRanges.length > 0 && itemRanges.every((ranges) => ranges !== null)
+    ? itemRanges.flat()
+    : null;
 }
 
 /** Sorts and merges the ranges, so that equal sets of VLANs have equal text. */
@@ -66,11 +94,16 @@ function findRangeError(ranges: readonly VlanRange[]): string | null {
 export function parseVlanCell(cellText: string): VlanParseResult {
   const trimmedText = cellText.trim();
   const text = trimmedText.toLowerCase().replace(/\s+/g, ' ');
-  if (BLANK_CELLS.has(text)) return { status: 'valid', vlan: null };
+  if (BLANK_MARKERS.has(text)) return { status: 'valid', vlan: null };
   const mode = MODE_BY_SPELLING.get(text);
   if (mode) return { status: 'valid', vlan: mode };
 
-  const ranges = parseRanges(text) ?? parseNamedId(text);
+  if (isSpreadsheetDate(text)) {
+    const message = `VLAN “${trimmedText}” looks like a date. Format the column as Text and enter the VLANs again.`;
+    return { status: 'invalid', message };
+  }
+
+  const ranges = parseRanges(text);
   if (ranges) {
     const message = findRangeError(ranges);
     return message
@@ -78,7 +111,7 @@ export function parseVlanCell(cellText: string): VlanParseResult {
       : { status: 'valid', vlan: formatRanges(ranges) };
   }
   const remedy = `Use a number from ${MIN_VLAN_ID} to ${MAX_VLAN_ID}.`;
-  return /^[-+.\d]/.test(text)
+  return /^[-+.]|^\d+\b|,/.test(text)
     ? { status: 'invalid', message: `VLAN “${trimmedText}” is not valid. ${remedy}` }
     : {
         status: 'name_only',

@@ -1,0 +1,97 @@
+/** Column headers without case, accents, spaces or punctuation. Each list is in order of preference. */
+
+import type { CsvField } from '@/types/portImport';
+
+function splitWords(text: string): string[] {
+  return text.trim().split(/\s+/);
+}
+
+/** Joins each qualifier with each noun in both orders: `oldport` and `portold`. */
+function qualifyNouns(qualifiers: readonly string[], nouns: readonly string[]): string[] {
+  return qualifiers.flatMap((qualifier) =>
+    nouns.flatMap((noun) => [qualifier + noun, noun + qualifier]),
+  );
+}
+
+const SOURCE = splitWords(`old current source src existing legacy original from local start sidea
+  aside aend enda a`);
+const DESTINATION = splitWords('new target destination dest dst replacement future to');
+/** The other end of the cable, which is never the destination. */
+const FAR_END = splitWords(`end sideb bside bend endb zside zend remote neighbor neighbour peer
+  farend connected b z`);
+
+const SWITCH = splitWords('switch switchname switchhostname sw swname');
+const HOST = splitWords('hostname device devicename devicehostname sysname nodename node host');
+const DEVICE = [...SWITCH, ...HOST];
+const PORT = splitWords(`switchport switchinterface swport interface port interfacename ifname iface
+  intf int portnumber portno portnum portnr interfaces termination portid interfaceid`);
+const VLAN = splitWords(`vlan vlanid accessvlan accessvlanid acvlan datavlan untaggedvlan portvlan
+  vlannumber vlanno vlannum vlantag vid pvid vlans`);
+const SPEED = splitWords(`speed portspeed linkspeed interfacespeed operspeed ifhighspeed ifspeed
+  speedmbps speedkbps speedbps speedgbps speedduplex bandwidth`);
+
+/** Headers that name a field whatever the column holds. */
+export const HEADER_ALIASES: Record<CsvField, readonly string[]> = {
+  deviceAndPort: ['deviceandport'],
+  device: [...qualifyNouns(SOURCE, DEVICE), ...DEVICE],
+  port: [...qualifyNouns(SOURCE, PORT), 'sideaname', ...PORT],
+  vlan: [...qualifyNouns(SOURCE, VLAN), ...VLAN],
+  voiceVlan: splitWords('voicevlan voicevlanid voipvlan phonevlan vlanvoice'),
+  allowedVlans: splitWords(`allowedvlans allowedvlan vlansallowed taggedvlans taggedvlan trunkvlans
+    trunkvlan trunkallowedvlans trunkallowedvlan trunkingvlans trtag`),
+  mode: ['portmode'],
+  speed: [
+    ...qualifyNouns(SOURCE, SPEED),
+    ...SPEED,
+    ...splitWords('geschwindigkeit vitesse velocidad velocidade'),
+  ],
+  description: [
+    ...splitWords(`description portdescription interfacedescription desc descr portdesc intdesc
+      ifalias interfacealias alias beschreibung descripcion descricao descrizione`),
+    ...qualifyNouns(SOURCE, ['description']),
+  ],
+  linkState: splitWords('linkstate linkstatus'),
+  destinationDevice: qualifyNouns(DESTINATION, DEVICE),
+  destinationPort: qualifyNouns(DESTINATION, PORT),
+  destinationVlan: qualifyNouns(DESTINATION, VLAN),
+  destinationSpeed: qualifyNouns(DESTINATION, SPEED),
+  patchPanel: splitWords(
+    'patchpanel panel patchpanelname patchpanelid panelname panelid pp patchfeld',
+  ),
+  panelPort: splitWords('panelport patchpanelport ppport patchport panelposition patchfeldport'),
+  endpoint: [
+    ...splitWords('endpoint endpointname endpointdevice'),
+    ...qualifyNouns(FAR_END, DEVICE),
+    ...splitWords('connectedto connectsto attacheddevice farend neighbor server servername'),
+  ],
+  endpointPort: [
+    ...splitWords('endpointport sidebname deviceport serverport servernic hostport nic'),
+    ...qualifyNouns(FAR_END, PORT),
+  ],
+  endpointType: splitWords('sidebtype terminationbtype'),
+  tag: splitWords('tag cablelabel cableid cabletag cablenumber cableno assettag'),
+};
+
+/** Headers that name a field only when the column's values fit it. They rank below the above. */
+export const AMBIGUOUS_HEADER_ALIASES: Partial<Record<CsvField, readonly string[]>> = {
+  deviceAndPort: splitWords('switchport deviceport'),
+  device: splitWords(`connectedswitch accessswitch switchid stack deviceid switchip deviceip serial
+    switchserial serialnumber equipment gerat equipo dispositivo`),
+  port: [
+    ...splitWords('portidx portindex ports name portname ifdescr caption number'),
+    ...splitWords('schnittstelle puerto porta interfaz'),
+    ...SOURCE,
+  ],
+  vlan: splitWords('untagged nativevlan vlanname'),
+  voiceVlan: ['voice'],
+  allowedVlans: splitWords('tagged allowed'),
+  mode: splitWords('mode vlanmode switchportmode 8021qmode porttype linktype type'),
+  speed: splitWords('type interfacetype porttype link'),
+  description: splitWords(`name portname title label comment comments purpose usage notes note
+    remarks`),
+  linkState: splitWords(`operstatus ifoperstatus operationalstatus operstate statecurrent
+    currentstate currentstatus portstatus interfacestatus link status state`),
+  destinationPort: DESTINATION,
+  endpoint: HOST,
+  tag: splitWords('dropid drop jack jackid walljack wallport outlet outletid cable'),
+};

@@ -1,0 +1,62 @@
+/** The meaning of columns that can be read in more than one way: the user's choice, else a guess. */
+
+import { getSpeedMbps, normalizeSpeed } from '@/lib/rules/speeds';
+import { foldCase } from '@/lib/rules/text';
+import type { ImportChoices, SpeedField, SpeedUnit, TagMeaning } from '@/types/portImport';
+
+import { countMatches } from './cellPatterns';
+import type { CsvTable } from './tableLayout';
+
+const ETHERNET_SPEEDS_MBPS: ReadonlySet<number | null> = new Set([
+  10, 100, 1000, 2500, 5000, 10_000, 25_000, 40_000, 50_000, 100_000, 200_000, 400_000, 800_000,
+]);
+
+/** In order of preference when the values fit several units equally. */
+const UNIT_HEADER_PATTERNS: readonly { unit: SpeedUnit; pattern: RegExp }[] = [
+  { unit: 'mbps', pattern: /mb(?:ps|it|\/s)/i },
+  { unit: 'bps', pattern: /[^kmg](?:bps|bit\/s)/i },
+  { unit: 'kbps', pattern: /kb(?:ps|it|\/s)/i },
+  { unit: 'gbps', pattern: /gb(?:ps|it|\/s)/i },
+];
+
+/** Returns the unit of a speed column's bare numbers, or null when it has none. */
+export function getSpeedUnit(
+  table: CsvTable,
+  choices: ImportChoices,
+  field: SpeedField,
+): SpeedUnit | null {
+  const columnIndex = choices.columnMapping[field];
+  if (columnIndex === undefined) return null;
+  const bareNumbers = [
+    ...new Set(table.dataRows.map(({ cells }) => cells[columnIndex] ?? '')),
+  ].filter((cell) => normalizeSpeed(cell, 'mbps') !== normalizeSpeed(cell, 'gbps'));
+  if (bareNumbers.length === 0) return null;
+
+  const header = table.headers[columnIndex] ?? '';
+  const matchCounts = UNIT_HEADER_PATTERNS.map(({ unit }) =>
+    countMatches(bareNumbers, (cell) =>
+      ETHERNET_SPEEDS_MBPS.has(getSpeedMbps(normalizeSpeed(cell, unit))),
+    ),
+  );
+  const guess =
+    UNIT_HEADER_PATTERNS.find(({ pattern }) => pattern.test(header)) ??
+    UNIT_HEADER_PATTERNS[matchCounts.indexOf(Math.max(...matchCounts))];
+  return choices.speedUnits[field] ?? guess?.unit ?? null;
+}
+
+/** A tag is the device's asset tag when it is the same on all rows of each device. */
+export function getTagMeaning(table: CsvTable, choices: ImportChoices): TagMeaning {
+  const { tag: tagIndex = -1, device: deviceIndex = -1 } = choices.columnMapping;
+  if (choices.tagMeaning) return choices.tagMeaning;
+  if (tagIndex < 0 || /cable|drop|jack|outlet/i.test(table.headers[tagIndex] ?? ''))
+    return 'cableLabel';
+
+  const tagByDevice = new Map<string, string>();
+  for (const { cells } of table.dataRows) {
+    const device = foldCase(cells[deviceIndex] ?? '');
+    const tag = foldCase(cells[tagIndex] ?? '');
+    if ((tagByDevice.get(device) ?? tag) !== tag) return 'cableLabel';
+    tagByDevice.set(device, tag);
+  }
+  return 'assetTag';
+}

@@ -1,0 +1,96 @@
+/** The faults that a spreadsheet row shows by itself. */
+
+import { FIELD_LABELS } from '@/constants/csvFields';
+import { memoize } from '@/lib/rules/memoize';
+import { isLogicalInterface } from '@/lib/rules/portLabels';
+import { isSpreadsheetDate } from '@/lib/rules/spreadsheetDates';
+import { foldCase } from '@/lib/rules/text';
+import {
+  CSV_FIELDS,
+  type ColumnMapping,
+  type PortRecord,
+  type RowRejection,
+} from '@/types/portImport';
+
+import { countMatches, isPossiblePort } from './cellPatterns';
+import type { CsvTable } from './tableLayout';
+import { quoteValue } from '../quoteValue';
+import { createRowError, LOGICAL_INTERFACE_REJECTION } from '../rowRejections';
+
+const FORMULA_ERROR = /^#(?:N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!)$/;
+const COMMENT = /^(?:#(?!\d)|\/\/)/;
+const TOTAL = /^(?:grand |sub)?totals?(?:$|[\s:])|^summe?$/i;
+/** Dates from 1982 to 2064 in a column that was set to General after the conversion. */
+const DATE_SERIAL = /^[3-5]\d{4}$/;
+const PORT_LIST = /\d ?[,;&\n]|\d (?:to|and) |\/\d+ ?[-–] ?[a-z]*\d+\//i;
+const PORT_RANGE = /(?:^|\D)(\d+) ?[-–] ?(\d+)$/;
+
+function isSeveralPorts(port: string): boolean {
+  const range = PORT_RANGE.exec(port);
+  return PORT_LIST.test(port) || (range !== null && Number(range[2]) > Number(range[1]));
+}
+
+function findPortError(port: string): string | null {
+  if (isSpreadsheetDate(port) || DATE_SERIAL.test(port)) {
+    return `Port ${quoteValue(port)} was turned into a date by a spreadsheet. Format the column as Text and enter the port again.`;
+  }
+  return isSeveralPorts(port)
+    ? `${quoteValue(port)} is more than one port. Give each port its own row.`
+    : null;
+}
+
+/** Returns why a row is not data, or null if it is. */
+function findSkipReason(cells: readonly string[], port: string, portHeader: string): string | null {
+  const firstCell = cells.find(Boolean) ?? '';
+  if (COMMENT.test(firstCell) && !FORMULA_ERROR.test(firstCell)) return 'A comment, not a port.';
+  if (TOTAL.test(firstCell)) return 'A total, not a port.';
+  if (port !== '' && foldCase(port) === portHeader) return 'Repeats the header.';
+  const isLoneText =
+    port === firstCell && countMatches(cells, Boolean) === 1 && !isPossiblePort(port);
+  return isLoneText && /\s|^\D*$/.test(port) ? 'A heading or note, not a port.' : null;
+}
+
+/** Returns a function that gives the first fault of a row, or null. */
+export function createRowChecker(
+  { headers }: CsvTable,
+  columnMapping: ColumnMapping,
+): (cells: readonly string[], record: PortRecord) => RowRejection | null {
+  const portHeader = foldCase(headers[columnMapping.port ?? -1] ?? '');
+  const namedColumnCount = headers.findLastIndex(Boolean) + 1;
+  const mappedFields = CSV_FIELDS.filter((field) => columnMapping[field] !== undefined);
+  const isLogical = memoize(isLogicalInterface);
+  const getPortError = memoize(findPortError);
+
+  function findCellError(cells: readonly string[]): string | null {
+    if (
+      headers.length > 0 &&
+      cells.length > headers.length &&
+      cells.slice(namedColumnCount).some(Boolean)
+    ) {
+      return 'This row has more cells than the header. Put quotes around a cell that contains the separator.';
+    }
+    for (const field of mappedFields) {
+      const cell = cells[columnMapping[field] ?? -1];
+      if (cell?.startsWith('#') && FORMULA_ERROR.test(cell)) {
+        return `${FIELD_LABELS[field]} is the formula error ${cell}. Correct or clear the cell.`;
+      }
+    }
+    return null;
+  }
+
+  function findDestinationError(port: string | undefined): string | null {
+    if (port === undefined) return null;
+    return isLogical(port)
+      ? `Destination ${quoteValue(port)} is a logical interface. Use a physical port.`
+      : getPortError(port);
+  }
+
+  return (cells, { port, values }) => {
+    const skipReason = findSkipReason(cells, port, portHeader);
+    if (skipReason) return { outcome: 'skipped', message: skipReason };
+    if (isLogical(port)) return LOGICAL_INTERFACE_REJECTION;
+    const message =
+      findCellError(cells) ?? getPortError(port) ?? findDestinationError(values.destinationPort);
+    return message === null ? null : createRowError(message);
+  };
+}

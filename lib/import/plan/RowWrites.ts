@@ -1,0 +1,16 @@
+/** The pending inserts and updates of one table. */
+export class RowWrites<Row extends object> {
+  readonly insertedRows = new Set<Row>();
+  readonly updatedRows = new Set<Row>();
+
+  insert(row: Row): Row {
+    this.insertedRows.add(row);
+    return row;
+  }
+
+  /** Changes `row` in place. A row that is still to be inserted needs no update. */
+  update(row: Row, fields: Partial<Row>): void {
+    Object.assign(row, fields);
+    if (!this.insertedRows.has(row)) this.updatedRows.add(row);
+  }
+}
