@@ -1,0 +1,34 @@
+import { updateRows } from '@/lib/database/bulkWrites';
+import { insertDevice } from '@/test/factories/records';
+import { createTestProject, readRows } from '@/test/factories/store';
+
+it('inserts more values than one statement can bind', async () => {
+  const context = await createTestProject();
+  const labels = Array.from({ length: 5000 }, (_, index) => String(index + 1));
+
+  await insertDevice(context, { ports: labels });
+
+  expect((await readRows(context, 'ports')).map((port) => port.label)).toEqual(labels);
+});
+
+it('updates each row with its own values', async () => {
+  const context = await createTestProject();
+  const { ports } = await insertDevice(context, { ports: ['1', '2'] });
+  const changes = [
+    { id: ports[0].id, vlan: '10', isUplink: true },
+    { id: ports[1].id, vlan: null, isUplink: false },
+  ];
+
+  await updateRows(context.database, 'ports', context.projectId, changes);
+
+  expect(await readRows(context, 'ports')).toMatchObject(changes);
+});
+
+it('does not update a row of another project', async () => {
+  const context = await createTestProject();
+  const { ports } = await insertDevice(context);
+
+  await updateRows(context.database, 'ports', 'other-project-id', [{ id: ports[0].id, vlan: '10' }]);
+
+  expect(await readRows(context, 'ports')).toEqual(ports);
+});
