@@ -10,3 +10,11 @@ export interface PathHop extends Pick<CableHop, 'portId' | 'cableLabel'> {
 
 /** A stored hop joined with its port and device. */
 export interface CableHopRow extends PathHop, Pick<CableHop, 'id' | 'mappingId' | 'seq'> {}
+
+/** A port and the mapping whose path runs through it. */
+export interface PortUsage {
+  portId: string | null;
+  mappingId: string;
+  sourceDeviceName: string;
+  sourcePortLabel: string;
+}

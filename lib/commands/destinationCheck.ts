@@ -2,6 +2,7 @@ import { belongsToProject } from '@/lib/database/predicates';
 import { requireRecord, ValidationError } from '@/lib/errors';
 import { formatMappingSource } from '@/lib/format/recordLabels';
 import { MAPPING_END_COLUMNS, queryMappings } from '@/lib/queries/mappingRows';
+import { NOT_A_TARGET_MESSAGE } from '@/lib/rules/mappingEdits';
 import type { Mapping } from '@/types/entities';
 import type { MappingEnds } from '@/types/mappingRow';
 import type { PortReference } from '@/types/portReference';
@@ -44,7 +45,7 @@ export async function requireAvailableDestination(
     throw new ValidationError(FIELD_NAME, 'The source and destination cannot be the same port.');
   }
   if (port.role !== 'target') {
-    throw new ValidationError(FIELD_NAME, 'The destination must be on a target switch.');
+    throw new ValidationError(FIELD_NAME, NOT_A_TARGET_MESSAGE);
   }
 
   const conflictingMapping = await queryMappings(transaction, project.id)

@@ -1,6 +1,8 @@
 import { belongsToProject, isInList } from '@/lib/database/predicates';
 import type { Database } from '@/lib/database/schema';
-import type { CableHopRow } from '@/types/cablePath';
+import type { CableHopRow, PortUsage } from '@/types/cablePath';
+
+import { queryMappings } from './mappingRows';
 
 /** Lists the hops of the given mappings, or of the whole project, ordered by mapping and `seq`. */
 export function listCableHops(
@@ -29,5 +31,24 @@ export function listCableHops(
   return query
     .where(belongsToProject('cableHops', projectId))
     .where(isInList('cableHops.mappingId', mappingIds))
+    .execute();
+}
+
+/** Lists the paths that run through any of `portIds`. */
+export function listPortUsages(
+  database: Database,
+  projectId: string,
+  portIds: readonly string[],
+): Promise<PortUsage[]> {
+  return queryMappings(database, projectId)
+    .innerJoin('cableHops', 'cableHops.mappingId', 'mappings.id')
+    .select([
+      'cableHops.portId',
+      'cableHops.mappingId',
+      'sourceDevice.name as sourceDeviceName',
+      'sourcePort.label as sourcePortLabel',
+    ])
+    .distinct()
+    .where(isInList('cableHops.portId', portIds))
     .execute();
 }

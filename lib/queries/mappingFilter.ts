@@ -32,7 +32,8 @@ function matchesAny(conditions: readonly Condition[]): Condition {
   return conditions.length === 0 ? sql`FALSE` : sql`(${sql.join(conditions, sql` OR `)})`;
 }
 
-function hasHopWhere(condition: Expression<SqlBool>): Condition {
+/** `condition` can refer to `hop`, `hopPort` and `hopDevice`. */
+export function hasHopWhere(condition: Expression<SqlBool>): Condition {
   return sql`EXISTS (
     SELECT 1 FROM cableHops AS hop
     LEFT JOIN ports AS hopPort ON hopPort.id = hop.portId

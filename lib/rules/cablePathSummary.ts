@@ -1,5 +1,7 @@
 import type { PathHop } from '@/types/cablePath';
 
+import { formatHop } from './cableTrace';
+
 export interface CablePathSummary {
   endpointName: string | null;
   /** The panel nearest the switch. */
@@ -34,4 +36,12 @@ export function summarizeCablePath(
     panelPortLabel: nearestPanelHop?.portLabel ?? null,
     cableLabel: findSwitchCableHop(hops, sourcePortId)?.cableLabel ?? null,
   };
+}
+
+/** "Desk 1 → cable H-1 → PP-A 05 → old-1 Gi1/0/5", or null without hops. */
+export function formatCablePath(hops: readonly PathHop[]): string | null {
+  const parts = hops.map((hop) =>
+    hop.cableLabel === null ? formatHop(hop) : `${formatHop(hop)} → cable ${hop.cableLabel}`,
+  );
+  return parts.length === 0 ? null : parts.join(' → ');
 }

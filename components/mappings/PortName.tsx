@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Row } from '@/components/ui/Flex';
+
+interface PortNameProps {
+  /** Omit where a heading already names the device. */
+  deviceName?: string | null;
+  portLabel: string;
+}
+
+/** A muted device name and its port label. In a narrow space the device name truncates first. */
+export function PortName({ deviceName, portLabel }: PortNameProps): ReactElement {
+  return (
+    <Row align="baseline" style={styles.container}>
+      {Boolean(deviceName) && (
+        <AppText variant="secondary" numberOfLines={1} style={styles.deviceName}>
+          {deviceName}
+        </AppText>
+      )}
+      <AppText variant="secondaryStrong" isMonospace numberOfLines={1} style={styles.portLabel}>
+        {portLabel}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexShrink: 1, gap: 6 },
+  deviceName: { flexShrink: 1 },
+  portLabel: { flexShrink: 0, maxWidth: '100%' },
+});

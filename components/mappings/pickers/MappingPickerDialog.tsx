@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+
+import { DialogCard } from '@/components/ui/dialogs/DialogCard';
+import type { CloseDialog } from '@/components/ui/dialogs/dialogStore';
+import { EmptyState, NoResultsState } from '@/components/ui/EmptyState';
+import { SearchField } from '@/components/ui/forms/SearchField';
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { usePickerSearch } from '@/hooks/mappings/usePickerSearch';
+import { listPortMapRows, type PortMapRow } from '@/lib/queries/portMap';
+import { EMPTY_MAPPING_FILTER } from '@/lib/rules/mappingSearch';
+import type { MappingRow } from '@/types/mappingRow';
+
+import { PickerBody } from './PickerBody';
+import { CompactMappingRow } from '../table/CompactMappingRow';
+import { MappingList } from '../table/MappingList';
+
+interface MappingPickerDialogProps {
+  projectId: string;
+  title: string;
+  close: CloseDialog<MappingRow>;
+}
+
+export function MappingPickerDialog({
+  projectId,
+  title,
+  close,
+}: MappingPickerDialogProps): ReactElement {
+  const search = usePickerSearch([projectId, 'mappingPicker'], (database, searchText, page) =>
+    listPortMapRows(database, projectId, { ...EMPTY_MAPPING_FILTER, searchText }, page),
+  );
+
+  function renderResults(mappings: PortMapRow[]): ReactElement {
+    if (mappings.length > 0) {
+      return (
+        <MappingList
+          mappings={mappings}
+          onEndReached={search.loadMore}
+          renderRow={(mapping) => <CompactMappingRow mapping={mapping} onPress={close} />}
+        />
+      );
+    }
+    if (search.searchText !== '')
+      return <NoResultsState onClear={() => search.setSearchText('')} />;
+    return (
+      <EmptyState
+        icon="ethernet"
+        title="No ports yet"
+        message="Import a port list or add a current switch first."
+      />
+    );
+  }
+
+  return (
+    <DialogCard
+      title={title}
+      onCancel={() => close(null)}
+      list={
+        <PickerBody>
+          <QueryBoundary query={search.query}>{renderResults}</QueryBoundary>
+        </PickerBody>
+      }
+    >
+      <SearchField
+        label="Search ports"
+        placeholder="Port, description, cable or MAC"
+        value={search.searchText}
+        onChangeText={search.setSearchText}
+      />
+    </DialogCard>
+  );
+}

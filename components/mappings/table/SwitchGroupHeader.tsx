@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { Row } from '@/components/ui/Flex';
+import { createStyleHook } from '@/components/ui/styling';
+import { SPACING } from '@/constants/dimensions';
+import { formatNumber } from '@/lib/format/numbers';
+import type { SwitchGroup } from '@/lib/queries/portMap';
+
+export function SwitchGroupHeader({ group }: { group: SwitchGroup }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row gap="md" justify="space-between" style={styles.header}>
+      <AppText
+        variant="secondaryStrong"
+        role="heading"
+        aria-level={2}
+        isMonospace
+        numberOfLines={1}
+        style={styles.name}
+      >
+        {group.deviceName}
+      </AppText>
+      <AppText variant="secondary">
+        {formatNumber(group.mappedCount)} of {formatNumber(group.portCount)} mapped
+      </AppText>
+    </Row>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  header: { minHeight: 32, paddingHorizontal: SPACING.md, backgroundColor: palette.page },
+  name: { flex: 1 },
+}));

@@ -1,0 +1,27 @@
+import {
+  PortPickerDialog,
+  type PortPickerOptions,
+} from '@/components/mappings/pickers/PortPickerDialog';
+import { useDialogs } from '@/components/ui/dialogs/useDialogs';
+import type { PickedPort } from '@/types/portReference';
+
+import { useAppNavigation } from '../useAppNavigation';
+import { useProject } from '../useProject';
+
+/** Returns a function that opens a port grid. It resolves to null on cancel. */
+export function usePickPort(): (options: PortPickerOptions) => Promise<PickedPort | null> {
+  const dialogs = useDialogs();
+  const navigation = useAppNavigation();
+  const projectId = useProject().id;
+  return (options) => {
+    const { type, role } = options.deviceKind;
+    return dialogs.openDialog<PickedPort>((close) => (
+      <PortPickerDialog
+        {...options}
+        projectId={projectId}
+        onAddDevice={() => navigation.push('DeviceEditor', { defaults: { type, role } })}
+        close={close}
+      />
+    ));
+  };
+}

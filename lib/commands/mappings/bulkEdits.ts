@@ -1,0 +1,82 @@
+/** Each command skips the mappings to which it does not apply, and returns how many it changed. */
+
+import { updateRows } from '@/lib/database/bulkWrites';
+import { formatCount } from '@/lib/format/numbers';
+import { formatMappingDestination, formatMappingSource } from '@/lib/format/recordLabels';
+import { listMappingRowsByIds } from '@/lib/queries/mappingRows';
+import { canSetExcluded, canUnmapInBulk, getExclusionColumns } from '@/lib/rules/mappingEdits';
+import type { AuditChange, AuditRecord } from '@/types/audit';
+import type { MappingRow } from '@/types/mappingRow';
+
+import type { ProjectContext } from '../context';
+import { runProjectCommand } from '../runProjectCommand';
+
+type AuditDescription = Pick<AuditChange, 'action' | 'summary'>;
+
+/** `subject` is a port's label or a count of ports. */
+export function describeExclusion(subject: string, isExcluded: boolean): AuditDescription {
+  return isExcluded
+    ? { action: 'exclude', summary: `Marked ${subject} as Not moving` }
+    : { action: 'include', summary: `Cleared Not moving from ${subject}` };
+}
+
+function createSourceRecord(mapping: MappingRow): AuditRecord {
+  return { entity: 'mapping', id: mapping.id, label: formatMappingSource(mapping) };
+}
+
+function createBulkChange(
+  projectId: string,
+  records: AuditRecord[],
+  describeChange: (subject: string) => AuditDescription,
+): AuditChange | null {
+  const [firstRecord] = records;
+  if (!firstRecord) return null;
+  const isSingle = records.length === 1;
+  return {
+    entity: 'mapping',
+    entityId: isSingle ? firstRecord.id : projectId,
+    records,
+    ...describeChange(isSingle ? firstRecord.label : formatCount(records.length, 'port')),
+  };
+}
+
+export function unmapMappings(
+  context: ProjectContext,
+  mappingIds: readonly string[],
+): Promise<number> {
+  return runProjectCommand(context, async ({ transaction, project }) => {
+    const selectedMappings = await listMappingRowsByIds(transaction, project.id, mappingIds);
+    const mappings = selectedMappings.filter(canUnmapInBulk);
+    const rows = mappings.map(({ id }) => ({ id, destPortId: null, state: 'unmapped' as const }));
+    await updateRows(transaction, 'mappings', project.id, rows);
+
+    const records = mappings.map((mapping) => ({
+      ...createSourceRecord(mapping),
+      before: { destination: formatMappingDestination(mapping), state: mapping.state },
+      after: { destination: null, state: 'unmapped' },
+    }));
+    const audit = createBulkChange(project.id, records, (subject) => ({
+      action: 'unmap',
+      summary: `Unmapped ${subject}`,
+    }));
+    return { result: mappings.length, audit };
+  });
+}
+
+/** Sets or clears Not moving. */
+export function setMappingsExcluded(
+  context: ProjectContext,
+  { mappingIds, isExcluded }: { mappingIds: readonly string[]; isExcluded: boolean },
+): Promise<number> {
+  return runProjectCommand(context, async ({ transaction, project, now }) => {
+    const selectedMappings = await listMappingRowsByIds(transaction, project.id, mappingIds);
+    const mappings = selectedMappings.filter((mapping) => canSetExcluded(mapping, isExcluded));
+    const rows = mappings.map(({ id }) => ({ id, ...getExclusionColumns(isExcluded, now) }));
+    await updateRows(transaction, 'mappings', project.id, rows);
+
+    const audit = createBulkChange(project.id, mappings.map(createSourceRecord), (subject) =>
+      describeExclusion(subject, isExcluded),
+    );
+    return { result: mappings.length, audit };
+  });
+}

@@ -1,0 +1,185 @@
+import { updateRows } from '@/lib/database/bulkWrites';
+import {
+  formatMappingDestination,
+  formatMappingEnds,
+  formatMappingSource,
+} from '@/lib/format/recordLabels';
+import { listCableHops } from '@/lib/queries/cablePaths';
+import { getMappingRow } from '@/lib/queries/mappingRows';
+import { diffValues } from '@/lib/rules/auditValues';
+import { formatCablePath } from '@/lib/rules/cablePathSummary';
+import { parseInput } from '@/lib/rules/inputSchemas';
+import {
+  areHopsEqual,
+  areMappingFieldsEqual,
+  getExclusionColumns,
+  getMappedColumns,
+  getStateAfterEdit,
+  mappingInputSchema,
+  type MappingFields,
+  type MappingInput,
+} from '@/lib/rules/mappingEdits';
+import type { AuditChange, AuditRecord, AuditValues } from '@/types/audit';
+import type { CableHopRow } from '@/types/cablePath';
+import type { MappingRow } from '@/types/mappingRow';
+
+import type { CommandScope, ProjectContext } from '../context';
+import { runProjectCommand } from '../runProjectCommand';
+import { describeExclusion } from './bulkEdits';
+import { replaceCablePaths } from './replaceCablePaths';
+import { validateMappingEdit, type DestinationTransfer } from './validateMappingEdit';
+
+export interface SaveMappingInput extends MappingInput {
+  mappingId: string;
+  /** Exchanges destinations with the mapping that has `destPortId`, if both are in state mapped. */
+  allowsSwap?: boolean;
+}
+
+interface MappingSnapshot extends MappingRow {
+  hops: CableHopRow[];
+}
+
+const CLEARED_ATTEMPT_COLUMNS = {
+  movedAt: null,
+  verifiedAt: null,
+  verdict: null,
+  verdictEvidence: null,
+  verdictAt: null,
+};
+
+async function readSnapshot(
+  { transaction, project }: CommandScope,
+  mappingId: string,
+): Promise<MappingSnapshot> {
+  const mapping = await getMappingRow(transaction, project.id, mappingId);
+  return { ...mapping, hops: await listCableHops(transaction, project.id, [mappingId]) };
+}
+
+async function writeMapping(
+  scope: CommandScope,
+  mapping: MappingSnapshot,
+  { destPortId, isExcluded, note, hops }: MappingFields,
+): Promise<void> {
+  const state = getStateAfterEdit(mapping.state, destPortId);
+  await updateRows(scope.transaction, 'mappings', scope.project.id, [
+    {
+      id: mapping.id,
+      destPortId,
+      state,
+      note,
+      ...(state !== mapping.state && CLEARED_ATTEMPT_COLUMNS),
+      ...(isExcluded !== mapping.isExcluded && getExclusionColumns(isExcluded, scope.now)),
+    },
+  ]);
+  if (!areHopsEqual(mapping.hops, hops)) {
+    await replaceCablePaths(scope, [{ mappingId: mapping.id, hops }]);
+  }
+}
+
+/** The steps that were to move the old source's cable now move the new source's. */
+async function transferStepLinks(
+  { transaction }: CommandScope,
+  fromMappingId: string,
+  toMappingId: string,
+): Promise<void> {
+  await transaction.deleteFrom('stepMappings').where('mappingId', '=', toMappingId).execute();
+  await transaction
+    .updateTable('stepMappings')
+    .set({ mappingId: toMappingId })
+    .where('mappingId', '=', fromMappingId)
+    .execute();
+}
+
+function getAuditValues(mapping: MappingSnapshot): AuditValues {
+  return {
+    destination: formatMappingDestination(mapping),
+    state: mapping.state,
+    isExcluded: mapping.isExcluded,
+    note: mapping.note,
+    cablePath: formatCablePath(mapping.hops),
+  };
+}
+
+function createAuditRecord(before: MappingSnapshot, after: MappingSnapshot): AuditRecord {
+  return {
+    entity: 'mapping',
+    id: after.id,
+    label: formatMappingEnds(after),
+    ...diffValues(getAuditValues(before), getAuditValues(after)),
+  };
+}
+
+function describeEdit(
+  before: MappingSnapshot,
+  after: MappingSnapshot,
+  transfer: DestinationTransfer | null,
+): Pick<AuditChange, 'action' | 'summary'> {
+  const source = formatMappingSource(after);
+  if (transfer?.kind === 'swap') {
+    return {
+      action: 'swap',
+      summary: `Swapped the destinations of ${source} and ${transfer.sourceLabel}`,
+    };
+  }
+  if (transfer) {
+    return {
+      action: 'map',
+      summary: `Changed the source from ${source} to ${transfer.sourceLabel}`,
+    };
+  }
+  if (before.destPortId !== after.destPortId) {
+    return after.destPortId === null
+      ? { action: 'unmap', summary: `Unmapped ${source}` }
+      : { action: 'map', summary: `Mapped ${source} to ${formatMappingDestination(after)}` };
+  }
+  if (before.isExcluded !== after.isExcluded) return describeExclusion(source, after.isExcluded);
+  return { action: 'update', summary: `Edited ${source}` };
+}
+
+async function applyTransfer(
+  scope: CommandScope,
+  editedMappingId: string,
+  { kind, mappingId, destPortId }: DestinationTransfer,
+): Promise<AuditRecord> {
+  const before = await readSnapshot(scope, mappingId);
+  await updateRows(scope.transaction, 'mappings', scope.project.id, [
+    { id: mappingId, ...getMappedColumns(destPortId) },
+  ]);
+  if (kind === 'source_change') await transferStepLinks(scope, editedMappingId, mappingId);
+  return createAuditRecord(before, await readSnapshot(scope, mappingId));
+}
+
+/**
+ * Saves the row editor. With another `sourcePortId`, the destination moves to that port's mapping,
+ * while the path and the note stay with `mappingId`.
+ */
+export function saveMapping(context: ProjectContext, input: SaveMappingInput): Promise<void> {
+  return runProjectCommand(context, async (scope) => {
+    const fields = parseInput(mappingInputSchema, input);
+    const before = await readSnapshot(scope, input.mappingId);
+    if (areMappingFieldsEqual(before, fields)) return { result: undefined, audit: null };
+    const transfer = await validateMappingEdit(scope, before, fields, input.allowsSwap === true);
+
+    // destPortId is unique, so a port is released before another mapping takes it.
+    if (transfer?.kind === 'swap') {
+      await updateRows(scope.transaction, 'mappings', scope.project.id, [
+        { id: transfer.mappingId, destPortId: null, state: 'unmapped' },
+      ]);
+    }
+    const destPortId = transfer?.kind === 'source_change' ? null : fields.destPortId;
+    await writeMapping(scope, before, { ...fields, destPortId });
+    const after = await readSnapshot(scope, before.id);
+    const records = [createAuditRecord(before, after)];
+    if (transfer) records.push(await applyTransfer(scope, before.id, transfer));
+
+    return {
+      result: undefined,
+      audit: {
+        entity: 'mapping',
+        entityId: before.id,
+        records,
+        ...describeEdit(before, after, transfer),
+      },
+    };
+  });
+}

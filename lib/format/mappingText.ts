@@ -1,0 +1,55 @@
+import { LINK_STATE_LABELS, MAPPING_STATE_LABELS } from '@/constants/labels';
+import { formatSpeed } from '@/lib/rules/speeds';
+import { describeVlan } from '@/lib/rules/vlans';
+import type { MappingRow } from '@/types/mappingRow';
+
+import { formatMappingDestination, formatMappingSource, joinSummary } from './recordLabels';
+
+type MappingWithEndpoint = MappingRow & { endpointName: string | null };
+
+export function listMacAddresses({ macAddresses }: Pick<MappingRow, 'macAddresses'>): string[] {
+  return macAddresses ? macAddresses.split(' ') : [];
+}
+
+/** What stands in for the destination of an unmapped port. */
+export function describeMissingDestination(
+  mapping: Pick<MappingRow, 'isExcluded' | 'isInUse'>,
+): string {
+  if (mapping.isExcluded) return 'Not moving';
+  return mapping.isInUse ? 'Needs a destination' : 'Not in use';
+}
+
+/** "Desk 3-41 · VLAN 110 · 1G" */
+export function formatMappingSummary(mapping: MappingWithEndpoint): string {
+  const { description, endpointName, vlan, speed } = mapping;
+  return joinSummary([
+    description ?? endpointName,
+    vlan && describeVlan(vlan),
+    speed && formatSpeed(speed),
+  ]);
+}
+
+/** "Link up · 02:21:40:9a:8a:78 +2", or an empty string without a baseline. */
+export function formatBaselineSummary(mapping: MappingRow): string {
+  const [firstAddress, ...otherAddresses] = listMacAddresses(mapping);
+  return joinSummary([
+    mapping.linkState && `Link ${LINK_STATE_LABELS[mapping.linkState].toLowerCase()}`,
+    otherAddresses.length > 0 ? `${firstAddress} +${otherAddresses.length}` : firstAddress,
+  ]);
+}
+
+/** "old-1 Gi1/0/5 to new-1 Gi1/0/5, Mapped, Desk 5 · VLAN 110", for a screen reader. */
+export function formatMappingAccessibilityLabel(mapping: MappingWithEndpoint): string {
+  const source = formatMappingSource(mapping);
+  const destination = formatMappingDestination(mapping);
+  return [
+    destination
+      ? `${source} to ${destination}`
+      : `${source}, ${describeMissingDestination(mapping)}`,
+    MAPPING_STATE_LABELS[mapping.state],
+    formatMappingSummary(mapping),
+    formatBaselineSummary(mapping),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}

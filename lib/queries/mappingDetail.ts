@@ -1,0 +1,55 @@
+import { belongsToProject, isInList } from '@/lib/database/predicates';
+import type { Database } from '@/lib/database/schema';
+import type { CableHopRow, PortUsage } from '@/types/cablePath';
+import type { ChecklistStep, Device } from '@/types/entities';
+import type { MappingRow } from '@/types/mappingRow';
+
+import { listCableHops, listPortUsages } from './cablePaths';
+import { getMappingRow } from './mappingRows';
+
+export interface MappingDetail {
+  mapping: MappingRow;
+  hops: CableHopRow[];
+  /** The devices of the source, the destination and the hops. */
+  devices: Device[];
+  steps: Pick<ChecklistStep, 'id' | 'order' | 'title'>[];
+  /** The other paths that use a panel port of this one. */
+  sharedPanelPorts: PortUsage[];
+}
+
+export async function getMappingDetail(
+  database: Database,
+  projectId: string,
+  mappingId: string,
+): Promise<MappingDetail> {
+  const mapping = await getMappingRow(database, projectId, mappingId);
+  const hops = await listCableHops(database, projectId, [mappingId]);
+
+  const deviceIds = [
+    mapping.sourceDeviceId,
+    mapping.destDeviceId,
+    ...hops.map((hop) => hop.deviceId),
+  ].filter((id) => id !== null);
+  const devices = await database
+    .selectFrom('devices')
+    .selectAll()
+    .where(belongsToProject('devices', projectId))
+    .where(isInList('id', deviceIds))
+    .execute();
+
+  const steps = await database
+    .selectFrom('stepMappings')
+    .innerJoin('checklistSteps as step', 'step.id', 'stepMappings.stepId')
+    .select(['step.id', 'step.order', 'step.title'])
+    .where(belongsToProject('stepMappings', projectId))
+    .where('stepMappings.mappingId', '=', mappingId)
+    .orderBy('step.order')
+    .execute();
+
+  const panelPortIds = hops.flatMap(({ deviceType, portId }) =>
+    deviceType === 'patch_panel' && portId !== null ? [portId] : [],
+  );
+  const usages = await listPortUsages(database, projectId, panelPortIds);
+  const sharedPanelPorts = usages.filter((usage) => usage.mappingId !== mappingId);
+  return { mapping, hops, devices, steps, sharedPanelPorts };
+}

@@ -1,0 +1,89 @@
+import { sql } from 'kysely';
+
+import { isInList } from '@/lib/database/predicates';
+import type { Database } from '@/lib/database/schema';
+import { requireRecord } from '@/lib/errors';
+import { EMPTY_MAPPING_FILTER, type MappingFilter } from '@/lib/rules/mappingSearch';
+import type { MappingRow } from '@/types/mappingRow';
+import type { Page } from '@/types/page';
+
+import { queryFilteredMappings } from './mappingFilter';
+import { MAPPING_ROW_COLUMNS, queryMappings } from './mappingRows';
+
+/** A current switch with counts over all of its ports, whatever the filter. */
+export interface SwitchGroup {
+  deviceId: string;
+  deviceName: string;
+  portCount: number;
+  mappedCount: number;
+}
+
+export interface PortMapRow extends MappingRow {
+  endpointName: string | null;
+  group: SwitchGroup;
+}
+
+const ENDPOINT_NAME = sql<string | null>`(
+  SELECT hopDevice.name FROM cableHops AS hop
+  JOIN ports AS hopPort ON hopPort.id = hop.portId
+  JOIN devices AS hopDevice ON hopDevice.id = hopPort.deviceId
+  WHERE hop.mappingId = mappings.id AND hopDevice.type = 'endpoint'
+  ORDER BY hop.seq
+)`;
+
+function listSwitchGroups(
+  database: Database,
+  projectId: string,
+  deviceIds: readonly string[],
+): Promise<SwitchGroup[]> {
+  return queryMappings(database, projectId)
+    .select(({ fn }) => [
+      'sourceDevice.id as deviceId',
+      'sourceDevice.name as deviceName',
+      fn.countAll<number>().as('portCount'),
+      fn.count<number>('mappings.destPortId').as('mappedCount'),
+    ])
+    .where(isInList('sourceDevice.id', deviceIds))
+    .groupBy('sourceDevice.id')
+    .execute();
+}
+
+export async function listPortMapRows(
+  database: Database,
+  projectId: string,
+  filter: MappingFilter,
+  page: Page,
+): Promise<PortMapRow[]> {
+  const rows = await queryFilteredMappings(database, projectId, filter)
+    .select([...MAPPING_ROW_COLUMNS, ENDPOINT_NAME.as('endpointName')])
+    .offset(page.offset)
+    .limit(page.limit)
+    .execute();
+  const deviceIds = new Set(rows.map((row) => row.sourceDeviceId));
+  const groups = await listSwitchGroups(database, projectId, [...deviceIds]);
+  const groupByDeviceId = new Map(groups.map((group) => [group.deviceId, group]));
+  return rows.map((row) => ({
+    ...row,
+    group: requireRecord(groupByDeviceId.get(row.sourceDeviceId), 'switch'),
+  }));
+}
+
+export async function listFilteredMappingIds(
+  database: Database,
+  projectId: string,
+  filter: MappingFilter,
+): Promise<string[]> {
+  const rows = await queryFilteredMappings(database, projectId, filter)
+    .select('mappings.id')
+    .execute();
+  return rows.map((row) => row.id);
+}
+
+/** Counts the ports in use that are neither mapped nor marked Not moving. */
+export async function countUndecidedPorts(database: Database, projectId: string): Promise<number> {
+  const filter: MappingFilter = { ...EMPTY_MAPPING_FILTER, state: 'undecided' };
+  const { count } = await queryFilteredMappings(database, projectId, filter)
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  return count;
+}
