@@ -59,3 +59,10 @@ export const UNKNOWN_ACTION_APPEARANCE: AuditActionAppearance = {
   tone: 'neutral',
   icon: 'help',
 };
+
+/** Replaces the action on the first entry that fails verification. */
+export const BROKEN_ENTRY_APPEARANCE: AuditActionAppearance = {
+  label: 'Altered',
+  tone: 'danger',
+  icon: 'shield-alert-outline',
+};

@@ -121,14 +121,14 @@ export function listFieldChanges(before: OptionalValues, after: OptionalValues):
     }));
 }
 
+/** "State: Moved → Rolled back" */
+export function formatFieldChange({ label, before, after }: FieldChange): string {
+  return `${label}: ${[before, after].filter((side) => side !== null).join(' → ')}`;
+}
+
 /** "State: Moved → Rolled back · Reason: No link" */
 export function formatFieldChanges(before: OptionalValues, after: OptionalValues): string {
-  return joinSummary(
-    listFieldChanges(before, after).map((change) => {
-      const sides = [change.before, change.after].filter((side) => side !== null);
-      return `${change.label}: ${sides.join(' → ')}`;
-    }),
-  );
+  return joinSummary(listFieldChanges(before, after).map(formatFieldChange));
 }
 
 export function formatChainStatus({ brokenAtSeq }: Pick<AuditChainStatus, 'brokenAtSeq'>): string {

@@ -63,15 +63,6 @@ export async function listAuditEntries(
   }));
 }
 
-export async function getAuditEntry(
-  database: Database,
-  projectId: string,
-  seq: number,
-): Promise<AuditEntryRow> {
-  const [entry] = await listAuditEntries(database, projectId, { seq });
-  return requireRecord(entry, 'entry');
-}
-
 /** Lists the records that one entry changed. This reads and parses its whole payload. */
 export async function listAuditRecords(
   database: Database,

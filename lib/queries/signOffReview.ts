@@ -1,8 +1,6 @@
 import { sql } from 'kysely';
 
 import type { Database } from '@/lib/database/schema';
-import { traceCablePath } from '@/lib/rules/cableTrace';
-import { groupBy } from '@/lib/rules/groupBy';
 import {
   listSignOffBlockers,
   listSignOffWarnings,
@@ -10,16 +8,14 @@ import {
   type SignOffFinding,
   type SignOffWarningFacts,
 } from '@/lib/rules/signOffFindings';
-import { compareSpeeds } from '@/lib/rules/speeds';
-import { compareVlans } from '@/lib/rules/vlans';
 import type { CryptoService } from '@/lib/services/crypto';
 import type { AuditChainStatus } from '@/types/audit';
 import { FAILING_VERDICTS, type Project } from '@/types/entities';
 
 import { verifyAuditChain } from './auditChainStatus';
-import { listCableHops } from './cablePaths';
+import { getComparison } from './comparison';
 import { getMappingCounts } from './mappingCounts';
-import { IS_SOURCE_PORT_IN_USE, listMappingRows } from './mappingRows';
+import { IS_SOURCE_PORT_IN_USE } from './mappingRows';
 import { getProject } from './projects';
 
 export interface SignOffReview {
@@ -109,18 +105,10 @@ async function getWorkCounts(database: Database, project: Project): Promise<Work
 }
 
 async function getPlanCounts(database: Database, projectId: string): Promise<PlanCounts> {
-  const rows = await listMappingRows(database, projectId);
-  const hopsByMappingId = groupBy(await listCableHops(database, projectId), (hop) => hop.mappingId);
+  const comparison = await getComparison(database, projectId);
   return {
-    mismatchCount: rows.filter(
-      (row) =>
-        compareVlans(row.vlan, row.destVlan) === 'mismatch' ||
-        compareSpeeds(row.speed, row.destSpeed) === 'mismatch',
-    ).length,
-    brokenPathCount: rows.filter(
-      (row) =>
-        traceCablePath(hopsByMappingId.get(row.id) ?? [], row.sourcePortId).status === 'broken',
-    ).length,
+    mismatchCount: comparison.vlanCounts.mismatch + comparison.speedCounts.mismatch,
+    brokenPathCount: comparison.findings.filter(({ kind }) => kind === 'broken_path').length,
   };
 }
 

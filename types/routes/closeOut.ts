@@ -1,7 +1,13 @@
 export type CloseOutRoutes = {
   /** `record` limits the log to the entries that changed one record. */
   History: { record: { id: string; label: string } } | undefined;
-  /** The records that have `recordId` or contain `searchWords` are listed first. */
-  HistoryEntry: { seq: number; recordId?: string; searchWords?: string[] };
+  HistoryEntry: {
+    seq: number;
+    /** Listed first among the entry's records. */
+    recordId?: string;
+    searchWords?: string[];
+    /** The first entry that fails verification. */
+    isBroken?: boolean;
+  };
   SignOff: undefined;
 };

@@ -1,0 +1,94 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement } from 'react';
+
+import { ChainStatusPanel } from '@/components/history/ChainStatusPanel';
+import { EntryDetail } from '@/components/history/EntryDetail';
+import { HistoryFilterBar } from '@/components/history/HistoryFilterBar';
+import { HistoryList } from '@/components/history/HistoryList';
+import { ProjectScreen } from '@/components/navigation/ProjectScreen';
+import { EmptyState, NoResultsState } from '@/components/ui/EmptyState';
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { FixedBody } from '@/components/ui/ScreenBody';
+import { SplitView } from '@/components/ui/SplitView';
+import { useLayout } from '@/components/ui/useLayout';
+import { useChainStatus } from '@/hooks/history/useChainStatus';
+import { useHistoryFilter } from '@/hooks/history/useHistoryFilter';
+import { useHistoryItems } from '@/hooks/history/useHistoryItems';
+import { formatChainStatus } from '@/lib/format/auditText';
+import type { HistoryItem } from '@/lib/format/historyList';
+import { joinSummary } from '@/lib/format/recordLabels';
+import type { HistoryFilter } from '@/types/history';
+import type { ProjectRoutes, RouteProps } from '@/types/navigation';
+
+export function HistoryScreen({ navigation, route }: RouteProps<'History'>): ReactElement {
+  const record = route.params?.record;
+  const { isWide, isShort } = useLayout();
+  const { filter, isFiltered, setFilter, clearFilter } = useHistoryFilter(record !== undefined);
+  const itemsQuery = useHistoryItems(filter, record?.id);
+  const chainQuery = useChainStatus();
+  const listRef = useRef<FlashListRef<HistoryItem>>(null);
+  const [pressedSeq, setPressedSeq] = useState<number>();
+  const selectedSeq = isWide ? (pressedSeq ?? itemsQuery.newestSeq) : undefined;
+  const brokenAtSeq = chainQuery.data?.brokenAtSeq ?? null;
+
+  function getEntryParams(seq: number): ProjectRoutes['HistoryEntry'] {
+    const { searchWords } = itemsQuery;
+    return { seq, recordId: record?.id, searchWords, isBroken: seq === brokenAtSeq };
+  }
+
+  function showEntry(seq: number): void {
+    setPressedSeq(seq);
+    if (!isWide) navigation.push('HistoryEntry', getEntryParams(seq));
+  }
+
+  function changeFilter(nextFilter: HistoryFilter): void {
+    setFilter(nextFilter);
+    setPressedSeq(undefined);
+    listRef.current?.scrollToTop();
+  }
+
+  const emptyState = isFiltered ? (
+    <NoResultsState onClear={clearFilter} />
+  ) : (
+    <EmptyState
+      icon="history"
+      title="No entries"
+      message="Each change you make is recorded here with its time and operator."
+    />
+  );
+
+  return (
+    <ProjectScreen
+      title="History"
+      summary={joinSummary([
+        isShort && chainQuery.data && formatChainStatus(chainQuery.data),
+        record?.label ?? 'Every change, newest first',
+      ])}
+      helpTopicId="history"
+    >
+      <SplitView
+        detail={selectedSeq === undefined ? null : <EntryDetail {...getEntryParams(selectedSeq)} />}
+      >
+        <FixedBody>
+          {!isShort && <ChainStatusPanel query={chainQuery} onShowEntry={showEntry} />}
+          <HistoryFilterBar filter={filter} onChange={changeFilter} />
+          <QueryBoundary query={itemsQuery}>
+            {(items) =>
+              items.length === 0 ? (
+                emptyState
+              ) : (
+                <HistoryList
+                  query={itemsQuery}
+                  listRef={listRef}
+                  selectedSeq={selectedSeq}
+                  brokenAtSeq={brokenAtSeq}
+                  onEntryPress={showEntry}
+                />
+              )
+            }
+          </QueryBoundary>
+        </FixedBody>
+      </SplitView>
+    </ProjectScreen>
+  );
+}
