@@ -1,19 +1,34 @@
 import type { SectionName } from '@/constants/sections';
+import { describeSections, SECTION_PURPOSES } from '@/lib/format/sectionSummaries';
+import { getSignOffBlockers } from '@/lib/queries/signOffReview';
+import { countFindingsToReview } from '@/lib/rules/comparison';
 
-const SUMMARIES: Record<SectionName, string> = {
-  Home: 'Status and next steps',
-  Devices: 'Switches and panels',
-  Racks: 'Elevations',
-  PortMap: 'Source to destination',
-  Comparison: 'Current and target',
-  Checklist: 'Steps in order',
-  Cutover: 'Move and verify',
-  Issues: 'Problems found',
-  History: 'Audit log',
-  SignOff: 'Review and sign',
-  Reports: 'PDF and CSV',
-};
+import { useComparison } from './comparison/useComparison';
+import { useProjectOverview } from './home/useProjectOverview';
+import { useNow } from './useNow';
+import { useProject } from './useProject';
+import { useProjectQuery } from './useProjectQuery';
 
-export function useSectionSummaries(_isEnabled: boolean): Record<SectionName, string> {
-  return SUMMARIES;
+const CLOCK_INTERVAL_MS = 30_000;
+
+/** Returns the drawer's descriptions. They are read only while `isVisible`. */
+export function useSectionSummaries(isVisible: boolean): Record<SectionName, string> {
+  const project = useProject();
+  const now = useNow(CLOCK_INTERVAL_MS);
+  const overview = useProjectOverview(isVisible).data;
+  const comparison = useComparison(isVisible).data;
+  const blockers = useProjectQuery(['drawerBlockers'], getSignOffBlockers, {
+    isDeferred: true,
+    isEnabled: isVisible,
+  }).data;
+  if (!overview) return SECTION_PURPOSES;
+
+  const reviewCount = comparison && countFindingsToReview(comparison);
+  return describeSections({
+    project,
+    overview,
+    reviewCount,
+    blockerCount: blockers?.totalCount,
+    now,
+  });
 }

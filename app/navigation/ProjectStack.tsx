@@ -3,6 +3,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '@/components/ui/useLayout';
+import { usePendingPhotoRecovery } from '@/hooks/photos/usePendingPhotoRecovery';
 
 import { CLOSE_OUT_SCREENS } from './routes/closeOut';
 import { CUTOVER_SCREENS } from './routes/cutover';
@@ -35,6 +36,7 @@ export function ProjectStack(): ReactElement {
   const insets = useSafeAreaInsets();
   const { isPhone } = useLayout();
   const screenOptions = useScreenOptions();
+  usePendingPhotoRecovery();
   return (
     // A permanent drawer already covers the left inset.
     <SafeAreaInsetsContext value={isPhone ? insets : { ...insets, left: 0 }}>

@@ -11,6 +11,11 @@ export function formatTime(instant: Instant): string {
   return format(instant, 'HH:mm');
 }
 
+/** "Sat 16 Jan" */
+export function formatDay(instant: Instant): string {
+  return format(instant, 'EEE d MMM');
+}
+
 /** "Sat 16 Jan, 22:00" */
 export function formatDateTime(instant: Instant): string {
   return format(instant, 'EEE d MMM, HH:mm');

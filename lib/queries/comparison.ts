@@ -1,8 +1,10 @@
 import type { Database } from '@/lib/database/schema';
 import { compareSwitches } from '@/lib/rules/comparison';
+import { listRackOverlaps, type RackOverlap } from '@/lib/rules/rackGeometry';
 import type { ComparedMapping, Comparison, FaultyPort } from '@/types/comparison';
 import type { Device } from '@/types/entities';
 
+import { listCableHops } from './cablePaths';
 import { IS_SOURCE_PORT_IN_USE, MAPPING_END_COLUMNS, queryMappingsInOrder } from './mappingRows';
 
 function listComparedDevices(database: Database, projectId: string): Promise<Device[]> {
@@ -45,10 +47,30 @@ function listFaultyTargetPorts(database: Database, projectId: string): Promise<F
     .execute();
 }
 
+async function listProjectRackOverlaps(
+  database: Database,
+  projectId: string,
+  devices: readonly Device[],
+): Promise<RackOverlap[]> {
+  // The port labels of a switch name its stack members, each of which has a position.
+  const placedSwitchPorts = await database
+    .selectFrom('devices')
+    .innerJoin('ports', 'ports.deviceId', 'devices.id')
+    .select(['ports.deviceId', 'ports.label', 'ports.isUplink'])
+    .where('devices.projectId', '=', projectId)
+    .where('devices.type', '=', 'switch')
+    .where('devices.uPosition', 'is not', null)
+    .execute();
+  return listRackOverlaps(devices, placedSwitchPorts);
+}
+
 export async function getComparison(database: Database, projectId: string): Promise<Comparison> {
+  const devices = await listComparedDevices(database, projectId);
   return compareSwitches({
-    devices: await listComparedDevices(database, projectId),
+    devices,
     mappings: await listComparedMappings(database, projectId),
     faultyPorts: await listFaultyTargetPorts(database, projectId),
+    hops: await listCableHops(database, projectId),
+    rackOverlaps: await listProjectRackOverlaps(database, projectId, devices),
   });
 }

@@ -18,7 +18,9 @@ export async function getProjectOverview(
       rowCount.filterWhere('role', '=', 'target').as('targetSwitchCount'),
       rowCount.filterWhere('type', '=', 'switch').as('switchCount'),
       rowCount.filterWhere('type', '=', 'patch_panel').as('panelCount'),
-      sql<number>`count(DISTINCT lower(rack)) FILTER (WHERE uPosition IS NOT NULL)`.as('rackCount'),
+      sql<number>`count(DISTINCT lower(coalesce(rack, ''))) FILTER (WHERE uPosition IS NOT NULL)`.as(
+        'rackCount',
+      ),
     ])
     .where('projectId', '=', projectId);
   const steps = database

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AboutCard } from '@/components/preferences/AboutCard';
+import { PaperSizeField } from '@/components/reports/PaperSizeField';
 import { BackButton } from '@/components/ui/BackButton';
 import { Card } from '@/components/ui/Card';
 import { CheckRow } from '@/components/ui/forms/CheckRow';
@@ -16,15 +17,9 @@ const THEME_OPTIONS: ChoiceOption<Preferences['theme']>[] = [
   { value: 'dark', label: 'Dark' },
 ];
 
-const PAPER_SIZE_OPTIONS: ChoiceOption<Preferences['paperSize']>[] = [
-  { value: 'a4', label: 'A4' },
-  { value: 'letter', label: 'Letter' },
-];
-
 export function PreferencesScreen(): ReactElement {
   const savePreferences = useSavePreferences();
   const theme = usePreference('theme');
-  const paperSize = usePreference('paperSize');
   const isHapticsEnabled = usePreference('isHapticsEnabled');
 
   return (
@@ -37,13 +32,7 @@ export function PreferencesScreen(): ReactElement {
             value={theme}
             onChange={(value) => savePreferences({ theme: value })}
           />
-          <ChoiceField
-            label="Paper size"
-            hint="For reports, cut sheets and labels."
-            options={PAPER_SIZE_OPTIONS}
-            value={paperSize}
-            onChange={(value) => savePreferences({ paperSize: value })}
-          />
+          <PaperSizeField />
         </Card>
         <Card title="At the rack">
           <CheckRow

@@ -28,6 +28,8 @@ const INPUT_PROPS_BY_KIND = {
   identifier: { ...NO_AUTOCORRECT, autoCapitalize: 'none' },
   integer: { ...NO_AUTOCORRECT, inputMode: 'numeric' },
   note: { multiline: true, textAlignVertical: 'top' },
+  /** Pasted cells or switch output. */
+  code: { ...NO_AUTOCORRECT, autoCapitalize: 'none', multiline: true, textAlignVertical: 'top' },
 } satisfies Record<string, TextInputProps>;
 
 export type TextFieldKind = keyof typeof INPUT_PROPS_BY_KIND;
@@ -55,6 +57,8 @@ export function TextField({ inputRef, ...props }: TextFieldProps): ReactElement 
   const fieldStyles = useFieldStyles();
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
+  const isMultiline = kind === 'note' || kind === 'code';
+  const isMonospace = kind === 'identifier' || kind === 'code';
   const returnKeyProps: TextInputProps = onSubmit
     ? { returnKeyType: 'done', onSubmitEditing: () => onSubmit() }
     : { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: focusNextField };
@@ -83,12 +87,12 @@ export function TextField({ inputRef, ...props }: TextFieldProps): ReactElement 
           editable={!isReadOnly}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          {...(kind !== 'note' && returnKeyProps)}
+          {...(!isMultiline && returnKeyProps)}
           {...INPUT_PROPS_BY_KIND[kind]}
           style={[
             fieldStyles.input,
-            kind === 'identifier' && styles.identifier,
-            kind === 'note' && styles.note,
+            isMonospace && styles.monospace,
+            isMultiline && styles.multiline,
           ]}
         />
         {props.trailing}
@@ -127,6 +131,6 @@ export function FormTextField<Values extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  identifier: { fontFamily: MONOSPACE_FONT_FAMILY },
-  note: { minHeight: 96, maxHeight: 240 },
+  monospace: { fontFamily: MONOSPACE_FONT_FAMILY },
+  multiline: { minHeight: 96, maxHeight: 240 },
 });

@@ -38,6 +38,7 @@ CREATE TABLE devices (
   CHECK (type = 'switch' OR role = 'none')
 ) STRICT;
 CREATE UNIQUE INDEX devicesInOrder ON devices (projectId, role, sortKey, id);
+CREATE INDEX devicesByGroup ON devices (projectId, type DESC, role = 'none', role, sortKey, id);
 
 CREATE TABLE ports (
   id TEXT PRIMARY KEY,

@@ -1,6 +1,10 @@
+import type { CableHopRow } from '@/types/cablePath';
 import type { ComparedMapping, Comparison, FaultyPort, FindingKind } from '@/types/comparison';
 import type { Device } from '@/types/entities';
 
+import { groupBy } from '../groupBy';
+import type { RackOverlap } from '../rackGeometry';
+import { createOverlapFinding, listBrokenPaths, listSharedPanelPorts } from './cablingFindings';
 import {
   listCapacityShortfall,
   listDuplicateDestinations,
@@ -12,15 +16,19 @@ import { summarizeCurrentSide, summarizeTargetSide } from './portCounts';
 import { comparePortSetting, SPEED_SETTING, VLAN_SETTING } from './settingFindings';
 
 export interface ComparisonInput {
-  /** All switches, and any other device that has a rack position. */
+  /** At least the current and target switches. */
   devices: readonly Device[];
   mappings: readonly ComparedMapping[];
   /** The faulty ports of the target switches. */
   faultyPorts: readonly FaultyPort[];
+  hops: readonly CableHopRow[];
+  rackOverlaps: readonly RackOverlap[];
 }
 
 /** Compares the current and target switches. Comparison, Home, Sign-off and the report use it. */
-export function compareSwitches({ devices, mappings, faultyPorts }: ComparisonInput): Comparison {
+export function compareSwitches(input: ComparisonInput): Comparison {
+  const { devices, mappings, faultyPorts, hops, rackOverlaps } = input;
+  const hopsByMappingId = groupBy(hops, (hop) => hop.mappingId);
   const current = summarizeCurrentSide(devices, mappings);
   const target = summarizeTargetSide(devices, mappings, faultyPorts);
   const vlans = comparePortSetting(mappings, VLAN_SETTING);
@@ -32,6 +40,9 @@ export function compareSwitches({ devices, mappings, faultyPorts }: ComparisonIn
     ...listFaultyDestinations(mappings, faultyPorts),
     ...vlans.findings,
     ...speeds.findings,
+    ...listBrokenPaths(mappings, hopsByMappingId),
+    ...listSharedPanelPorts(mappings, hopsByMappingId),
+    ...rackOverlaps.map(createOverlapFinding),
     ...listUnmappedSparePorts(current),
   ];
   return { current, target, vlanCounts: vlans.counts, speedCounts: speeds.counts, findings };
