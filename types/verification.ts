@@ -66,3 +66,23 @@ export interface VerdictResult {
   verdict: Verdict;
   evidence: VerdictEvidence;
 }
+
+/** Worst first. `accepted` is an undecided verdict on a mapping that a person has passed. */
+export const VERDICT_OUTCOMES = ['fault', 'undecided', 'not_moved', 'accepted', 'passed'] as const;
+export type VerdictOutcome = (typeof VERDICT_OUTCOMES)[number];
+export type ResultsByOutcome = Record<VerdictOutcome, VerdictResult[]>;
+
+export interface VerdictEffectCounts {
+  verifiedCount: number;
+  failedCount: number;
+  /** Mappings that keep their state and get new evidence. */
+  recordedCount: number;
+}
+
+/** A terminal log that was accepted for checking. */
+export interface SwitchCheck {
+  targetOutputs: TargetOutput[];
+  /** Why other outputs of the same log are left out. */
+  warnings: string[];
+  readAt: Date;
+}

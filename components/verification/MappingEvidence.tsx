@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
 import { useProjectQuery } from '@/hooks/useProjectQuery';
 import { formatDateTime } from '@/lib/format/dates';
 import { joinSummary } from '@/lib/format/recordLabels';
 import { findStoredVerdict } from '@/lib/queries/verification';
-import { parseEvidence } from '@/lib/rules/verdictEvidence';
+import { describeEvidence, parseEvidence } from '@/lib/rules/verdictEvidence';
+import { FAILING_VERDICTS } from '@/types/entities';
 
 import { VerdictSummary } from './VerdictSummary';
 
@@ -19,8 +21,14 @@ export function MappingEvidence({ mappingId }: { mappingId: string }): ReactElem
   const checkedAt = mapping.verdictAt && formatDateTime(mapping.verdictAt);
   return (
     <Card title={joinSummary(['Switch check', checkedAt])} layout="padded">
+      {mapping.state === 'verified' && FAILING_VERDICTS.includes(mapping.verdict) && (
+        <Notice
+          tone="warning"
+          message="This cable is marked verified, but the switch showed a fault."
+        />
+      )}
       <VerdictSummary
-        state={mapping.state}
+        description={describeEvidence(mapping.verdict, mapping.verdictEvidence)}
         verdict={mapping.verdict}
         evidence={parseEvidence(mapping.verdictEvidence)}
       />

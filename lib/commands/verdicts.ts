@@ -1,33 +1,27 @@
 import { updateRows } from '@/lib/database/bulkWrites';
 import { belongsToProject, isInList } from '@/lib/database/predicates';
 import { AppError } from '@/lib/errors';
-import { formatCount, formatNumber } from '@/lib/format/numbers';
+import { formatCount } from '@/lib/format/numbers';
 import { formatMappingEnds } from '@/lib/format/recordLabels';
+import { formatSwitchNames, formatVerdictEffects } from '@/lib/format/verdicts';
 import { groupBy } from '@/lib/rules/groupBy';
 import { getStateAfterActions, type MappingAction } from '@/lib/rules/mappingTransitions';
 import { describeVerdict } from '@/lib/rules/verdictEvidence';
 import {
+  countVerdictEffects,
   getVerdictActions,
   getVerdictOutcome,
   isVerdictApplicable,
   PASS_ACTIONS_BY_STATE,
 } from '@/lib/rules/verification/verdictOutcomes';
 import type { AuditRecord } from '@/types/audit';
-import type { MappingState } from '@/types/entities';
-import type { VerdictResult } from '@/types/verification';
+import type { VerdictEffectCounts, VerdictResult } from '@/types/verification';
 
 import type { CommandScope, ProjectContext } from './context';
 import { runProjectCommand } from './runProjectCommand';
 import { transitionMappings, type ExpectedMapping } from './transitionMappings';
 
 const RETEST_ROLLBACK = { kind: 'correction', reason: 'Retested from switch output' } as const;
-
-export interface AppliedVerdictCounts {
-  verifiedCount: number;
-  failedCount: number;
-  /** Mappings that kept their state and got new evidence. */
-  recordedCount: number;
-}
 
 async function requireUnchangedStates(
   { transaction, project }: CommandScope,
@@ -79,42 +73,17 @@ async function saveVerdicts(
   return results.map((result) => createAuditRecord(result, getActions(result)));
 }
 
-/** "57 verified, 6 failed, 5 with evidence only" */
-export function formatAppliedCounts(counts: AppliedVerdictCounts): string {
-  const parts = [
-    [counts.verifiedCount, 'verified'],
-    [counts.failedCount, 'failed'],
-    [counts.recordedCount, 'with evidence only'],
-  ] as const;
-  return parts
-    .filter(([count]) => count > 0)
-    .map(([count, label]) => `${formatNumber(count)} ${label}`)
-    .join(', ');
-}
-
-function formatSwitchNames(results: readonly VerdictResult[]): string {
-  const names = new Set(results.map((result) => result.mapping.destDeviceName));
-  return names.size > 2 ? `${names.size} switches` : [...names].join(' and ');
-}
-
 /** Verifies the passed mappings, fails the faulty ones and stores the evidence of all moved ones. */
 export function applyVerdicts(
   context: ProjectContext,
   input: { results: readonly VerdictResult[] },
-): Promise<AppliedVerdictCounts> {
+): Promise<VerdictEffectCounts> {
   return runProjectCommand(context, async (scope) => {
     const results = input.results.filter(isVerdictApplicable);
     const records = await saveVerdicts(scope, results, getVerdictActions);
-
-    const countRecords = (state?: MappingState): number =>
-      records.filter((record) => record.after?.state === state).length;
-    const counts = {
-      verifiedCount: countRecords('verified'),
-      failedCount: countRecords('failed'),
-      recordedCount: countRecords(undefined),
-    };
+    const counts = countVerdictEffects(results);
     if (records.length === 0) return { result: counts, audit: null };
-    const summary = `Checked ${formatSwitchNames(results)} from switch output: ${formatAppliedCounts(counts)}`;
+    const summary = `Checked ${formatSwitchNames(results)} from switch output: ${formatVerdictEffects(counts)}`;
     const entityId = scope.project.id;
     return {
       result: counts,

@@ -109,3 +109,22 @@ export async function findStoredVerdict(
     .executeTakeFirst();
   return row ?? null;
 }
+
+export function getCheckPrerequisites(
+  database: Database,
+  projectId: string,
+): Promise<{ hasDestinations: boolean; hasBaselineMacs: boolean }> {
+  const mappingQuery = queryMappingsInOrder(database, projectId).select('mappings.id');
+  return database
+    .selectNoFrom((builder) => [
+      builder
+        .exists(mappingQuery.where('mappings.destPortId', 'is not', null))
+        .$castTo<boolean>()
+        .as('hasDestinations'),
+      builder
+        .exists(mappingQuery.where('sourcePort.macAddresses', 'is not', null))
+        .$castTo<boolean>()
+        .as('hasBaselineMacs'),
+    ])
+    .executeTakeFirstOrThrow();
+}

@@ -16,8 +16,10 @@ export function parseTerminalLog(text: string): SwitchOutput[] {
       `This output is over the limit of ${MAX_IMPORT_BYTE_COUNT / 2 ** 20} MB. Copy only the interface status and the MAC table.`,
     );
   }
+  const allCommands = [...scanCommands(sanitizeText(text))];
+  const firstHostname = allCommands.find(({ hostname }) => hostname)?.hostname ?? null;
   const outputs = Array.from(
-    groupBy(scanCommands(sanitizeText(text)), (command) => command.hostname),
+    groupBy(allCommands, ({ hostname }) => hostname ?? firstHostname),
     ([hostname, commands]) => mergeCommandOutputs(hostname, commands),
   );
 

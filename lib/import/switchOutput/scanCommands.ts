@@ -3,7 +3,7 @@
 import { isLogicalInterface } from '@/lib/rules/portLabels';
 import type { UnreadLine } from '@/types/switchOutput';
 
-import { parsePrompt, type Prompt } from './prompts';
+import { parsePrompt } from './prompts';
 import { aosCxBriefParser } from './tables/aosCxBrief';
 import { ciscoStatusParser } from './tables/ciscoStatus';
 import { junosTerseParser } from './tables/junosTerse';
@@ -39,15 +39,8 @@ export interface CommandOutput {
   unreadLines: UnreadLine[];
 }
 
-function createCommandOutput(prompt?: Prompt): CommandOutput {
-  return {
-    hostname: null,
-    command: '',
-    ...prompt,
-    tableContents: new Set(),
-    rows: [],
-    unreadLines: [],
-  };
+function createCommandOutput(hostname: string | null, command: string): CommandOutput {
+  return { hostname, command, tableContents: new Set(), rows: [], unreadLines: [] };
 }
 
 function parseTableLine(parser: TableParser, line: string): TableRow | null {
@@ -66,7 +59,7 @@ function parseTableLine(parser: TableParser, line: string): TableRow | null {
 
 /** Yields the output of each command that printed a recognized table. */
 export function* scanCommands(text: string): Generator<CommandOutput> {
-  let output = createCommandOutput();
+  let output = createCommandOutput(null, '');
   let parser: TableParser | undefined;
   let lineNumber = 0;
 
@@ -88,7 +81,7 @@ export function* scanCommands(text: string): Generator<CommandOutput> {
     } else if (prompt) {
       // A selection often starts below the first prompt, so the closing prompt names the switch.
       if (parser) yield { ...output, hostname: output.hostname ?? prompt.hostname };
-      output = createCommandOutput(prompt);
+      output = createCommandOutput(prompt.hostname ?? output.hostname, prompt.command);
       parser = undefined;
     } else if (parser && ROW_FRAGMENT.test(line)) {
       output.unreadLines.push({ lineNumber, text: line });

@@ -1,14 +1,15 @@
 /** What a verdict means for a mapping in its present state. */
 
 import { FAILING_VERDICTS, type MappingState, type Verdict } from '@/types/entities';
-import type { VerdictResult } from '@/types/verification';
+import type {
+  ResultsByOutcome,
+  VerdictEffectCounts,
+  VerdictOutcome,
+  VerdictResult,
+} from '@/types/verification';
 
 import { groupBy } from '../groupBy';
 import { RETEST_ACTIONS, STATES_AT_DESTINATION, type MappingAction } from '../mappingTransitions';
-
-/** Worst first. `accepted` is an undecided verdict on a mapping that a person has passed. */
-export const VERDICT_OUTCOMES = ['fault', 'undecided', 'not_moved', 'accepted', 'passed'] as const;
-export type VerdictOutcome = (typeof VERDICT_OUTCOMES)[number];
 
 const VERDICTS_WORST_FIRST: readonly Verdict[] = [
   ...FAILING_VERDICTS,
@@ -41,9 +42,7 @@ export function getVerdictOutcome({ mapping, verdict }: VerdictResult): VerdictO
 }
 
 /** Within an outcome the results are worst first, and otherwise keep their order. */
-export function groupResultsByOutcome(
-  results: readonly VerdictResult[],
-): Record<VerdictOutcome, VerdictResult[]> {
+export function groupResultsByOutcome(results: readonly VerdictResult[]): ResultsByOutcome {
   const resultsByVerdict = groupBy(results, (result) => result.verdict);
   const sortedResults = VERDICTS_WORST_FIRST.flatMap(
     (verdict) => resultsByVerdict.get(verdict) ?? [],
@@ -71,4 +70,15 @@ export function isVerdictApplicable(result: VerdictResult): boolean {
   // An idle device drops out of the MAC table, which does not undo the proof that it was there.
   if (mapping.verdict === 'passed' && getVerdictOutcome(result) === 'accepted') return false;
   return mapping.verdict !== verdict || mapping.verdictEvidence !== JSON.stringify(result.evidence);
+}
+
+/** Counts what applying does to `results`, all of which satisfy `isVerdictApplicable`. */
+export function countVerdictEffects(results: readonly VerdictResult[]): VerdictEffectCounts {
+  const transitionResults = results.filter(getVerdictActions);
+  const verifiedCount = transitionResults.filter(({ verdict }) => verdict === 'passed').length;
+  return {
+    verifiedCount,
+    failedCount: transitionResults.length - verifiedCount,
+    recordedCount: results.length - transitionResults.length,
+  };
 }

@@ -12,7 +12,7 @@ import type { TableParser, TableRow } from './tableParser';
 /** Port, Native VLAN, Mode, Type, Enabled, Status and the remaining columns. */
 const ROW = /^(\S+) (\d+|--) (\S+) (.+?) (yes|no) (up|down|blocked)\b(.*)$/i;
 /** Reason is empty or several words, and older releases have no Description. */
-const REASON_TO_DESCRIPTION = /^(.*?) (\d+|--|auto)(?: (.*))?$/;
+const REASON_TO_DESCRIPTION = /^(.*?) (\d+G?|--|auto)(?: (.*))?$/;
 
 function parseRow(line: string): TableRow | null {
   const [, label, vlanText = '', mode = '', typeText = '', enabled = '', status = '', rest = ''] =

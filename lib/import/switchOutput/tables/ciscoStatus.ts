@@ -21,7 +21,8 @@ const APP_HOSTING_PORT = /^Ap\d/;
 const LINK_STATE_PATTERNS: readonly [LinkState, RegExp][] = [
   ['up', /^(?:connected|up|monitor(?:ing?)?)$/i],
   ['disabled', /^(?:disabled|err-?dis\w*)$/i],
-  ['down', /^(?:not-?con\w*|notpres\w*|down|inactive|susp\w*|faulty|dormant|testing|unknown)$/i],
+  ['down', /^(?:not-?con\w*|notpres\w*|down|inactive|susp\w*|faulty)$/i],
+  ['down', /^(?:init|hot-?stand\w*|dormant|testing|unknown)$/i],
   // NX-OS prints the reason, truncated, in camel case: `xcvrAbsen`, `noOperMem`, `linkFlapE`.
   ['down', /^[a-z]+[A-Z][A-Za-z]*$/],
 ];

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+
+import { MappingStateBadge } from '@/components/mappings/MappingStateBadge';
+import { AppText } from '@/components/ui/AppText';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { useLayout } from '@/components/ui/useLayout';
+import { MAPPING_STATE_APPEARANCE } from '@/constants/appearance';
+import { VERDICT_LABELS } from '@/constants/labels';
+import { OUTCOME_APPEARANCE, VERDICT_APPEARANCE } from '@/constants/verdicts';
+import { formatMappingDestination } from '@/lib/format/recordLabels';
+import { describeResult } from '@/lib/format/verdicts';
+import { getVerdictOutcome } from '@/lib/rules/verification/verdictOutcomes';
+import type { VerdictResult } from '@/types/verification';
+
+interface VerdictRowProps {
+  result: VerdictResult;
+  /** Names the destination's switch, in a check of several. */
+  hasSwitchName: boolean;
+  isSelected: boolean;
+  onPress: (result: VerdictResult) => void;
+}
+
+export function VerdictRow(props: VerdictRowProps): ReactElement {
+  const { result } = props;
+  const { mapping, verdict, evidence } = result;
+  const { isPhone } = useLayout();
+  const outcome = getVerdictOutcome(result);
+  const { tone } = OUTCOME_APPEARANCE[outcome];
+  const isMovePending = outcome === 'not_moved';
+  const { icon } = isMovePending ? MAPPING_STATE_APPEARANCE.mapped : VERDICT_APPEARANCE[verdict];
+  const label = isMovePending ? 'Not moved yet' : VERDICT_LABELS[verdict];
+  const destination = props.hasSwitchName ? formatMappingDestination(mapping) : evidence.portLabel;
+  const description = describeResult(result);
+
+  return (
+    <ListRow
+      isMultiline
+      accessibilityLabel={`${evidence.endpoint}, ${destination}, ${label}. ${description}`}
+      title={
+        <>
+          {`${evidence.endpoint}  `}
+          <AppText variant="secondary" isMonospace>
+            {destination}
+          </AppText>
+        </>
+      }
+      subtitle={
+        <>
+          <AppText variant="secondaryStrong" tone={tone}>
+            {label}
+          </AppText>
+          {isPhone ? '\n' : ' · '}
+          {description}
+        </>
+      }
+      leading={<IconTile icon={icon} tone={tone} />}
+      trailing={!isPhone && <MappingStateBadge state={mapping.state} />}
+      stripeTone={tone}
+      isSelected={props.isSelected}
+      onPress={() => props.onPress(result)}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+
+import { ProjectScreen } from '@/components/navigation/ProjectScreen';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Flex';
+import { IconButton } from '@/components/ui/IconButton';
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { useLayout } from '@/components/ui/useLayout';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useProjectQuery } from '@/hooks/useProjectQuery';
+import { useVerdictActions } from '@/hooks/verification/useVerdictActions';
+import { formatTime } from '@/lib/format/dates';
+import { joinSummary } from '@/lib/format/recordLabels';
+import { formatSwitchNames } from '@/lib/format/verdicts';
+import { getVerificationPlan } from '@/lib/queries/verification';
+import { groupResultsByOutcome } from '@/lib/rules/verification/verdictOutcomes';
+import { calculateVerdicts } from '@/lib/rules/verification/verdicts';
+import type { Action } from '@/types/ui';
+import type { SwitchCheck } from '@/types/verification';
+
+import { VerdictBrowser } from './VerdictBrowser';
+
+interface VerdictsStepProps {
+  check: SwitchCheck;
+  onCheckAgain: () => void;
+}
+
+export function VerdictsStep({ check, onCheckAgain }: VerdictsStepProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { isPhone } = useLayout();
+  // The verdicts follow the live plan, so an edit made from a result shows on return.
+  const planQuery = useProjectQuery(['verificationPlan', check.readAt], getVerificationPlan);
+  const results = planQuery.data ? calculateVerdicts(planQuery.data, check.targetOutputs) : [];
+  const resultsByOutcome = groupResultsByOutcome(results);
+  const { nextAction, guidance, passResult } = useVerdictActions(resultsByOutcome);
+
+  const checkAgainAction: Action = { label: 'Check again', icon: 'refresh', onPress: onCheckAgain };
+  const doneAction: Action = { label: 'Done', icon: 'check', onPress: () => navigation.goBack() };
+  const mainAction =
+    nextAction ?? (resultsByOutcome.fault.length > 0 ? checkAgainAction : doneAction);
+  const primaryAction = { ...mainAction, isDisabled: planQuery.isFetching };
+  const secondaryAction = mainAction === checkAgainAction ? null : checkAgainAction;
+
+  const phoneFooter = (
+    <Row>
+      {secondaryAction && <IconButton isLarge {...secondaryAction} />}
+      <Button isLarge isFlexible variant="filled" {...primaryAction} />
+    </Row>
+  );
+
+  return (
+    <ProjectScreen
+      title="Switch check"
+      summary={joinSummary([formatSwitchNames(results), `read at ${formatTime(check.readAt)}`])}
+      helpTopicId="switchOutput"
+      actions={secondaryAction && !isPhone ? [{ ...secondaryAction, display: 'labelled' }] : []}
+      primaryAction={primaryAction}
+      footer={isPhone ? phoneFooter : null}
+    >
+      <QueryBoundary query={planQuery}>
+        {() => (
+          <VerdictBrowser
+            check={check}
+            resultsByOutcome={resultsByOutcome}
+            guidance={guidance}
+            onPass={passResult}
+          />
+        )}
+      </QueryBoundary>
+    </ProjectScreen>
+  );
+}

@@ -1,0 +1,91 @@
+import { useDialogs } from '@/components/ui/dialogs/useDialogs';
+import { useShowToast } from '@/components/ui/toastStore';
+import { PassUndecidedDialog } from '@/components/verification/PassUndecidedDialog';
+import { useIsCutoverActive } from '@/hooks/cutover/useIsCutoverActive';
+import { useProjectCommand } from '@/hooks/useCommand';
+import { useHaptics } from '@/hooks/useHaptics';
+import { applyVerdicts, passUndecidedMappings } from '@/lib/commands/verdicts';
+import { formatCount } from '@/lib/format/numbers';
+import { formatVerdictEffects } from '@/lib/format/verdicts';
+import { countVerdictEffects, isVerdictApplicable } from '@/lib/rules/verification/verdictOutcomes';
+import type { Action } from '@/types/ui';
+import type { ResultsByOutcome, VerdictResult } from '@/types/verification';
+
+interface VerdictActions {
+  /** Apply, then pass the undecided cables; null when the output has nothing more to give. */
+  nextAction: Action | null;
+  /** Says what `nextAction` does, or what is left to do. */
+  guidance: string;
+  /** Null unless the project is in cutover and writable. */
+  passResult: ((result: VerdictResult) => void) | null;
+}
+
+function describeRemainingWork({ fault, undecided, not_moved }: ResultsByOutcome): string {
+  if (fault.length > 0) return `Fix ${formatCount(fault.length, 'fault')}, then check again.`;
+  if (undecided.length > 0) {
+    return `The output cannot decide ${formatCount(undecided.length, 'cable')}. Pass what you know is right.`;
+  }
+  return not_moved.length > 0
+    ? `${formatCount(not_moved.length, 'cable')} left to move.`
+    : 'Every cable in this check is verified.';
+}
+
+export function useVerdictActions(resultsByOutcome: ResultsByOutcome): VerdictActions {
+  const isCutoverActive = useIsCutoverActive();
+  const dialogs = useDialogs();
+  const showToast = useShowToast();
+  const playHaptic = useHaptics();
+  const applyCommand = useProjectCommand(applyVerdicts);
+  const passCommand = useProjectCommand(passUndecidedMappings);
+  const applicableResults = Object.values(resultsByOutcome).flat().filter(isVerdictApplicable);
+
+  function applyResults(): void {
+    applyCommand.run({ results: applicableResults }, (counts) => {
+      playHaptic(counts.failedCount > 0 ? 'error' : 'success');
+      showToast({ message: `Applied: ${formatVerdictEffects(counts)}` });
+    });
+  }
+
+  function passResults(results: VerdictResult[]): void {
+    passCommand.run({ results }, (count) => {
+      playHaptic('success');
+      showToast({ message: `${formatCount(count, 'cable')} passed` });
+    });
+  }
+
+  async function confirmAndPass(): Promise<void> {
+    const results = await dialogs.openDialog<VerdictResult[]>((close) => (
+      <PassUndecidedDialog results={resultsByOutcome.undecided} close={close} />
+    ));
+    if (results) passResults(results);
+  }
+
+  if (!isCutoverActive) {
+    const guidance = 'Verdicts can be applied only during the cutover.';
+    return { nextAction: null, guidance, passResult: null };
+  }
+  const passResult = (result: VerdictResult): void => passResults([result]);
+  if (applicableResults.length > 0) {
+    return {
+      nextAction: {
+        label: 'Apply verdicts',
+        icon: 'check-all',
+        isLoading: applyCommand.isPending,
+        onPress: applyResults,
+      },
+      guidance: `Once applied: ${formatVerdictEffects(countVerdictEffects(applicableResults))}.`,
+      passResult,
+    };
+  }
+  const passAction: Action = {
+    label: 'Pass undecided',
+    icon: 'account-check-outline',
+    isLoading: passCommand.isPending,
+    onPress: () => void confirmAndPass(),
+  };
+  return {
+    nextAction: resultsByOutcome.undecided.length > 0 ? passAction : null,
+    guidance: describeRemainingWork(resultsByOutcome),
+    passResult,
+  };
+}
