@@ -1,13 +1,12 @@
 import type { DeviceType, MappingState } from './entities';
 
-interface MatchedRecord {
+export type ScannedRecord =
+  | { recordType: 'device'; recordId: string; deviceType: DeviceType }
+  | { recordType: 'mapping'; recordId: string; state: MappingState };
+
+/** A record that a scanned code names, as the chooser lists it. */
+export type ScanMatch = ScannedRecord & {
   matchedBy: 'label_code' | 'asset_tag' | 'cable_label' | 'port_label';
-  recordId: string;
   label: string;
   description: string | null;
-}
-
-/** A record that a scanned code names. */
-export type ScanMatch =
-  | (MatchedRecord & { recordType: 'device'; deviceType: DeviceType })
-  | (MatchedRecord & { recordType: 'mapping'; state: MappingState });
+};

@@ -4,23 +4,15 @@ import type { PhotoOwner } from '@/types/entities';
 import type { Action } from '@/types/ui';
 
 import { useProjectCommand } from '../useCommand';
-import { useIsReadOnly } from '../useProject';
 import { usePhotoSourceMenu } from './usePhotoSourceMenu';
 
 /** Returns the action that takes or chooses a photo and stores it on `owner`. */
 export function useAddPhoto(owner: PhotoOwner): Action {
   const showToast = useShowToast();
-  const isReadOnly = useIsReadOnly();
   const command = useProjectCommand(addPhoto);
-  const showSourceMenu = usePhotoSourceMenu(
+  const action = usePhotoSourceMenu(
     () => ({ kind: 'record', owner }),
     (uri) => command.run({ owner, uri }, () => showToast({ message: 'Photo added' })),
   );
-  return {
-    label: 'Add photo',
-    icon: 'camera-outline',
-    isDisabled: isReadOnly,
-    isLoading: command.isPending,
-    onPress: showSourceMenu,
-  };
+  return { ...action, isLoading: command.isPending };
 }

@@ -4,7 +4,7 @@ import type { PhotoDestination, Preferences } from '@/lib/rules/preferences';
 import type { PhotoSource } from '@/lib/services/photoPicker';
 import type { Action } from '@/types/ui';
 
-import { useProject } from '../useProject';
+import { useIsReadOnly, useProject } from '../useProject';
 import { useServices } from '../useServices';
 import { useShowError } from '../useShowError';
 
@@ -25,13 +25,14 @@ const SOURCES = {
   },
 } as const;
 
-/** Returns a function that asks for a photo source, and offers the other if access is denied. */
+/** Returns the action that asks for a photo source, and offers the other if access is denied. */
 export function usePhotoSourceMenu(
   getDestination: () => PhotoDestination,
   onPhotoPicked: (uri: string) => void,
-): () => void {
+): Action {
   const { database, photoPicker, system } = useServices();
   const projectId = useProject().id;
+  const isReadOnly = useIsReadOnly();
   const dialogs = useDialogs();
   const showError = useShowError();
 
@@ -71,9 +72,17 @@ export function usePhotoSourceMenu(
     });
   }
 
-  return () =>
+  function showSourceMenu(): void {
     dialogs.showMenu({
       title: 'Add photo',
       actions: [createSourceAction('camera'), createSourceAction('library')],
     });
+  }
+
+  return {
+    label: 'Add photo',
+    icon: 'camera-outline',
+    isDisabled: isReadOnly,
+    onPress: showSourceMenu,
+  };
 }

@@ -1,6 +1,5 @@
-import type { ProjectDetails } from '@/types/entities';
 import type { ScreenLink } from '@/types/navigation';
-import type { ScanMatch } from '@/types/scanMatch';
+import type { ScanMatch, ScannedRecord } from '@/types/scanMatch';
 
 /** Lists the spellings of `code`. iOS drops the leading zero of an EAN-13, and Android keeps it. */
 export function listCodeVariants(code: string): string[] {
@@ -17,14 +16,10 @@ export function findUnambiguousMatch(matches: readonly ScanMatch[]): ScanMatch |
 }
 
 /** During a cutover, a mapping with a destination opens in Cutover, ready to mark. */
-export function getScanMatchLink(
-  match: ScanMatch,
-  project: Pick<ProjectDetails, 'status' | 'archived'>,
-): ScreenLink {
-  if (match.recordType === 'device') {
-    return { screen: 'DeviceDetail', params: { deviceId: match.recordId } };
+export function getScanMatchLink(record: ScannedRecord, isCutoverActive: boolean): ScreenLink {
+  if (record.recordType === 'device') {
+    return { screen: 'DeviceDetail', params: { deviceId: record.recordId } };
   }
-  const canMark =
-    project.status === 'in_cutover' && !project.archived && match.state !== 'unmapped';
-  return { screen: canMark ? 'Cutover' : 'MappingDetail', params: { mappingId: match.recordId } };
+  const canMark = isCutoverActive && record.state !== 'unmapped';
+  return { screen: canMark ? 'Cutover' : 'MappingDetail', params: { mappingId: record.recordId } };
 }

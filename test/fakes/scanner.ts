@@ -10,6 +10,7 @@ export function createFakeScanner() {
       return null;
     }),
     emitCode: (code) => previewProps.onCodeScanned(code),
+    emitError: () => previewProps.onError(),
   };
   return scanner;
 }
