@@ -1,7 +1,5 @@
 import { useDialogs } from '@/components/ui/dialogs/useDialogs';
-import { useShowToast } from '@/components/ui/toastStore';
 import { useProjectCommand } from '@/hooks/useCommand';
-import { useHaptics } from '@/hooks/useHaptics';
 import {
   markMappingsMoved,
   retestMappings,
@@ -15,6 +13,7 @@ import { reasonSchema } from '@/lib/rules/inputSchemas';
 import type { CableReference } from '@/types/cutover';
 import type { MappingState } from '@/types/entities';
 
+import { useReportResult } from './useReportResult';
 import { useTapGuard } from './useTapGuard';
 
 const ROLLBACK_REASONS = ['No link', 'Wrong VLAN', 'No power (PoE)', 'Out of time'];
@@ -53,8 +52,7 @@ function applyState(cables: Cables, state: MappingState): Cables {
 /** Binds the cutover commands to haptics, a result message with Undo, and the tap guard. */
 export function useCableCommands(onChanged?: CablesChangedListener): CableCommands {
   const dialogs = useDialogs();
-  const showToast = useShowToast();
-  const playHaptics = useHaptics();
+  const reportResult = useReportResult();
   const { isGuarded, guardWrite } = useTapGuard();
   const moveCommand = useProjectCommand(markMappingsMoved);
   const verifyCommand = useProjectCommand(verifyMappings);
@@ -63,29 +61,25 @@ export function useCableCommands(onChanged?: CablesChangedListener): CableComman
   const undoCommand = useProjectCommand(undoMappings);
   const rollBackCommand = useProjectCommand(rollBackMappings);
 
-  function reportResult(cables: Cables, outcome: string, onUndo?: () => void): void {
-    playHaptics('success');
-    showToast({
-      message: `${formatSubject(cables)} ${outcome}`,
-      action: onUndo && { label: 'Undo', onPress: onUndo },
-    });
+  function reportOutcome(cables: Cables, outcome: string, onUndo?: () => void): void {
+    reportResult(`${formatSubject(cables)} ${outcome}`, onUndo);
     onChanged?.(cables);
   }
 
   function undoLastAction(mappings: Cables): void {
     const isMoveUndone = mappings.every(({ state }) => state === 'moved');
     guardWrite(undoCommand.execute({ mappings }), () => {
-      if (isMoveUndone) reportResult(applyState(mappings, 'mapped'), 'no longer marked moved');
-      else reportResult(applyState(mappings, 'moved'), 'waiting for a check again');
+      if (isMoveUndone) reportOutcome(applyState(mappings, 'mapped'), 'no longer marked moved');
+      else reportOutcome(applyState(mappings, 'moved'), 'waiting for a check again');
     });
   }
 
-  function reportUndoableResult(cables: Cables, outcome: string): void {
-    reportResult(cables, outcome, () => undoLastAction(cables));
+  function reportUndoableOutcome(cables: Cables, outcome: string): void {
+    reportOutcome(cables, outcome, () => undoLastAction(cables));
   }
 
   function reportRollback(cables: Cables): void {
-    reportResult(applyState(cables, 'rolled_back'), 'rolled back');
+    reportOutcome(applyState(cables, 'rolled_back'), 'rolled back');
   }
 
   async function promptRollBack(mappings: Cables, initialReason?: string): Promise<string | null> {
@@ -110,23 +104,23 @@ export function useCableCommands(onChanged?: CablesChangedListener): CableComman
     promptRollBack,
     markMoved: (mappings) =>
       guardWrite(moveCommand.execute({ mappings }), () =>
-        reportUndoableResult(applyState(mappings, 'moved'), 'moved'),
+        reportUndoableOutcome(applyState(mappings, 'moved'), 'moved'),
       ),
     passCheck: (mappings) =>
       guardWrite(verifyCommand.execute({ mappings, isPassed: true }), () =>
-        reportUndoableResult(applyState(mappings, 'verified'), 'verified'),
+        reportUndoableOutcome(applyState(mappings, 'verified'), 'verified'),
       ),
     failCheck: (mappings) =>
       guardWrite(verifyCommand.execute({ mappings, isPassed: false }), () =>
-        reportUndoableResult(applyState(mappings, 'failed'), 'marked failed'),
+        reportUndoableOutcome(applyState(mappings, 'failed'), 'marked failed'),
       ),
     retestLink: (mappings) =>
       guardWrite(retestCommand.execute({ mappings }), () =>
-        reportResult(applyState(mappings, 'moved'), 'ready to check again'),
+        reportOutcome(applyState(mappings, 'moved'), 'ready to check again'),
       ),
     retryMove: (mappings) =>
       guardWrite(retryCommand.execute({ mappings }), () =>
-        reportResult(applyState(mappings, 'mapped'), 'ready to move again'),
+        reportOutcome(applyState(mappings, 'mapped'), 'ready to move again'),
       ),
     rollBack: (mappings, reason) =>
       guardWrite(rollBackCommand.execute({ mappings, reason }), () => reportRollback(mappings)),

@@ -1,5 +1,7 @@
 import { hoursToMilliseconds, millisecondsToSeconds, minutesToMilliseconds } from 'date-fns';
 
+import type { MoveEstimate } from '@/lib/rules/cutoverPace';
+
 import { formatDuration } from './dates';
 
 const MINUTE_MS = minutesToMilliseconds(1);
@@ -18,4 +20,14 @@ export function formatTimer(durationMs: number, { hasSeconds = false } = {}): st
 /** For an overrun or an estimate, which must not read as "0 min". */
 export function roundUpToMinute(durationMs: number): number {
   return Math.ceil(durationMs / MINUTE_MS) * MINUTE_MS;
+}
+
+/** "Backing out takes about 35 min. The window ends in 20 min." */
+export function describeBackOutEstimate({ durationMs, spareMs }: MoveEstimate): string {
+  const durationText = `Backing out takes about ${formatDuration(roundUpToMinute(durationMs))}.`;
+  if (spareMs === null) return durationText;
+  const remainingMs = durationMs + spareMs;
+  return remainingMs > 0
+    ? `${durationText} The window ends in ${formatDuration(Math.max(remainingMs, MINUTE_MS))}.`
+    : `${durationText} The window has ended.`;
 }

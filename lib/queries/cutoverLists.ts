@@ -5,7 +5,12 @@ import type { NotNull } from 'kysely';
 import { isInList } from '@/lib/database/predicates';
 import type { Database } from '@/lib/database/schema';
 import { STATES_AT_DESTINATION } from '@/lib/rules/mappingTransitions';
-import type { CableReference, MoveBatch, QueueState } from '@/types/cutover';
+import {
+  QUEUE_STATES,
+  type CableReference,
+  type MoveBatch,
+  type QueueState,
+} from '@/types/cutover';
 import type { MappingState } from '@/types/entities';
 import type { MappingRow } from '@/types/mappingRow';
 import type { Page } from '@/types/page';
@@ -19,6 +24,7 @@ import {
 
 /** The pace follows the most recent moves. */
 const PACE_BATCH_COUNT = 30;
+const EXCERPT_PAGE: Page = { offset: 0, limit: 8 };
 
 /** Selects `CableReference`. */
 export const CABLE_REFERENCE_COLUMNS = [
@@ -52,6 +58,17 @@ export function listQueuedCables(
     .limit(page.limit)
     .offset(page.offset)
     .execute();
+}
+
+/** Lists the first cables of each of `QUEUE_STATES`. */
+export async function listQueueExcerpt(
+  database: Database,
+  projectId: string,
+): Promise<MappingRow[]> {
+  const lists = await Promise.all(
+    QUEUE_STATES.map((state) => listQueuedCables(database, projectId, state, EXCERPT_PAGE)),
+  );
+  return lists.flat();
 }
 
 /** Lists the cables that are in their destination port, the last one moved first. */

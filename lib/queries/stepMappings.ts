@@ -2,14 +2,15 @@
 
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 
-import { containsAllWords, isInList } from '@/lib/database/predicates';
+import { isInList } from '@/lib/database/predicates';
 import type { Database } from '@/lib/database/schema';
-import { splitSearchWords } from '@/lib/rules/text';
+import { EMPTY_MAPPING_FILTER } from '@/lib/rules/mappingSearch';
 import type { CableReference } from '@/types/cutover';
 import type { MappingRow } from '@/types/mappingRow';
 import type { Page } from '@/types/page';
 
 import { CABLE_REFERENCE_COLUMNS } from './cutoverLists';
+import { queryFilteredMappings } from './mappingFilter';
 import {
   MAPPING_ROW_COLUMNS,
   orderBySourcePort,
@@ -18,18 +19,9 @@ import {
   type MappingQuery,
 } from './mappingRows';
 
-export const IS_IN_NO_STEP = sql<SqlBool>`NOT EXISTS (
+export const IS_IN_NO_STEP = sql<boolean>`NOT EXISTS (
   SELECT 1 FROM stepMappings WHERE stepMappings.mappingId = mappings.id
 )`;
-
-const SEARCH_COLUMNS = [
-  'sourceDevice.name',
-  'sourcePort.label',
-  'sourcePort.description',
-  'sourcePort.vlan',
-  'destDevice.name',
-  'destPort.label',
-];
 
 export interface LinkableMappingFilter {
   stepId: string;
@@ -45,7 +37,7 @@ export function listStepCables(
   projectId: string,
   stepId: string,
 ): Promise<CableReference[]> {
-  return queryMappings(database, projectId)
+  return orderBySourcePort(queryMappings(database, projectId))
     .select(CABLE_REFERENCE_COLUMNS)
     .where(isInStep(stepId))
     .execute();
@@ -71,9 +63,9 @@ function queryLinkableMappings(
   projectId: string,
   { stepId, searchText }: LinkableMappingFilter,
 ): MappingQuery {
-  return queryMappingsInOrder(database, projectId)
-    .where((builder) => builder('mappings.state', '<>', 'unmapped').or(isInStep(stepId)))
-    .where(containsAllWords(SEARCH_COLUMNS, splitSearchWords(searchText)));
+  return queryFilteredMappings(database, projectId, { ...EMPTY_MAPPING_FILTER, searchText }).where(
+    (builder) => builder('mappings.state', '<>', 'unmapped').or(isInStep(stepId)),
+  );
 }
 
 export function listLinkableMappings(
@@ -128,4 +120,16 @@ export async function countUnlinkedMappings(
     .where(IS_IN_NO_STEP)
     .executeTakeFirstOrThrow();
   return count;
+}
+
+/** Lists the uplinks that have a destination. */
+export function listUplinkMappings(
+  database: Database,
+  projectId: string,
+): Promise<{ id: string; isUnlinked: boolean }[]> {
+  return queryMappingsInOrder(database, projectId)
+    .select(['mappings.id', IS_IN_NO_STEP.as('isUnlinked')])
+    .where('sourcePort.isUplink', '=', true)
+    .where('mappings.state', '<>', 'unmapped')
+    .execute();
 }

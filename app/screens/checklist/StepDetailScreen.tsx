@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { StepDetail } from '@/components/checklist/StepDetail';
+import { ProjectScreen } from '@/components/navigation/ProjectScreen';
+import { QueryScreen } from '@/components/ui/QueryScreen';
+import { useCanArrangeSteps } from '@/hooks/checklist/useCanArrangeSteps';
+import { useStepDeletion } from '@/hooks/checklist/useStepDeletion';
+import { useProject } from '@/hooks/useProject';
+import { useProjectQuery } from '@/hooks/useProjectQuery';
+import { getStep } from '@/lib/queries/steps';
+import type { RouteProps } from '@/types/navigation';
+
+export function StepDetailScreen({ route, navigation }: RouteProps<'StepDetail'>): ReactElement {
+  const { stepId } = route.params;
+  const project = useProject();
+  const canArrangeSteps = useCanArrangeSteps();
+  const { createDeleteAction } = useStepDeletion();
+  const query = useProjectQuery(['step', stepId], (database, projectId) =>
+    getStep(database, projectId, stepId),
+  );
+  return (
+    <QueryScreen title="Step" query={query}>
+      {(step) => (
+        <ProjectScreen
+          title={`Step ${step.order}`}
+          summary={project.name}
+          helpTopicId="checklist"
+          actions={
+            canArrangeSteps
+              ? [{ ...createDeleteAction(step, () => navigation.goBack()), display: 'menu' }]
+              : []
+          }
+        >
+          <StepDetail step={step} />
+        </ProjectScreen>
+      )}
+    </QueryScreen>
+  );
+}

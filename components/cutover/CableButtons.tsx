@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+
+import { useLayout } from '@/components/ui/useLayout';
+import { useCableActions, type CableAction } from '@/hooks/cutover/useCableActions';
+import type { CablesChangedListener } from '@/hooks/cutover/useCableCommands';
+import { useOtherPortAction } from '@/hooks/cutover/useOtherPortAction';
+import { useOpenLink } from '@/hooks/useAppNavigation';
+import { formatMappingSource } from '@/lib/format/recordLabels';
+import type { MappingRow } from '@/types/mappingRow';
+
+import { ActionButtons } from './ActionButtons';
+
+interface CableButtonsProps {
+  cable: MappingRow;
+  onChanged: CablesChangedListener;
+  onResume: () => void;
+}
+
+/** The actions of the cable that Cutover shows. */
+export function CableButtons({ cable, onChanged, onResume }: CableButtonsProps): ReactElement {
+  const { isPhone, isShort } = useLayout();
+  const openLink = useOpenLink();
+  const stateActions = useCableActions([cable], onChanged);
+  const otherPortAction = useOtherPortAction(cable);
+  const hasRoom = !isPhone && !isShort;
+  const target = { targetType: 'mapping', targetId: cable.id } as const;
+
+  const resumeAction: CableAction = {
+    label: 'Continue moving',
+    description: 'Go to the next cable to move',
+    icon: 'skip-next-outline',
+    placement: cable.state === 'verified' ? 'main' : 'menu',
+    onPress: onResume,
+  };
+  const actions: CableAction[] = [
+    ...(cable.state === 'mapped' ? [] : [resumeAction]),
+    {
+      label: 'Add issue',
+      description: 'Record a problem with this cable',
+      icon: 'alert-outline',
+      placement: hasRoom ? 'secondary' : 'menu',
+      onPress: () => openLink({ screen: 'IssueEditor', params: { target } }),
+    },
+    hasRoom ? { ...otherPortAction, label: 'Other port', placement: 'secondary' } : otherPortAction,
+    ...stateActions,
+    {
+      label: 'Cable details',
+      description: 'Its path, photos, issues and history',
+      icon: 'ethernet',
+      placement: 'menu',
+      onPress: () => openLink({ screen: 'MappingDetail', params: { mappingId: cable.id } }),
+    },
+  ];
+  return <ActionButtons actions={actions} menuTitle={formatMappingSource(cable)} />;
+}

@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Column, Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
+import { useLayout } from '@/components/ui/useLayout';
+import { joinSummary } from '@/lib/format/recordLabels';
+import type { LocatedCable } from '@/lib/queries/cutoverCables';
+
+/** The characters of the largest type that fit half of the card. */
+const MAX_LINE_LENGTH = { compact: 8, regular: 10 };
+const LONG_PREFIX = /^\D{5,}(?=\d)/;
+
+interface CableEndProps {
+  instruction: string;
+  deviceName: string;
+  portLabel: string;
+  location: string | null;
+  isCompact: boolean;
+}
+
+/** A long prefix such as `GigabitEthernet` gets its own line, so that the numbers stay large. */
+function CableEnd({
+  instruction,
+  deviceName,
+  portLabel,
+  location,
+  isCompact,
+}: CableEndProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const prefix = LONG_PREFIX.exec(portLabel)?.[0] ?? '';
+  const largeText = portLabel.slice(prefix.length);
+  const largestVariant = isCompact ? 'figure' : 'figureLarge';
+  const isTooLong =
+    largeText.length * fontScale > MAX_LINE_LENGTH[isCompact ? 'compact' : 'regular'];
+  return (
+    <Column
+      isFlexible
+      accessible
+      aria-label={joinSummary([`${instruction} ${deviceName} ${portLabel}`, location])}
+      style={styles.end}
+    >
+      <AppText variant="label">{instruction}</AppText>
+      <AppText isMonospace variant={isCompact ? 'body' : 'title'} style={styles.deviceName}>
+        {deviceName}
+      </AppText>
+      {prefix !== '' && (
+        <AppText isMonospace variant={isCompact ? 'secondaryStrong' : 'bodyStrong'}>
+          {prefix}
+        </AppText>
+      )}
+      <AppText isMonospace variant={isTooLong ? 'figureSmall' : largestVariant}>
+        {largeText}
+      </AppText>
+      {location !== null && <AppText variant="secondary">{location}</AppText>}
+    </Column>
+  );
+}
+
+interface CableEndsProps {
+  cable: LocatedCable;
+  /** Shows the move from the destination back to the source. */
+  isReversed?: boolean;
+}
+
+/** Where to unplug a cable and where to plug it in. Nothing here is truncated. */
+export function CableEnds({ cable, isReversed }: CableEndsProps): ReactElement {
+  const { isPhone, isShort } = useLayout();
+  const isCompact = isPhone || isShort;
+  const source = {
+    deviceName: cable.sourceDeviceName,
+    portLabel: cable.sourcePortLabel,
+    location: cable.sourceLocation,
+  };
+  const destination = {
+    deviceName: cable.destDeviceName ?? '',
+    portLabel: cable.destPortLabel ?? '',
+    location: cable.destLocation,
+  };
+  const [fromEnd, toEnd] = isReversed ? [destination, source] : [source, destination];
+  return (
+    <Row gap={isCompact ? 'sm' : 'lg'}>
+      <CableEnd instruction="Unplug from" isCompact={isCompact} {...fromEnd} />
+      <Icon name="arrow-right" tone="accent" size={isCompact ? 22 : 36} />
+      <CableEnd instruction="Plug into" isCompact={isCompact} {...toEnd} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  end: { alignSelf: 'flex-start' },
+  deviceName: { marginTop: 2, fontWeight: '400' },
+});

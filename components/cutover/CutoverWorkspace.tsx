@@ -1,0 +1,136 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Column, Row } from '@/components/ui/Flex';
+import { SegmentedControl } from '@/components/ui/forms/ChoiceField';
+import { FixedBody } from '@/components/ui/ScreenBody';
+import { useLayout } from '@/components/ui/useLayout';
+import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/dimensions';
+import { useCableCursor } from '@/hooks/cutover/useCableCursor';
+import { useKeepAwake } from '@/hooks/cutover/useKeepAwake';
+import { useMappingCounts } from '@/hooks/useMappingCounts';
+import { formatNumber } from '@/lib/format/numbers';
+import type { CableCursor } from '@/lib/queries/cutoverCables';
+import type { CutoverRoutes } from '@/types/routes/cutover';
+
+import { BackOutWarning } from './BackOutWarning';
+import { CutoverStatusPanel } from './CutoverStatusPanel';
+import { DueStepCard } from './DueStepCard';
+import { InlineResult, InlineResultProvider } from './InlineResult';
+import { MovePane } from './MovePane';
+import { QueuePane } from './QueuePane';
+import { StepsPane } from './StepsPane';
+
+const SIDE_PANE_WIDTH = 360;
+
+type PaneName = 'move' | 'verify' | 'steps';
+
+interface PaneLayoutProps {
+  cursor: CableCursor;
+  onCursorChange: (cursor: CableCursor) => void;
+}
+
+function PaneTabs(props: {
+  value: PaneName;
+  onChange: (paneName: PaneName) => void;
+}): ReactElement {
+  const counts = useMappingCounts().data;
+  return (
+    <SegmentedControl
+      label="Cutover view"
+      options={[
+        { value: 'move', label: counts ? `Move ${formatNumber(counts.mapped)}` : 'Move' },
+        { value: 'verify', label: counts ? `Verify ${formatNumber(counts.moved)}` : 'Verify' },
+        { value: 'steps', label: 'Steps' },
+      ]}
+      {...props}
+    />
+  );
+}
+
+/** One pane at a time, for a phone. */
+function TabbedPanes({ cursor, onCursorChange }: PaneLayoutProps): ReactElement {
+  const { isPhone } = useLayout();
+  // A choice of tab lasts until the cursor changes, so that a scanned or tapped cable is shown.
+  const [choice, setChoice] = useState<{ paneName: PaneName; cursor: CableCursor }>();
+  const paneName = choice?.cursor === cursor ? choice.paneName : 'move';
+
+  return (
+    <Row isFlexible gap="md" align="stretch">
+      <Column isFlexible gap="sm">
+        {isPhone && <CutoverStatusPanel />}
+        <BackOutWarning />
+        <PaneTabs
+          value={paneName}
+          onChange={(nextName) => setChoice({ paneName: nextName, cursor })}
+        />
+        {paneName === 'move' ? (
+          <>
+            <DueStepCard />
+            <MovePane cursor={cursor} onCursorChange={onCursorChange} />
+          </>
+        ) : (
+          <Column isFlexible>
+            {paneName === 'verify' ? (
+              <QueuePane
+                onCablePress={(mappingId) => onCursorChange({ mappingId, isExact: true })}
+              />
+            ) : (
+              <StepsPane />
+            )}
+            <View style={styles.resultSlot}>
+              <InlineResult />
+            </View>
+          </Column>
+        )}
+      </Column>
+      {!isPhone && <CutoverStatusPanel isVertical />}
+    </Row>
+  );
+}
+
+/** All panes at once: the lists beside the cable, or under it in portrait. */
+function TiledPanes({ cursor, onCursorChange }: PaneLayoutProps): ReactElement {
+  const { isWide } = useLayout();
+  return (
+    <>
+      <CutoverStatusPanel />
+      <BackOutWarning />
+      <View style={[styles.panes, isWide && styles.widePanes]}>
+        <MovePane cursor={cursor} onCursorChange={onCursorChange} />
+        <View style={isWide ? styles.sideLists : styles.bottomLists}>
+          <QueuePane onCablePress={(mappingId) => onCursorChange({ mappingId, isExact: true })} />
+          <View style={isWide ? styles.sideSteps : styles.bottomSteps}>
+            <StepsPane />
+          </View>
+        </View>
+      </View>
+    </>
+  );
+}
+
+/** The cutover in progress. */
+export function CutoverWorkspace({ params }: { params: CutoverRoutes['Cutover'] }): ReactElement {
+  const { isPhone, isShort } = useLayout();
+  const [cursor, setCursor] = useCableCursor(params);
+  useKeepAwake();
+  const PaneLayout = isPhone || isShort ? TabbedPanes : TiledPanes;
+  return (
+    <InlineResultProvider>
+      <FixedBody>
+        <PaneLayout cursor={cursor} onCursorChange={setCursor} />
+      </FixedBody>
+    </InlineResultProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, gap: SPACING.md },
+  widePanes: { flexDirection: 'row' },
+  sideLists: { width: SIDE_PANE_WIDTH, gap: SPACING.md },
+  sideSteps: { flex: 1.3 },
+  bottomLists: { flexDirection: 'row', height: '37%', gap: SPACING.md },
+  bottomSteps: { flex: 1 },
+  // Reserved, so that a result does not shift the buttons above it.
+  resultSlot: { minHeight: TOUCH_TARGET_SIZE },
+});

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { StepListRow } from '@/components/checklist/StepListRow';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { useChecklistExcerpt } from '@/hooks/checklist/useChecklistExcerpt';
+import { useStepActions } from '@/hooks/checklist/useStepActions';
+import { countBlockingMappings } from '@/lib/rules/stepTransitions';
+import type { StepRow } from '@/types/checklist';
+
+function DoneButton({ step }: { step: StepRow }): ReactElement {
+  const { complete } = useStepActions(step);
+  return <Button {...complete} tone="success" />;
+}
+
+/** Shows the current step once it has no cable left to move, so that Done needs no change of tab. */
+export function DueStepCard(): ReactElement | null {
+  const step = useChecklistExcerpt().data?.currentStep;
+  if (!step || countBlockingMappings(step) > 0) return null;
+  return (
+    <Card>
+      <StepListRow isCompact isSelected step={step} controls={<DoneButton step={step} />} />
+    </Card>
+  );
+}

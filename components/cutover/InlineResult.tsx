@@ -1,0 +1,57 @@
+/** In Cutover a result stays in the layout until the next one, and covers nothing. */
+
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
+import { createToastStore, ToastStoreContext, useToastStore } from '@/components/ui/toastStore';
+import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/dimensions';
+
+/** Sends the toasts of `children` to an `InlineResult` among them. Leaving the screen clears it. */
+export function InlineResultProvider({ children }: { children: ReactNode }): ReactElement {
+  const navigation = useNavigation();
+  const [store] = useState(createToastStore);
+  useEffect(() => navigation.addListener('blur', store.getState().hideToast), [navigation, store]);
+  return <ToastStoreContext value={store}>{children}</ToastStoreContext>;
+}
+
+/** The last result with its Undo. Without one, the gap between a card and the buttons under it. */
+export function InlineResult(): ReactElement {
+  const result = useToastStore((state) => state.toast);
+  const hideResult = useToastStore((state) => state.hideToast);
+  if (!result) return <View style={styles.gap} />;
+
+  const { message, isError, action } = result;
+  return (
+    <Row role="status" style={styles.result}>
+      {isError ? (
+        <Icon name="alert-circle-outline" tone="danger" />
+      ) : (
+        <Icon name="check" tone="success" />
+      )}
+      <AppText tone={isError ? 'danger' : 'secondaryText'} style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Button
+          variant="text"
+          label={action.label}
+          onPress={() => {
+            hideResult();
+            action.onPress();
+          }}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  gap: { height: SPACING.md },
+  result: { minHeight: TOUCH_TARGET_SIZE },
+  message: { flexShrink: 1 },
+});

@@ -1,0 +1,63 @@
+import { Fragment, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { useCableCommands } from '@/hooks/cutover/useCableCommands';
+import { useOpenLink } from '@/hooks/useAppNavigation';
+import { useMappingCounts } from '@/hooks/useMappingCounts';
+import { useProjectQuery } from '@/hooks/useProjectQuery';
+import { formatNumber } from '@/lib/format/numbers';
+import { joinSummary } from '@/lib/format/recordLabels';
+import { listQueueExcerpt } from '@/lib/queries/cutoverLists';
+
+import { PaneMessage } from './PaneMessage';
+import { QueueRow } from './QueueRow';
+
+/** The first cables to verify, followed by those that failed or were rolled back. */
+export function QueuePane({
+  onCablePress,
+}: {
+  onCablePress: (mappingId: string) => void;
+}): ReactElement {
+  const openLink = useOpenLink();
+  const commands = useCableCommands();
+  const counts = useMappingCounts().data;
+  const query = useProjectQuery(['queueExcerpt'], listQueueExcerpt);
+  const title = joinSummary([
+    'To verify',
+    counts && formatNumber(counts.moved),
+    counts && counts.failed > 0 && `${formatNumber(counts.failed)} failed`,
+  ]);
+
+  return (
+    <Card
+      title={title}
+      link={{ label: 'Show all', onPress: () => openLink({ screen: 'VerificationQueue' }) }}
+      style={styles.card}
+    >
+      <QueryBoundary query={query}>
+        {(cables) =>
+          cables.length === 0 ? (
+            <PaneMessage
+              icon="check-all"
+              message="Nothing to verify. A cable waits here once it is moved."
+            />
+          ) : (
+            <ScrollView>
+              {cables.map((cable) => (
+                <Fragment key={cable.id}>
+                  <QueueRow cable={cable} commands={commands} onPress={onCablePress} />
+                  <Divider />
+                </Fragment>
+              ))}
+            </ScrollView>
+          )
+        }
+      </QueryBoundary>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flex: 1 } });

@@ -1,0 +1,72 @@
+import { Fragment, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { StepButtons } from '@/components/checklist/StepButtons';
+import { StepListRow } from '@/components/checklist/StepListRow';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { Column } from '@/components/ui/Flex';
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { SPACING } from '@/constants/dimensions';
+import { useAddStepActions } from '@/hooks/checklist/useAddStepActions';
+import { useChecklistExcerpt } from '@/hooks/checklist/useChecklistExcerpt';
+import { useOpenLink } from '@/hooks/useAppNavigation';
+import type { ChecklistExcerpt } from '@/lib/queries/steps';
+
+import { PaneMessage } from './PaneMessage';
+
+function NoStepsMessage(): ReactElement {
+  const { menuAction } = useAddStepActions();
+  return (
+    <PaneMessage
+      icon="format-list-checks"
+      message="This cutover has no checklist, so the cables come in port order."
+    >
+      <Button {...menuAction} />
+    </PaneMessage>
+  );
+}
+
+function StepExcerpt({ steps, currentStep }: ChecklistExcerpt): ReactElement {
+  return (
+    <>
+      {/* The key resets the scroll offset, so that a new current step is in view. */}
+      <ScrollView key={currentStep?.id}>
+        {steps.map((step) => (
+          <Fragment key={step.id}>
+            <StepListRow isCompact step={step} isSelected={step.id === currentStep?.id} />
+            <Divider />
+          </Fragment>
+        ))}
+      </ScrollView>
+      {currentStep && (
+        <>
+          <Divider />
+          <Column style={styles.buttons}>
+            <StepButtons step={currentStep} />
+          </Column>
+        </>
+      )}
+    </>
+  );
+}
+
+/** The steps around the current one, and its actions. */
+export function StepsPane(): ReactElement {
+  const openLink = useOpenLink();
+  const query = useChecklistExcerpt();
+  return (
+    <Card
+      title="Steps"
+      link={{ label: 'All steps', onPress: () => openLink({ screen: 'Checklist' }) }}
+      style={styles.card}
+    >
+      <QueryBoundary query={query}>
+        {(excerpt) => (excerpt.stepCount === 0 ? <NoStepsMessage /> : <StepExcerpt {...excerpt} />)}
+      </QueryBoundary>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flex: 1 }, buttons: { padding: SPACING.md } });

@@ -1,0 +1,78 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import type { QueryState } from '@/components/ui/QueryBoundary';
+import { useHaptics } from '@/hooks/useHaptics';
+import { useSavePreferences } from '@/hooks/usePreferences';
+import { useProject } from '@/hooks/useProject';
+import { useProjectQuery } from '@/hooks/useProjectQuery';
+import { useServices } from '@/hooks/useServices';
+import { useShowError } from '@/hooks/useShowError';
+import type { CableSearch } from '@/lib/queries/cablePositions';
+import {
+  getAdjacentCableId,
+  getCutoverCables,
+  type CableCursor,
+  type CutoverCable,
+} from '@/lib/queries/cutoverCables';
+
+import type { CablesChangedListener } from './useCableCommands';
+
+interface CurrentCable {
+  /** Its data is null when no cable is left to move. */
+  query: QueryState<CutoverCable | null>;
+  showAdjacentCable: (direction: CableSearch['direction']) => void;
+  showNextCableToMove: () => void;
+  /** Advances after Mark moved. After any other action, shows the cable that it changed. */
+  handleCablesChanged: CablesChangedListener;
+}
+
+/** Loads the cable at `cursor`, and stores it so that the next launch resumes there. */
+export function useCurrentCable(
+  cursor: CableCursor,
+  setCursor: (cursor: CableCursor) => void,
+): CurrentCable {
+  const { database } = useServices();
+  const projectId = useProject().id;
+  const savePreferences = useSavePreferences();
+  const playHaptics = useHaptics();
+  const showError = useShowError();
+  const { data, error, refetch } = useProjectQuery(
+    ['cutoverCables', cursor],
+    () => getCutoverCables(database, projectId, cursor),
+    { keepsPreviousData: true },
+  );
+  const nextCable = data?.nextCable;
+  // Just after advancing, `data` is still that of the previous cursor.
+  const cable = nextCable?.id === cursor.mappingId ? nextCable : data?.cable;
+  const cableId = cable?.id ?? null;
+  const nextCableId = nextCable?.id ?? null;
+
+  const saveCursor = useEffectEvent((mappingId: string) =>
+    savePreferences({ cutoverCursor: { projectId, mappingId } }),
+  );
+  useEffect(() => {
+    if (cableId !== null) saveCursor(cableId);
+  }, [cableId]);
+
+  function showCable(mappingId: string): void {
+    setCursor({ mappingId, isExact: true });
+  }
+
+  function showNextCableToMove(): void {
+    setCursor({ mappingId: nextCableId ?? cableId, isExact: false });
+  }
+
+  return {
+    query: { data: cable, error, refetch },
+    showNextCableToMove,
+    showAdjacentCable: (direction) => {
+      if (cableId === null) return;
+      playHaptics('selection');
+      getAdjacentCableId(database, projectId, cableId, direction).then(showCable, showError);
+    },
+    handleCablesChanged: ([changedCable]) => {
+      if (cable?.state === 'mapped' && changedCable?.state === 'moved') showNextCableToMove();
+      else if (changedCable) showCable(changedCable.id);
+    },
+  };
+}

@@ -1,0 +1,81 @@
+/** Groups cables into checklist steps. */
+
+import { MAX_NAME_LENGTH } from '@/constants/limits';
+import { formatMappingEnds, formatMappingSource } from '@/lib/format/recordLabels';
+import type { StepDraft } from '@/types/checklist';
+import type { MappingEnds, MappingRow } from '@/types/mappingRow';
+
+import { groupBy } from './groupBy';
+import { getShortPortLabel, groupPortsByMember } from './portLayout';
+import { compareText, createNaturalSortKey, sanitizeText } from './text';
+
+export type StepGrouping = 'block' | 'panel' | 'switch' | 'mapping';
+
+const BLOCK_PORT_COUNT = 12;
+
+export interface PlannedCable extends MappingEnds, Pick<MappingRow, 'id' | 'isUplink'> {
+  panelName: string | null;
+}
+
+type Cables = readonly PlannedCable[];
+
+function createDraft(subject: string, cables: Cables): StepDraft {
+  // Truncating can split a surrogate pair, which sanitizeText then removes.
+  const title = sanitizeText(`Move ${subject}`.slice(0, MAX_NAME_LENGTH));
+  return { title, notes: null, mappingIds: cables.map((cable) => cable.id) };
+}
+
+function createSwitchDrafts(cables: Cables, noun: string): StepDraft[] {
+  const cablesBySwitch = groupBy(cables, (cable) => cable.sourceDeviceName);
+  return Array.from(cablesBySwitch, ([name, group]) => createDraft(`${name} ${noun}`, group));
+}
+
+/** `cables` are those of one switch. */
+function createBlockDrafts(cables: Cables): StepDraft[] {
+  const ports = cables.map((cable) => ({ ...cable, label: cable.sourcePortLabel }));
+  return groupPortsByMember(ports).flatMap((member) => {
+    const blocks = groupBy(
+      member.ports,
+      ({ bankIndex, bankPosition }) => `${bankIndex}/${Math.ceil(bankPosition / BLOCK_PORT_COUNT)}`,
+    );
+    return Array.from(blocks.values(), (block) => {
+      const [first, ...others] = block;
+      const last = others.at(-1);
+      const rangeEnd = last ? ` to ${getShortPortLabel(last.port.label)}` : '';
+      const blockCables = block.map(({ port }) => port);
+      return createDraft(formatMappingSource(first.port) + rangeEnd, blockCables);
+    });
+  });
+}
+
+function createPanelDrafts(cables: Cables): StepDraft[] {
+  const cablesByPanel = groupBy(cables, (cable) => cable.panelName);
+  const directCables = cablesByPanel.get(null) ?? [];
+  cablesByPanel.delete(null);
+  return Array.from(cablesByPanel, ([name, group]) => createDraft(`panel ${name}`, group))
+    .sort((left, right) =>
+      compareText(createNaturalSortKey(left.title), createNaturalSortKey(right.title)),
+    )
+    .concat(createSwitchDrafts(directCables, 'cables without a panel'));
+}
+
+/** `cables` are in natural order. Uplinks come first, unless a step holds a whole switch. */
+export function createStepDrafts(cables: Cables, grouping: StepGrouping): StepDraft[] {
+  const uplinks = cables.filter((cable) => cable.isUplink);
+  const accessCables = cables.filter((cable) => !cable.isUplink);
+  const uplinkDrafts = createSwitchDrafts(uplinks, 'uplinks');
+  switch (grouping) {
+    case 'block': {
+      const cablesBySwitch = groupBy(accessCables, (cable) => cable.sourceDeviceName);
+      return uplinkDrafts.concat([...cablesBySwitch.values()].flatMap(createBlockDrafts));
+    }
+    case 'panel':
+      return uplinkDrafts.concat(createPanelDrafts(accessCables));
+    case 'switch':
+      return createSwitchDrafts(cables, 'cables');
+    case 'mapping':
+      return uplinks
+        .concat(accessCables)
+        .map((cable) => createDraft(formatMappingEnds(cable), [cable]));
+  }
+}

@@ -1,0 +1,41 @@
+import { expect, type Page } from '@playwright/test';
+
+import { confirmOperator, isPhone, openSection, pressButton } from './actions';
+
+export async function pressDialogButton(page: Page, name) {
+  await pressButton(page.getByRole('dialog'), name);
+}
+
+/** Pass `isFirstWrite: false` if the operator is already confirmed in this launch. */
+export async function startCutover(page: Page, { isFirstWrite = true } = {}) {
+  await openSection(page, 'Cutover');
+  await pressButton(page, 'Start cutover');
+  await pressDialogButton(page, 'Start cutover');
+  if (isFirstWrite) await confirmOperator(page);
+}
+
+/** A tablet shows all three panes at once. */
+export async function showPane(page: Page, paneName: 'Move' | 'Verify' | 'Steps') {
+  if (isPhone(page)) await page.getByRole('radio', { name: paneName }).click();
+}
+
+/** `source` is a device name and a port label: "old-1 Gi1/0/1". */
+export async function expectCable(page: Page, source) {
+  const label = new RegExp(`^Unplug from ${source}( ·|$)`);
+  await expect(page.getByLabel(label).filter({ visible: true })).toBeVisible();
+}
+
+/** Each click waits for the tap guard, which disables the button. */
+export async function markCablesMoved(page: Page, cableCount) {
+  for (let index = 0; index < cableCount; index += 1) await pressButton(page, 'Mark moved');
+}
+
+export async function chooseCableAction(page: Page, label) {
+  await pressButton(page, 'Cable actions');
+  await pressDialogButton(page, label);
+}
+
+export async function chooseHeaderAction(page: Page, label) {
+  await pressButton(page, 'More actions');
+  await pressDialogButton(page, label);
+}
