@@ -14,6 +14,7 @@ import {
   type FaceplateSocket,
 } from '@/lib/rules/faceplateGeometry';
 import { groupBy } from '@/lib/rules/groupBy';
+import type { LayoutPort } from '@/lib/rules/portLayout';
 import type { PortStatus } from '@/types/portStatus';
 
 /** Room around the sockets for the marker. */
@@ -21,7 +22,8 @@ const MARGIN = 3;
 const MARKER_OUTSET = 1.5;
 const MAX_SCALE = 1.3;
 
-export type FaceplatePort = Pick<PortStatus, 'id' | 'label' | 'isUplink' | 'state'>;
+/** A port in the form's preview has neither an id nor a state yet. */
+export type FaceplatePort = LayoutPort & Partial<Pick<PortStatus, 'id' | 'state'>>;
 
 export interface FaceplateOptions<Item> {
   markedPortId?: string | null;
@@ -47,11 +49,13 @@ export function FaceplateDrawing<Item extends FaceplatePort>({
 }: FaceplateDrawingProps<Item>): ReactElement {
   const width = contentWidth + 2 * MARGIN;
   const height = section.height + 2 * MARGIN;
-  const markedSocket = section.sockets.find(({ port }) => port && port.id === markedPortId);
+  const markedSocket = section.sockets.find(
+    ({ port }) => markedPortId && port?.id === markedPortId,
+  );
 
   function isFilled(socket: FaceplateSocket<Item>): boolean {
     if (isDimmed) return socket === markedSocket;
-    return socket.port !== null && socket.port.state !== 'unmapped';
+    return (socket.port?.state ?? 'unmapped') !== 'unmapped';
   }
 
   function getTouchArea({ x, y }: FaceplateSocket<Item>): ViewStyle {
@@ -64,9 +68,8 @@ export function FaceplateDrawing<Item extends FaceplatePort>({
   }
 
   // Each SVG element is a native view, so sockets that look alike share one path.
-  const socketGroups = groupBy(
-    section.sockets,
-    (socket) => `${socket.port?.state}/${isFilled(socket)}`,
+  const socketGroups = groupBy(section.sockets, (socket) =>
+    [socket.port === null, socket.port?.state, isFilled(socket)].join(),
   );
 
   return (
@@ -92,7 +95,7 @@ export function FaceplateDrawing<Item extends FaceplatePort>({
             return (
               socket.port && (
                 <Text
-                  key={socket.port.id}
+                  key={socket.port.label}
                   {...textLayout}
                   textAnchor="middle"
                   fontFamily={MONOSPACE_FONT_FAMILY}
@@ -124,7 +127,7 @@ export function FaceplateDrawing<Item extends FaceplatePort>({
             return (
               port && (
                 <Touchable
-                  key={port.id}
+                  key={port.label}
                   aria-hidden
                   accessible={false}
                   tabIndex={-1}

@@ -40,7 +40,9 @@ export function FaceplatePanel<Item extends FaceplatePort>({
   const [width, measureWidth] = useMeasuredWidth();
   const isNarrow = width === null ? isPhone : width < FULL_SECTION_MIN_WIDTH;
   const allSections = listFaceplateSections(member, device.type, isNarrow ? 24 : 48);
-  const markedPort = member.ports.find(({ port }) => port.id === options.markedPortId)?.port;
+  const markedPort = member.ports.find(
+    ({ port }) => port.id && port.id === options.markedPortId,
+  )?.port;
   const markedSection =
     allSections.find(({ ports }) => markedPort && ports.includes(markedPort)) ?? allSections[0];
   const partialSection = isSingleSection && allSections.length > 1 ? markedSection : undefined;
@@ -58,7 +60,7 @@ export function FaceplatePanel<Item extends FaceplatePort>({
   const accessibilityLabel = joinSummary([
     `Front of ${device.name}`,
     caption,
-    markedPort && `${markedPort.label} marked, ${MAPPING_STATE_LABELS[markedPort.state]}`,
+    markedPort?.state && `${markedPort.label} marked, ${MAPPING_STATE_LABELS[markedPort.state]}`,
   ]);
 
   return (

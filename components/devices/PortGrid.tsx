@@ -14,6 +14,8 @@ import { FaceplatePanel } from './FaceplatePanel';
 import { PortCell } from './PortCell';
 
 const CELL_PADDING = 2;
+/** The rows that are visible above the first selected port when the grid opens. */
+const CONTEXT_ROW_COUNT = 3;
 const NARROW_COLUMN_COUNT = 6;
 const WIDE_COLUMN_COUNT = 12;
 const WIDE_GRID_MIN_WIDTH = WIDE_COLUMN_COUNT * (TOUCH_TARGET_SIZE + 2 * CELL_PADDING);
@@ -38,6 +40,10 @@ export function PortGrid({
 }: PortGridProps): ReactElement {
   const [width, measureWidth] = useMeasuredWidth();
   const columnCount = (width ?? 0) >= WIDE_GRID_MIN_WIDTH ? WIDE_COLUMN_COUNT : NARROW_COLUMN_COUNT;
+  const rows = listPortGridRows(ports, columnCount);
+  const selectedRowIndex = rows.findIndex(
+    (row) => row.kind === 'ports' && row.ports.some((port) => selectedPortIds?.has(port.id)),
+  );
 
   function renderRow(row: PortGridRow<PortStatus>, rowIndex: number): ReactElement {
     switch (row.kind) {
@@ -93,7 +99,11 @@ export function PortGrid({
   return (
     <View onLayout={measureWidth} style={styles.grid}>
       <FlashList
-        data={listPortGridRows(ports, columnCount)}
+        key={columnCount}
+        data={rows}
+        initialScrollIndex={
+          selectedRowIndex > CONTEXT_ROW_COUNT ? selectedRowIndex - CONTEXT_ROW_COUNT : null
+        }
         getItemType={(row) => row.kind}
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item, index }) => renderRow(item, index)}

@@ -1,6 +1,6 @@
 import { belongsToProject } from '@/lib/database/predicates';
 import type { Database } from '@/lib/database/schema';
-import { requireRecord } from '@/lib/errors';
+import { AppError, requireRecord } from '@/lib/errors';
 import type { Device, Port } from '@/types/entities';
 
 export interface DeviceWithPorts {
@@ -48,5 +48,25 @@ export async function getDeviceWithPorts(
     .where(belongsToProject('ports', projectId))
     .orderBy('sortKey')
     .execute();
+  return { device, ports };
+}
+
+export interface PortSelection {
+  deviceId: string;
+  portIds: readonly string[];
+}
+
+/** Returns a device with only the selected ports. Throws `not_found` if one of them is gone. */
+export async function getSelectedPorts(
+  database: Database,
+  projectId: string,
+  { deviceId, portIds }: PortSelection,
+): Promise<DeviceWithPorts> {
+  const { device, ports: allPorts } = await getDeviceWithPorts(database, projectId, deviceId);
+  const selectedIds = new Set(portIds);
+  const ports = allPorts.filter((port) => selectedIds.has(port.id));
+  if (ports.length < selectedIds.size) {
+    throw new AppError('not_found', 'A selected port no longer exists.');
+  }
   return { device, ports };
 }

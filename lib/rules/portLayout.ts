@@ -65,8 +65,10 @@ function splitMember(label: string): { member: MemberAddress | null; localLabel:
 
   const [, prefix = '', digits, remainder = ''] = match;
   const number = Number(digits);
-  const index = isJunosPrefix(prefix) ? number : Math.max(number - 1, 0);
-  return { member: { number, index }, localLabel: prefix + remainder };
+  // Junos numbers the sockets of a slot in one sequence, whichever speed their prefix names.
+  if (isJunosPrefix(prefix))
+    return { member: { number, index: number }, localLabel: `ge-${remainder}` };
+  return { member: { number, index: Math.max(number - 1, 0) }, localLabel: prefix + remainder };
 }
 
 /** Returns the stack member that `label` names, or null for a label such as `Gi0/1` or `12`. */

@@ -46,8 +46,15 @@ export interface RackOverlap {
   devices: [Device, Device];
 }
 
-export function getTopU(span: { uPosition: number; uHeight: number }): number {
+type USpan = Pick<RackPlacement<unknown>, 'uPosition' | 'uHeight'>;
+
+export function getTopU(span: USpan): number {
   return span.uPosition + span.uHeight - 1;
+}
+
+/** "U38", or "U37 to U38". */
+export function formatUSpan(span: USpan): string {
+  return span.uHeight > 1 ? `U${span.uPosition} to U${getTopU(span)}` : `U${span.uPosition}`;
 }
 
 /** Groups the devices that have a U position by rack, ignoring case, in natural order. */
@@ -62,7 +69,8 @@ export function groupDevicesByRack(devices: readonly Device[]): RackDevices[] {
   );
 }
 
-function listDevicePlacements<Item extends RackPort>(
+/** Returns a placement for each stack member, or none for a device without a position. */
+export function listDevicePlacements<Item extends RackPort>(
   device: Device,
   ports: readonly Item[],
 ): RackPlacement<Item>[] {
@@ -107,26 +115,36 @@ export function getOccupiedUPositions(placements: readonly RackPlacement<unknown
   );
 }
 
-/** Builds an elevation for each rack. `ports` are those of `devices`; they name the stack members. */
+/** `ports` are those of the rack's devices; they name the stack members. */
+export function buildRackElevation<Item extends RackPort>(
+  rack: RackDevices,
+  ports: readonly Item[],
+): RackElevation<Item> {
+  const portsByDeviceId = groupBy(ports, (port) => port.deviceId);
+  const placements = rack.devices
+    .flatMap((device) => listDevicePlacements(device, portsByDeviceId.get(device.id) ?? []))
+    .sort(
+      (left, right) =>
+        getTopU(right) - getTopU(left) || compareText(left.device.role, right.device.role),
+    );
+  const occupiedUPositions = getOccupiedUPositions(placements);
+  return {
+    name: rack.name,
+    uCount: Math.max(STANDARD_RACK_HEIGHT, ...occupiedUPositions),
+    usedUCount: occupiedUPositions.size,
+    placements: listClusters(placements).flatMap(assignLanes),
+  };
+}
+
+/** Builds an elevation for each rack that holds one of `devices`. */
 export function listRackElevations<Item extends RackPort>(
   devices: readonly Device[],
   ports: readonly Item[],
 ): RackElevation<Item>[] {
   const portsByDeviceId = groupBy(ports, (port) => port.deviceId);
   return groupDevicesByRack(devices).map((rack) => {
-    const placements = rack.devices
-      .flatMap((device) => listDevicePlacements(device, portsByDeviceId.get(device.id) ?? []))
-      .sort(
-        (left, right) =>
-          getTopU(right) - getTopU(left) || compareText(left.device.role, right.device.role),
-      );
-    const occupiedUPositions = getOccupiedUPositions(placements);
-    return {
-      name: rack.name,
-      uCount: Math.max(STANDARD_RACK_HEIGHT, ...occupiedUPositions),
-      usedUCount: occupiedUPositions.size,
-      placements: listClusters(placements).flatMap(assignLanes),
-    };
+    const rackPorts = rack.devices.flatMap((device) => portsByDeviceId.get(device.id) ?? []);
+    return buildRackElevation(rack, rackPorts);
   });
 }
 

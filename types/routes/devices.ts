@@ -8,6 +8,7 @@ export type DeviceRoutes = {
     deviceId?: string;
     defaults?: Partial<Pick<Device, 'type' | 'role' | 'assetTag'>>;
   };
+  PortEditor: { deviceId: string; portIds: string[] };
   Racks: undefined;
   Comparison: undefined;
 };

@@ -11,7 +11,7 @@ import { createNameSchema, optionalNameSchema } from '../inputSchemas';
 type OptionalIntegerSchema = z.ZodType<number | null, string | number | null | undefined>;
 
 /** Accepts a number or the text of a field. Blank text is missing. */
-function createIntegerSchema(min: number, max: number): OptionalIntegerSchema {
+export function createIntegerSchema(min: number, max: number): OptionalIntegerSchema {
   return z
     .union([z.string(), z.number()])
     .nullish()

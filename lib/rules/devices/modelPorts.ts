@@ -2,6 +2,7 @@ import { DEVICE_MODELS, type DeviceModel, type UplinkModule } from '@/constants/
 import type { DeviceType } from '@/types/entities';
 
 import { expandPortPattern } from './portPatterns';
+import { normalizePortLabel } from '../portLabels';
 import type { LayoutPort } from '../portLayout';
 import { foldCase } from '../text';
 
@@ -48,4 +49,18 @@ export function listModelPorts(
       return labels.map((label) => ({ label, isUplink }));
     }),
   );
+}
+
+/** Returns the module whose uplinks are all among `ports`, preferring one to an empty bay. */
+export function detectUplinkModule(
+  model: DeviceModel,
+  ports: readonly LayoutPort[],
+): UplinkModule | undefined {
+  const portKeys = new Set(ports.map(({ label }) => normalizePortLabel(label)));
+  const candidates = (model.uplinkModules ?? []).filter((module) =>
+    listModelPorts(model, 1, module.name).every(
+      ({ label, isUplink }) => !isUplink || portKeys.has(normalizePortLabel(label)),
+    ),
+  );
+  return candidates.find((module) => module.uplinks !== '') ?? candidates[0];
 }

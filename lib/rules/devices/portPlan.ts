@@ -2,6 +2,8 @@
 
 import { MAX_PORTS_PER_DEVICE } from '@/constants/limits';
 import { AppError, ValidationError } from '@/lib/errors';
+import { formatCount } from '@/lib/format/numbers';
+import { joinSummary } from '@/lib/format/recordLabels';
 import type { Port } from '@/types/entities';
 
 import type { PortLayoutFields } from './deviceInput';
@@ -116,4 +118,19 @@ export function planPorts(fields: PortLayoutFields, existingPorts: readonly Port
   const ports = listPlannedPorts(fields, existingPorts);
   const keptPorts = new Set(ports.map((port) => port.existingPort));
   return { ports, removedPorts: existingPorts.filter((port) => !keptPorts.has(port)) };
+}
+
+/** "Adds 8 ports · Renames 48 ports", or an empty string if the plan does none of that. */
+export function describePortPlan({ ports, removedPorts }: PortPlan): string {
+  const counts = {
+    Adds: ports.filter(({ existingPort }) => !existingPort).length,
+    Renames: ports.filter(({ existingPort, label }) => existingPort && existingPort.label !== label)
+      .length,
+    Removes: removedPorts.length,
+  };
+  return joinSummary(
+    Object.entries(counts).map(
+      ([verb, count]) => count > 0 && `${verb} ${formatCount(count, 'port')}`,
+    ),
+  );
 }

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { FixedBody } from '@/components/ui/ScreenBody';
+import { useLayout } from '@/components/ui/useLayout';
+import type { DevicePorts } from '@/hooks/devices/useDevicePorts';
+import { useOpenPort } from '@/hooks/devices/useOpenPort';
+import { useIsReadOnly } from '@/hooks/useProject';
+import type { Selection } from '@/hooks/useSelection';
+import type { PortStatus } from '@/types/portStatus';
+
+import { PortGrid } from './PortGrid';
+import { PortStateSummary } from './PortStateSummary';
+
+/** A device's faceplates and port grid. A tap opens a port; a long press starts a selection. */
+export function DevicePortsView({
+  device,
+  ports,
+  selection,
+}: DevicePorts & { selection: Selection }): ReactElement {
+  const openPort = useOpenPort();
+  const isReadOnly = useIsReadOnly();
+  const { isShort } = useLayout();
+
+  function togglePort(port: PortStatus): void {
+    selection.toggleId(port.id);
+  }
+
+  if (ports.length === 0) {
+    return (
+      <EmptyState
+        icon="ethernet"
+        title="No ports"
+        message="Edit the device to give it ports from a model, a count or a pattern."
+      />
+    );
+  }
+  return (
+    <FixedBody>
+      {!isShort && <PortStateSummary ports={ports} />}
+      <PortGrid
+        ports={ports}
+        faceplateDevice={device.type === 'endpoint' ? undefined : device}
+        selectedPortIds={selection.selectedIds}
+        onPortPress={selection.isSelecting ? togglePort : openPort}
+        onPortLongPress={isReadOnly ? undefined : togglePort}
+      />
+    </FixedBody>
+  );
+}

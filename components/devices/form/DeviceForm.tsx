@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+
+import { FormScreen } from '@/components/ui/forms/FormScreen';
+import { useShowToast } from '@/components/ui/toastStore';
+import { useConfirmPortRemoval } from '@/hooks/devices/useConfirmPortRemoval';
+import { useDeviceForm } from '@/hooks/devices/useDeviceForm';
+import { useReadOnlyReason } from '@/hooks/useProject';
+import { CanceledError } from '@/lib/errors';
+import type { DeviceFormValues } from '@/lib/rules/devices/deviceForm';
+import type { DeviceFields } from '@/lib/rules/devices/deviceInput';
+import type { Port } from '@/types/entities';
+
+import { IdentityFields } from './IdentityFields';
+import { LocationFields } from './LocationFields';
+import { PortLayoutFields } from './PortLayoutFields';
+
+interface DeviceFormProps {
+  defaultValues: DeviceFormValues;
+  existingPorts: readonly Port[];
+  onSubmit: (fields: DeviceFields) => Promise<unknown>;
+}
+
+export function DeviceForm({
+  defaultValues,
+  existingPorts,
+  onSubmit,
+}: DeviceFormProps): ReactElement {
+  const state = useDeviceForm(defaultValues, existingPorts);
+  const readOnlyReason = useReadOnlyReason();
+  const confirmPortRemoval = useConfirmPortRemoval();
+  const showToast = useShowToast();
+
+  async function saveDevice(fields: DeviceFields): Promise<void> {
+    const removedPorts = state.preview.plan?.removedPorts ?? [];
+    if (removedPorts.length > 0 && !(await confirmPortRemoval(removedPorts)))
+      throw new CanceledError();
+    await onSubmit(fields);
+    showToast({ message: `${state.isNew ? 'Added' : 'Saved'} ${fields.name}` });
+  }
+
+  return (
+    <FormScreen
+      title={state.isNew ? 'New device' : 'Edit device'}
+      summary={state.isNew ? 'A switch or stack, a panel or an endpoint' : defaultValues.name}
+      form={state.form}
+      readOnlyReason={readOnlyReason}
+      onSubmit={saveDevice}
+    >
+      {readOnlyReason === null && (
+        <>
+          <IdentityFields state={state} />
+          <PortLayoutFields state={state} />
+          <LocationFields state={state} />
+        </>
+      )}
+    </FormScreen>
+  );
+}

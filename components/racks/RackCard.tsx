@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Column, Row } from '@/components/ui/Flex';
+import { InversePanel } from '@/components/ui/InversePanel';
+import { Notice } from '@/components/ui/Notice';
+import { SPACING } from '@/constants/dimensions';
+import type { DeviceSelection } from '@/hooks/devices/useDeviceSelection';
+import { useProjectQuery } from '@/hooks/useProjectQuery';
+import { getUserMessage } from '@/lib/errors';
+import { listPortStatuses } from '@/lib/queries/portStatuses';
+import { describeRackOverlaps, listRackRows } from '@/lib/rules/devices/rackRows';
+import {
+  buildRackElevation,
+  getTopU,
+  listElevationOverlaps,
+  type RackDevices,
+} from '@/lib/rules/rackGeometry';
+import type { DeviceRole } from '@/types/entities';
+
+import { RackDevice } from './RackDevice';
+import { RackSlot, U_NUMBER_WIDTH } from './RackSlot';
+
+interface RackCardProps {
+  rack: RackDevices;
+  hiddenRole: DeviceRole | null;
+  selection: DeviceSelection;
+}
+
+/** One rack's elevation. It loads its own ports, so only the racks on screen are read. */
+export function RackCard({ rack, hiddenRole, selection }: RackCardProps): ReactElement {
+  const deviceIds = rack.devices.map((device) => device.id);
+  const {
+    data: ports,
+    error,
+    refetch,
+  } = useProjectQuery(['rackPorts', deviceIds], (database, projectId) =>
+    listPortStatuses(database, projectId, deviceIds),
+  );
+  const devices = rack.devices.filter((device) => device.role !== hiddenRole);
+  const elevation = buildRackElevation({ name: rack.name, devices }, ports ?? []);
+  const rows = listRackRows(elevation);
+  // The ports name the stack members, so positions are not final until they are loaded.
+  const placements = ports ? elevation.placements : [];
+  const overlaps = ports ? listElevationOverlaps(elevation) : [];
+
+  return (
+    <InversePanel style={styles.card}>
+      <Column gap="sm" style={styles.header}>
+        <Row>
+          <AppText
+            variant="bodyStrong"
+            role="heading"
+            aria-level={2}
+            numberOfLines={1}
+            style={styles.name}
+          >
+            {rack.name}
+          </AppText>
+          <AppText variant="secondary">
+            {elevation.uCount}U · {elevation.usedUCount} used
+          </AppText>
+        </Row>
+        {overlaps.length > 0 && <Notice tone="warning" message={describeRackOverlaps(overlaps)} />}
+        {error && (
+          <Notice
+            tone="danger"
+            message={getUserMessage(error)}
+            action={{ label: 'Retry', onPress: () => void refetch() }}
+          />
+        )}
+      </Column>
+      <View>
+        {rows.map((row) => (
+          <RackSlot key={row.topU} row={row} />
+        ))}
+        <View style={styles.devices}>
+          {placements.map((placement) => (
+            <RackDevice
+              key={`${placement.device.id}/${placement.member?.number}`}
+              placement={placement}
+              rowIndex={rows.findIndex((row) => row.topU === getTopU(placement))}
+              isSelected={placement.device.id === selection.selectedDeviceId}
+              isOverlapping={overlaps.some((overlap) => overlap.devices.includes(placement.device))}
+              onPress={() => selection.selectDevice(placement.device.id)}
+            />
+          ))}
+        </View>
+      </View>
+    </InversePanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, padding: SPACING.sm, paddingTop: SPACING.md, paddingLeft: 0 },
+  header: { paddingLeft: SPACING.md, paddingRight: SPACING.xs },
+  name: { flex: 1 },
+  devices: { position: 'absolute', top: 0, right: 0, bottom: 0, left: U_NUMBER_WIDTH },
+});

@@ -1,0 +1,21 @@
+import { DEVICE_ROLE_LABELS, DEVICE_TYPE_LABELS } from '@/constants/labels';
+import { formatDeviceLocation } from '@/lib/rules/deviceLocation';
+import type { Device } from '@/types/entities';
+
+import { formatCount } from './numbers';
+import { joinSummary } from './recordLabels';
+
+/** "C9300-48P · 112 ports · Rack A, U38 · SW-0042" */
+export function formatDeviceSummary(device: Device): string {
+  return joinSummary([
+    device.model,
+    formatCount(device.portCount, 'port'),
+    formatDeviceLocation(device),
+    device.assetTag,
+  ]);
+}
+
+/** "Current switch", "Switch" or "Patch panel" */
+export function formatDeviceKind({ type, role }: Pick<Device, 'type' | 'role'>): string {
+  return role === 'none' ? DEVICE_TYPE_LABELS[type] : `${DEVICE_ROLE_LABELS[role]} switch`;
+}
