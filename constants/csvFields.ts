@@ -1,5 +1,6 @@
 import type { LinkState } from '@/types/entities';
 import type { CsvField, PortValues, SpeedUnit } from '@/types/portImport';
+import type { IconName } from '@/types/ui';
 
 export const NOT_MOVING = 'Not moving';
 
@@ -32,12 +33,38 @@ export const FIELD_LABELS: Record<CsvField | keyof PortValues, string> = {
   assetTag: 'Asset tag',
 };
 
-export const SPEED_UNIT_LABELS: Record<SpeedUnit, string> = {
-  gbps: 'Gb/s',
-  mbps: 'Mb/s',
-  kbps: 'kb/s',
-  bps: 'bit/s',
+export const CSV_FIELD_OPTIONS: Record<CsvField, { icon: IconName; description: string }> = {
+  device: { icon: 'dns-outline', description: 'The current switch' },
+  port: { icon: 'ethernet', description: 'The port that holds the cable now' },
+  vlan: { icon: 'lan', description: 'A number, a list, trunk or routed' },
+  speed: { icon: 'speedometer', description: '1000, 1G or auto' },
+  description: { icon: 'text', description: 'What the port is for' },
+  destinationDevice: { icon: 'dns', description: 'The target switch' },
+  destinationPort: { icon: 'arrow-right', description: 'The port that the cable moves to' },
+  tag: { icon: 'tag-outline', description: 'A cable label or an asset tag' },
+  patchPanel: { icon: 'view-comfy', description: 'The panel nearest the switch' },
+  panelPort: { icon: 'numeric', description: 'The port on that panel' },
+  endpoint: { icon: 'monitor', description: 'The device at the far end of the cable' },
+  endpointPort: { icon: 'expansion-card', description: 'The port on that device' },
+  endpointType: {
+    icon: 'shape-outline',
+    description: 'A front or rear port makes the far end a panel',
+  },
+  linkState: { icon: 'lan-connect', description: 'Up, down or disabled' },
+  mode: { icon: 'call-split', description: 'Access or trunk, used where the VLAN is blank' },
+  voiceVlan: { icon: 'phone-outline', description: 'The VLAN for phones' },
+  allowedVlans: { icon: 'format-list-numbered', description: 'The tagged VLANs of a trunk' },
+  destinationVlan: { icon: 'lan', description: 'The VLAN planned for the target port' },
+  destinationSpeed: { icon: 'speedometer', description: 'The speed planned for the target port' },
+  deviceAndPort: { icon: 'call-merge', description: 'Both in one cell, as in idf-1 / 5' },
 };
+
+export const SPEED_UNIT_OPTIONS: readonly { value: SpeedUnit; label: string }[] = [
+  { value: 'gbps', label: 'Gb/s' },
+  { value: 'mbps', label: 'Mb/s' },
+  { value: 'kbps', label: 'kb/s' },
+  { value: 'bps', label: 'bit/s' },
+];
 
 /** Case-folded cells that stand for no value. */
 export const BLANK_MARKERS: ReadonlySet<string> = new Set([

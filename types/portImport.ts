@@ -162,3 +162,9 @@ export interface ImportSnapshot {
   /** The ids of the `ports` that are part of any cable path. */
   cabledPortIds: string[];
 }
+
+/** The props of a component that shows and edits the choices of a request. */
+export interface ChoiceEditorProps {
+  request: ImportRequest;
+  onChange: (changes: Partial<ImportChoices>) => void;
+}

@@ -48,7 +48,7 @@ export function TextSourcePicker(props: TextSourcePickerProps): ReactElement {
       </Row>
       {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
       <TextField
-        kind="note"
+        kind="code"
         label={props.fieldLabel}
         placeholder={props.placeholder}
         value={text}

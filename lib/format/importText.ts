@@ -4,6 +4,7 @@ import { FIELD_LABELS, NOT_MOVING } from '@/constants/csvFields';
 import { LINK_STATE_LABELS } from '@/constants/labels';
 import { formatSpeed } from '@/lib/rules/speeds';
 import { describeVlan, formatVlan } from '@/lib/rules/vlans';
+import type { DeviceRole, DeviceType } from '@/types/entities';
 import type {
   ImportReport,
   PlannedRow,
@@ -12,9 +13,15 @@ import type {
   RowRejection,
   ValueChange,
 } from '@/types/portImport';
+import type { IconName } from '@/types/ui';
 
-import { formatCount } from './numbers';
+import { formatAuditValue } from './auditText';
+import { formatCount, formatNumber } from './numbers';
 import { joinSummary } from './recordLabels';
+
+const MAX_LISTED_NAME_COUNT = 3;
+
+type Nouns = [singular: string, plural?: string];
 
 /** Returns the number of rows that create or update something. */
 export function countImportedRows({ rowCounts }: ImportReport): number {
@@ -26,8 +33,8 @@ function formatMacCount(macAddresses: string): string {
 }
 
 export function formatImportValue(field: keyof PortValues, value: string): string {
-  if (/vlan/i.test(field)) return formatVlan(value);
-  return /speed/i.test(field) ? formatSpeed(value) : value;
+  if (field === 'destinationVlan') return formatVlan(value);
+  return field === 'destinationSpeed' ? formatSpeed(value) : formatAuditValue(field, value);
 }
 
 function describeValues(values: PortValues): string {
@@ -69,4 +76,51 @@ export function describePlannedRow({ record, outcome, changes, rejection }: Plan
 /** "Line 7: VLAN 5000 is out of range. Use 1 to 4094." */
 export function formatRejection({ lineNumber }: PortRecord, { message }: RowRejection): string {
   return lineNumber === null ? message : `Line ${lineNumber}: ${message}`;
+}
+
+export interface ImportEffect {
+  icon: IconName;
+  /** "4 target switches" */
+  title: string;
+  /** The first few names, for devices. */
+  detail: string;
+}
+
+function formatNames(names: readonly string[]): string {
+  const shownNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
+  const otherCount = names.length - MAX_LISTED_NAME_COUNT;
+  return otherCount > 0 ? `${shownNames} and ${formatNumber(otherCount)} more` : shownNames;
+}
+
+/** Lists what an import adds and changes, without the kinds of which there are none. */
+export function listImportEffects(report: ImportReport): ImportEffect[] {
+  function describeCount(icon: IconName, count: number, nouns: Nouns, detail = ''): ImportEffect[] {
+    return count === 0 ? [] : [{ icon, title: formatCount(count, ...nouns), detail }];
+  }
+
+  function describeDevices(
+    icon: IconName,
+    kind: DeviceRole | DeviceType,
+    nouns: Nouns,
+  ): ImportEffect[] {
+    const names = report.createdDevices
+      .filter(({ type, role }) => type === kind || role === kind)
+      .map((device) => device.name);
+    return describeCount(icon, names.length, nouns, formatNames(names));
+  }
+
+  if (countImportedRows(report) === 0) {
+    return [{ icon: 'equal', title: 'No changes', detail: 'No row adds anything to the project.' }];
+  }
+  return [
+    describeDevices('dns-outline', 'current', ['new current switch', 'new current switches']),
+    describeDevices('dns', 'target', ['new target switch', 'new target switches']),
+    describeDevices('view-comfy', 'patch_panel', ['new patch panel']),
+    describeDevices('monitor', 'endpoint', ['new endpoint']),
+    describeCount('ethernet', report.createdSwitchPortCount, ['new switch port']),
+    describeCount('pencil-outline', report.rowCounts.updated, ['port updated', 'ports updated']),
+    describeCount('arrow-right', report.mappedCount, ['port mapped', 'ports mapped']),
+    describeCount('cancel', report.excludedCount, ['port not moving', 'ports not moving']),
+    describeCount('cable-data', report.cablePathCount, ['cable path']),
+  ].flat();
 }

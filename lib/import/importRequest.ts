@@ -12,7 +12,8 @@ import type {
 } from '@/types/portImport';
 import type { TextSource } from '@/types/textSource';
 
-import { guessColumnMapping, hasPortColumn } from './csv/guessColumnMapping';
+import { hasPortColumn } from './csv/columnMapping';
+import { guessColumnMapping } from './csv/guessColumnMapping';
 import { createRowLimitError, parseCsvRows } from './csv/parseCsvRows';
 import { readCsvRecords } from './csv/readCsvRecords';
 import { guessHeaderRowIndex, splitTable, type CsvTable } from './csv/tableLayout';

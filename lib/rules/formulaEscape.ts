@@ -1,9 +1,9 @@
 /**
  * Keeps text from running as a spreadsheet formula. Apostrophes already before a formula are part
- * of the match, so that unescaping restores them. `#` starts a comment row or an error value.
+ * of the match, so that unescaping restores them.
  */
 
-const FORMULA_START = /^'*[=+\-@#\t\r\n＝＋－＠]/;
+const FORMULA_START = /^'*[=+\-@\t\r\n＝＋－＠]/;
 
 export function escapeFormula(text: string): string {
   return FORMULA_START.test(text) ? `'${text}` : text;

@@ -22,7 +22,7 @@ const UNIT_HEADER_PATTERNS: readonly { unit: SpeedUnit; pattern: RegExp }[] = [
 /** Returns the unit of a speed column's bare numbers, or null when it has none. */
 export function getSpeedUnit(
   table: CsvTable,
-  choices: ImportChoices,
+  choices: Pick<ImportChoices, 'columnMapping' | 'speedUnits'>,
   field: SpeedField,
 ): SpeedUnit | null {
   const columnIndex = choices.columnMapping[field];
@@ -45,7 +45,10 @@ export function getSpeedUnit(
 }
 
 /** A tag is the device's asset tag when it is the same on all rows of each device. */
-export function getTagMeaning(table: CsvTable, choices: ImportChoices): TagMeaning {
+export function getTagMeaning(
+  table: CsvTable,
+  choices: Pick<ImportChoices, 'columnMapping' | 'tagMeaning'>,
+): TagMeaning {
   const { tag: tagIndex = -1, device: deviceIndex = -1 } = choices.columnMapping;
   if (choices.tagMeaning) return choices.tagMeaning;
   if (tagIndex < 0 || /cable|drop|jack|outlet/i.test(table.headers[tagIndex] ?? ''))

@@ -17,6 +17,7 @@ import {
   hasVlans,
   type ColumnTest,
 } from './columnContents';
+import { hasPortColumn } from './columnMapping';
 import { listCsvColumns, type CsvColumn, type CsvTable } from './tableLayout';
 
 /** Fields claim columns in this order. Each takes a column that passes its earliest test. */
@@ -118,12 +119,4 @@ export function guessColumnMapping(table: CsvTable): ColumnMapping {
   // An unfamiliar header can mean anything, so only unmistakable ports are taken from under one.
   const portColumn = columns.find((column) => isUnmapped(mapping, column) && hasNamedPorts(column));
   return portColumn ? { ...mapping, port: portColumn.index } : mapping;
-}
-
-export function hasPortColumn(mapping: ColumnMapping): boolean {
-  return mapping.port !== undefined || mapping.deviceAndPort !== undefined;
-}
-
-export function hasDeviceColumn(mapping: ColumnMapping): boolean {
-  return mapping.device !== undefined || mapping.deviceAndPort !== undefined;
 }

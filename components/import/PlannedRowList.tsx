@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { createStyleHook } from '@/components/ui/styling';
+import { VirtualList } from '@/components/ui/VirtualList';
+import { applyOpacity, TINT_OPACITY, type Tone } from '@/constants/palette';
+import { describePlannedRow } from '@/lib/format/importText';
+import { formatRowNumber } from '@/lib/format/numbers';
+import { shortenText } from '@/lib/import/quoteValue';
+import { getRowWarning } from '@/lib/import/rowFilters';
+import type { PlannedRow, RowOutcome } from '@/types/portImport';
+import type { IconName } from '@/types/ui';
+
+const MAX_TITLE_LENGTH = 80;
+const MAX_DETAIL_LENGTH = 400;
+
+const OUTCOME_APPEARANCE: Record<RowOutcome, { label: string; icon: IconName; tone: Tone }> = {
+  created: { label: 'New', icon: 'check', tone: 'success' },
+  updated: { label: 'Updated', icon: 'pencil-outline', tone: 'info' },
+  unchanged: { label: 'Skipped', icon: 'equal', tone: 'neutral' },
+  skipped: { label: 'Skipped', icon: 'minus', tone: 'neutral' },
+  error: { label: 'Error', icon: 'alert-circle-outline', tone: 'danger' },
+};
+
+function PlannedRowItem({ row }: { row: PlannedRow }): ReactElement {
+  const styles = useStyles();
+  const { lineNumber, device, port } = row.record;
+  const { label, icon, tone } = OUTCOME_APPEARANCE[row.outcome];
+  const isError = row.outcome === 'error';
+  const detail = shortenText(describePlannedRow(row), MAX_DETAIL_LENGTH);
+  const warning = getRowWarning(row);
+  const spokenParts = [
+    lineNumber && `Line ${lineNumber}`,
+    `${device} ${port}`,
+    label,
+    detail,
+    warning,
+  ];
+
+  return (
+    <View
+      accessible
+      aria-label={spokenParts.filter(Boolean).join(', ')}
+      style={isError && styles.errorRow}
+    >
+      <ListRow
+        isMultiline
+        stripeTone={isError ? 'danger' : undefined}
+        leading={
+          <AppText variant="secondary" style={styles.lineNumber}>
+            {lineNumber === null ? '–' : formatRowNumber(lineNumber)}
+          </AppText>
+        }
+        title={
+          <>
+            {device !== '' && (
+              <AppText tone="secondaryText" style={styles.device}>
+                {shortenText(device, MAX_TITLE_LENGTH)}{' '}
+              </AppText>
+            )}
+            <AppText variant="bodyStrong" isMonospace>
+              {shortenText(port, MAX_TITLE_LENGTH)}
+            </AppText>
+          </>
+        }
+        subtitle={
+          <>
+            <AppText variant="secondary" tone={isError ? 'danger' : undefined}>
+              {detail}
+            </AppText>
+            {warning !== null && (
+              <AppText variant="secondary" tone="warning">{`\n${warning}`}</AppText>
+            )}
+          </>
+        }
+        trailing={<Icon name={icon} tone={tone} />}
+      />
+    </View>
+  );
+}
+
+interface PlannedRowListProps {
+  rows: readonly PlannedRow[];
+  /** Scrolls with the rows. */
+  header?: ReactElement | null;
+}
+
+export function PlannedRowList({ rows, header }: PlannedRowListProps): ReactElement {
+  return (
+    <VirtualList
+      data={rows}
+      ListHeaderComponent={header}
+      renderItem={({ item }) => <PlannedRowItem row={item} />}
+    />
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  errorRow: { backgroundColor: applyOpacity(palette.danger, TINT_OPACITY) },
+  lineNumber: { minWidth: 24 },
+  device: { fontWeight: '400' },
+}));
