@@ -1,39 +1,51 @@
 import type { ReactElement } from 'react';
 
-import { MappingProgressBar } from '@/components/mappings/MappingProgressBar';
+import { AttentionCard } from '@/components/home/AttentionCard';
+import { HandoverCard } from '@/components/home/HandoverCard';
+import { PlanningGuide } from '@/components/home/PlanningGuide';
+import { SectionTiles } from '@/components/home/SectionTiles';
+import { StatusPanel } from '@/components/home/StatusPanel';
 import { ProjectScreen } from '@/components/navigation/ProjectScreen';
-import { Figure } from '@/components/ui/Figure';
-import { Row } from '@/components/ui/Flex';
-import { InversePanel } from '@/components/ui/InversePanel';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { ScrollBody } from '@/components/ui/ScreenBody';
-import { useMappingCounts } from '@/hooks/useMappingCounts';
-import { useProject } from '@/hooks/useProject';
+import { useNextAction } from '@/hooks/home/useNextAction';
+import { useProjectOverview } from '@/hooks/home/useProjectOverview';
+import { useIsReadOnly, useProject } from '@/hooks/useProject';
 import { formatWindow } from '@/lib/format/dates';
 import { joinSummary } from '@/lib/format/recordLabels';
-import { calculateProgressPercent } from '@/lib/rules/progress';
+import type { RouteProps } from '@/types/navigation';
+import type { Action } from '@/types/ui';
 
-export function HomeScreen(): ReactElement {
+export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactElement {
   const project = useProject();
-  const countsQuery = useMappingCounts();
+  const isReadOnly = useIsReadOnly();
+  const overviewQuery = useProjectOverview();
+  const nextAction = useNextAction(overviewQuery.data);
+  const editAction: Action = {
+    label: 'Edit project',
+    description: 'Name, site, window and operator',
+    icon: 'pencil-outline',
+    onPress: () => navigation.navigate('ProjectEditor', { projectId: project.id }),
+  };
+
   return (
     <ProjectScreen
       title={project.name}
       summary={joinSummary([project.site, formatWindow(project.windowStart, project.windowEnd)])}
+      actions={isReadOnly ? [] : [editAction]}
+      primaryAction={nextAction}
     >
-      <QueryBoundary query={countsQuery}>
-        {(counts) => (
+      <QueryBoundary query={overviewQuery}>
+        {(overview) => (
           <ScrollBody>
-            <InversePanel>
-              <Row>
-                <Figure
-                  label="Verified"
-                  value={`${calculateProgressPercent(counts)}%`}
-                  caption={`${counts.verified} of ${counts.withDestination}`}
-                />
-              </Row>
-              <MappingProgressBar counts={counts} hasLegend />
-            </InversePanel>
+            <StatusPanel counts={overview.mappingCounts} />
+            {project.status === 'planning' && !isReadOnly && <PlanningGuide overview={overview} />}
+            <SectionTiles overview={overview} />
+            {project.status === 'signed_off' ? (
+              <HandoverCard />
+            ) : (
+              <AttentionCard overview={overview} />
+            )}
           </ScrollBody>
         )}
       </QueryBoundary>
