@@ -13,9 +13,6 @@ import type { SwitchOutput } from '@/types/switchOutput';
 import type { TextSource } from '@/types/textSource';
 import type { SwitchCheck, VerificationPlan } from '@/types/verification';
 
-const UNRECOGNIZED_MESSAGE =
-  'This text has no interface status or MAC table. Copy each table with its column headings.';
-
 interface SwitchOutputSource {
   /** Rejects with an `AppError` when the text is not output of a target switch. */
   readSource: (source: TextSource) => Promise<void>;
@@ -53,8 +50,6 @@ export function useSwitchOutputSource(onCheck: (check: SwitchCheck) => void): Sw
   async function readSource({ text }: TextSource): Promise<void> {
     setRefusedLog(null);
     const outputs = parseTerminalLog(text);
-    if (outputs.length === 0) throw new AppError('invalid_input', UNRECOGNIZED_MESSAGE);
-
     const plan = await getVerificationPlan(database, projectId);
     const result = identifySwitches(plan, outputs, null);
     if (result.status === 'identified') return onCheck({ ...result, readAt: clock.getNow() });

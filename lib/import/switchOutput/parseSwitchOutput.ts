@@ -1,4 +1,4 @@
-import { MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_ROW_COUNT } from '@/constants/limits';
+import { MAX_IMPORT_ROW_COUNT } from '@/constants/limits';
 import { AppError } from '@/lib/errors';
 import { formatNumber } from '@/lib/format/numbers';
 import { groupBy } from '@/lib/rules/groupBy';
@@ -7,15 +7,11 @@ import type { SwitchOutput } from '@/types/switchOutput';
 
 import { mergeCommandOutputs } from './mergeCommandOutputs';
 import { scanCommands } from './scanCommands';
+import { requireImportSize } from '../readTextFile';
 
 /** Parses a terminal log into one result per switch that printed a recognized table. */
 export function parseTerminalLog(text: string): SwitchOutput[] {
-  if (text.length > MAX_IMPORT_BYTE_COUNT) {
-    throw new AppError(
-      'limit_exceeded',
-      `This output is over the limit of ${MAX_IMPORT_BYTE_COUNT / 2 ** 20} MB. Copy only the interface status and the MAC table.`,
-    );
-  }
+  requireImportSize(text.length);
   const allCommands = [...scanCommands(sanitizeText(text))];
   const firstHostname = allCommands.find(({ hostname }) => hostname)?.hostname ?? null;
   const outputs = Array.from(

@@ -35,5 +35,5 @@ function cleanLine(rawLine: string): string {
  * because mail and chat programs lose it, so no parser may depend on it.
  */
 export function* generateTerminalLines(text: string): Generator<string> {
-  for (const rawLine of text.split(LINE_BREAK)) yield cleanLine(rawLine);
+  for (const rawLine of text.split(LINE_BREAK)) yield rawLine && cleanLine(rawLine);
 }

@@ -22,8 +22,15 @@ export interface IdentifiedOutputs {
   warnings: string[];
 }
 
+const NO_TABLE_FAILURE: IdentificationFailure = {
+  status: 'rejected',
+  message:
+    'This text has no interface status or MAC table. Copy each table with its column headings.',
+};
+
 /** A prompt shows only the first label of a domain name. */
-function findSwitch(plan: VerificationPlan, hostname: string): Switch | undefined {
+function findSwitch(plan: VerificationPlan, hostname: string | null): Switch | undefined {
+  if (hostname === null) return undefined;
   const hostnameKey = foldCase(hostname);
   return (
     plan.switches.find(({ name }) => foldCase(name) === hostnameKey) ??
@@ -54,7 +61,9 @@ function findRejection(
   const portKeys = new Set(output.ports.map((port) => normalizePortLabel(port.label)));
   const listedCount = mappings.filter((mapping) => portKeys.has(mapping.destPortKey ?? '')).length;
   if (listedCount === mappings.length) return null;
-  const currentSwitchName = findCurrentSwitchName(plan, portKeys);
+  // A like-for-like replacement has the same ports, so its own hostname outweighs them.
+  const hasTargetHostname = findSwitch(plan, output.hostname) === target;
+  const currentSwitchName = !hasTargetHostname && findCurrentSwitchName(plan, portKeys);
   if (currentSwitchName) {
     return `This output lists the ports of ${currentSwitchName}, a current switch. Run the commands on ${target.name}.`;
   }
@@ -73,7 +82,7 @@ function identifySwitch(
     const message = `The output${hostname ? ` of ${hostname}` : ''} has no interface status. Run both commands and copy both tables.`;
     return { status: 'rejected', message };
   }
-  const device = chosenSwitch ?? (hostname === null ? undefined : findSwitch(plan, hostname));
+  const device = chosenSwitch ?? findSwitch(plan, hostname);
   if (device?.role === 'target') {
     const message = findRejection(plan, output, device);
     if (message) return { status: 'rejected', message };
@@ -88,10 +97,7 @@ function identifySwitch(
   return { status: 'other_hostname', message };
 }
 
-/**
- * `outputs` is not empty. `chosenDeviceId` is the user's choice of target switch for the last
- * output, and overrides its hostname.
- */
+/** `chosenDeviceId` is the user's choice of switch for the last output, and overrides its hostname. */
 export function identifySwitches(
   plan: VerificationPlan,
   outputs: readonly SwitchOutput[],
@@ -100,7 +106,7 @@ export function identifySwitches(
   const chosenSwitch = plan.switches.find(({ id }) => id === chosenDeviceId);
   const targetOutputByDeviceId = new Map<string, TargetOutput>();
   const warnings: string[] = [];
-  let failure: IdentificationFailure | undefined;
+  let failure = NO_TABLE_FAILURE;
 
   for (const output of outputs) {
     const result = identifySwitch(
@@ -120,6 +126,6 @@ export function identifySwitches(
     }
   }
   const targetOutputs = [...targetOutputByDeviceId.values()];
-  if (failure && targetOutputs.length === 0) return failure;
+  if (targetOutputs.length === 0) return failure;
   return { status: 'identified', targetOutputs, warnings };
 }

@@ -53,6 +53,10 @@ describe('identifySwitches', () => {
     );
   });
 
+  it('rejects text without a table', () => {
+    expect(identifyLog('% Invalid input').message).toContain('no interface status or MAC table');
+  });
+
   it('rejects a MAC table without an interface status', () => {
     expect(identifyLog(CISCO_MAC_HEADER).message).toContain('has no interface status');
   });

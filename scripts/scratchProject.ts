@@ -1,0 +1,44 @@
+import { createHash, randomUUID } from 'node:crypto';
+
+import { Database } from 'node-sqlite3-wasm';
+
+import type { ProjectContext, StoreContext } from '@/lib/commands/context';
+import { createProject } from '@/lib/commands/projects';
+import { openDatabase } from '@/lib/database/openDatabase';
+
+function rejectFileAccess(): Promise<never> {
+  return Promise.reject(new Error('A scratch project has no file store'));
+}
+
+/** Creates an empty project in an in-memory database, on which a script can run the app's commands. */
+export async function createScratchProject(): Promise<ProjectContext> {
+  const connection = new Database();
+  const store: StoreContext = {
+    database: await openDatabase({
+      executeStatement: (sql, parameters) => Promise.resolve(connection.all(sql, parameters)),
+      executeScript: (sql) => Promise.resolve(connection.exec(sql)),
+      close: () => Promise.resolve(connection.close()),
+    }),
+    clock: { getNow: () => new Date() },
+    crypto: {
+      createId: randomUUID,
+      hashText: (text) => Promise.resolve(createHash('sha256').update(text).digest('hex')),
+    },
+    fileStore: {
+      writeFile: rejectFileAccess,
+      readFile: rejectFileAccess,
+      getFileUri: rejectFileAccess,
+      listFiles: rejectFileAccess,
+      deleteFile: rejectFileAccess,
+      deleteDirectory: rejectFileAccess,
+      writeExportFile: rejectFileAccess,
+      deleteTemporaryFiles: rejectFileAccess,
+    },
+  };
+  const project = await createProject(store, {
+    name: 'Scratch project',
+    site: null,
+    operatorName: 'Script',
+  });
+  return { ...store, projectId: project.id, operator: project.operatorName };
+}
