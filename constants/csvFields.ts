@@ -42,7 +42,7 @@ export const CSV_FIELD_OPTIONS: Record<CsvField, { icon: IconName; description: 
   destinationDevice: { icon: 'dns', description: 'The target switch' },
   destinationPort: { icon: 'arrow-right', description: 'The port that the cable moves to' },
   tag: { icon: 'tag-outline', description: 'A cable label or an asset tag' },
-  patchPanel: { icon: 'view-comfy', description: 'The panel nearest the switch' },
+  patchPanel: { icon: 'ray-start-vertex-end', description: 'The panel nearest the switch' },
   panelPort: { icon: 'numeric', description: 'The port on that panel' },
   endpoint: { icon: 'monitor', description: 'The device at the far end of the cable' },
   endpointPort: { icon: 'expansion-card', description: 'The port on that device' },

@@ -30,11 +30,17 @@ const VLAN = splitWords(`vlan vlanid accessvlan accessvlanid acvlan datavlan unt
 const SPEED = splitWords(`speed portspeed linkspeed interfacespeed operspeed ifhighspeed ifspeed
   speedmbps speedkbps speedbps speedgbps speedduplex bandwidth`);
 
+/** Headers that say whose port it is, so they outrank a column of interface names. */
+export const SOURCE_PORT_HEADERS: readonly string[] = [
+  ...qualifyNouns(SOURCE, PORT),
+  ...splitWords('sideaname switchport switchinterface swport'),
+];
+
 /** Headers that name a field whatever the column holds. */
 export const HEADER_ALIASES: Record<CsvField, readonly string[]> = {
   deviceAndPort: ['deviceandport'],
   device: [...qualifyNouns(SOURCE, DEVICE), ...DEVICE],
-  port: [...qualifyNouns(SOURCE, PORT), 'sideaname', ...PORT],
+  port: [...SOURCE_PORT_HEADERS, ...PORT],
   vlan: [...qualifyNouns(SOURCE, VLAN), ...VLAN],
   voiceVlan: splitWords('voicevlan voicevlanid voipvlan phonevlan vlanvoice'),
   allowedVlans: splitWords(`allowedvlans allowedvlan vlansallowed taggedvlans taggedvlan trunkvlans
@@ -76,7 +82,7 @@ export const HEADER_ALIASES: Record<CsvField, readonly string[]> = {
 export const AMBIGUOUS_HEADER_ALIASES: Partial<Record<CsvField, readonly string[]>> = {
   deviceAndPort: splitWords('switchport deviceport'),
   device: splitWords(`connectedswitch accessswitch switchid stack deviceid switchip deviceip serial
-    switchserial serialnumber equipment gerat equipo dispositivo`),
+    switchserial serialnumber equipment mgmtip gerat equipo dispositivo`),
   port: [
     ...splitWords('portidx portindex ports name portname ifdescr caption number'),
     ...splitWords('schnittstelle puerto porta interfaz'),
@@ -95,3 +101,21 @@ export const AMBIGUOUS_HEADER_ALIASES: Partial<Record<CsvField, readonly string[
   endpoint: HOST,
   tag: splitWords('dropid drop jack jackid walljack wallport outlet outletid cable'),
 };
+
+/** For a header that is in neither list: it names the field if it has the keyword and its values fit. */
+export const HEADER_KEYWORDS: Partial<Record<CsvField, RegExp>> = {
+  device: /switch(?:name)?$|hostname$/,
+  destinationPort: /^(?:new|target|dest).*(?:port|interface)/,
+  vlan: /vlan/,
+  voiceVlan: /(?:voice|voip).*vlan|vlan.*(?:voice|voip)/,
+  allowedVlans: /trunk.*allow|allow|(?:trunk|^tagged)vlan/,
+  destinationVlan: /^(?:new|target|dest).*vlan/,
+  mode: /mode/,
+  linkState: /status|state/,
+  speed: /speed/,
+  description: /desc/,
+};
+
+/** A header with one of these beside the keyword describes something other than the source port. */
+export const OTHER_MEANING_KEYWORDS =
+  /new|target|dest|remote|neighbo|peer|uplink|mgmt|management|admin|voice|voip|native|count|total|max|last/;

@@ -1,5 +1,6 @@
 /** The words in which the preview and the summary describe an import. */
 
+import { DEVICE_TYPE_ICONS } from '@/constants/appearance';
 import { FIELD_LABELS, NOT_MOVING } from '@/constants/csvFields';
 import { LINK_STATE_LABELS } from '@/constants/labels';
 import { formatSpeed } from '@/lib/rules/speeds';
@@ -113,10 +114,16 @@ export function listImportEffects(report: ImportReport): ImportEffect[] {
     return [{ icon: 'equal', title: 'No changes', detail: 'No row adds anything to the project.' }];
   }
   return [
-    describeDevices('dns-outline', 'current', ['new current switch', 'new current switches']),
-    describeDevices('dns', 'target', ['new target switch', 'new target switches']),
-    describeDevices('view-comfy', 'patch_panel', ['new patch panel']),
-    describeDevices('monitor', 'endpoint', ['new endpoint']),
+    describeDevices(DEVICE_TYPE_ICONS.switch, 'current', [
+      'new current switch',
+      'new current switches',
+    ]),
+    describeDevices(DEVICE_TYPE_ICONS.switch, 'target', [
+      'new target switch',
+      'new target switches',
+    ]),
+    describeDevices(DEVICE_TYPE_ICONS.patch_panel, 'patch_panel', ['new patch panel']),
+    describeDevices(DEVICE_TYPE_ICONS.endpoint, 'endpoint', ['new endpoint']),
     describeCount('ethernet', report.createdSwitchPortCount, ['new switch port']),
     describeCount('pencil-outline', report.rowCounts.updated, ['port updated', 'ports updated']),
     describeCount('arrow-right', report.mappedCount, ['port mapped', 'ports mapped']),

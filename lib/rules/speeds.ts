@@ -6,7 +6,8 @@ import type { ValueComparison } from './valueComparison';
 const BITS_PER_UNIT: Record<SpeedUnit, number> = { gbps: 1e9, mbps: 1e6, kbps: 1e3, bps: 1 };
 const UNIT_BY_LETTER: Record<string, SpeedUnit> = { g: 'gbps', m: 'mbps', k: 'kbps', b: 'bps' };
 const AUTO_SPEED = /^auto(?:-?neg(?:otiat(?:e|ion))?|\/auto)?$/;
-const GROUPED_INTEGER = /^[1-9]\d{0,2}(?:[,.']\d{3})+(?!\d|e)/;
+/** `1,000` or `2.500`, but not the decimals `1.544` and `2.500 Gbps` */
+const GROUPED_INTEGER = /^[1-9]\d{0,2}(?:[,.']\d00){1,4}(?![\deg])/;
 /** Spreadsheets write large numbers as `1E+09`. */
 const BARE_NUMBER = /^\d{1,15}(?:\.\d+)?(?:e\+?[01]?\d)?$/;
 /** `a-1000`, `1G`, `2.5 Gb/s`, `1000FDx`, `100-full`, `10gbase-x-sfpp` */
@@ -24,7 +25,7 @@ function convertToMbps(amount: string, unit: SpeedUnit): string | null {
 export function normalizeSpeed(cellText: string, bareUnit: SpeedUnit = 'mbps'): string | null {
   const text = cellText
     .toLowerCase()
-    .replace(/\s+/g, '')
+    .replace(/\s+|^speed[-_]/g, '')
     .replace(PARENTHESIZED_SPEED, '$1')
     .replace(GROUPED_INTEGER, (digits) => digits.replace(/\D/g, ''))
     .replace(/^(\d),(?=\d)/, '$1.');

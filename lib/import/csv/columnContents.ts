@@ -12,18 +12,23 @@ import {
   parseLinkStateCell,
   parseModeCell,
 } from './cellPatterns';
+import { splitPortAndRemark } from './cellReader';
 import type { CsvColumn } from './tableLayout';
 
 export type ColumnTest = (column: CsvColumn) => boolean;
 
-function isMarker(value: string): boolean {
-  return BLANK_MARKERS.has(value.toLowerCase()) || NOT_MOVING_MARKERS.has(value.toLowerCase());
+/** Leaves out `N/A`, `IGNORE` and the like, which can occur in any column. */
+function listRealValues({ sampleValues }: CsvColumn): string[] {
+  return sampleValues.filter(
+    (value) =>
+      !BLANK_MARKERS.has(value.toLowerCase()) && !NOT_MOVING_MARKERS.has(value.toLowerCase()),
+  );
 }
 
 /** Returns a test that at least half of a column's values match. */
 function createMajorityTest(matches: (value: string) => unknown): ColumnTest {
-  return ({ sampleValues }) => {
-    const values = sampleValues.filter((value) => !isMarker(value));
+  return (column) => {
+    const values = listRealValues(column);
     return values.length > 0 && countMatches(values, matches) * 2 >= values.length;
   };
 }
@@ -33,11 +38,15 @@ function isSpeed(value: string): boolean {
   return speed === 'auto' || getSpeedMbps(speed) !== null;
 }
 
-const hasInterfaceNames = createMajorityTest(isNamedPort);
+const hasInterfaceNames = createMajorityTest((value) =>
+  isNamedPort(splitPortAndRemark(value).port),
+);
 
 export const hasValues = createMajorityTest(Boolean);
 export const hasPossiblePorts = createMajorityTest(isPossiblePort);
 export const hasText = createMajorityTest((value) => /\D/.test(value));
+/** Excludes IP and MAC addresses, whose letters are all hexadecimal. */
+export const hasWords = createMajorityTest((value) => /[^\da-f.:/\s-]/i.test(value));
 export const hasVlans = createMajorityTest((value) => parseVlanCell(value).status === 'valid');
 export const hasLinkStates = createMajorityTest(parseLinkStateCell);
 export const hasModes = createMajorityTest(parseModeCell);
@@ -58,6 +67,14 @@ export function hasSpeeds({ sampleValues }: CsvColumn): boolean {
   return sampleValues.some(isSpeed);
 }
 
-export function hasDistinctValues({ sampleValues }: CsvColumn): boolean {
-  return new Set(sampleValues).size * 2 > sampleValues.length;
+export function hasDistinctValues(column: CsvColumn): boolean {
+  const values = listRealValues(column);
+  return new Set(values).size * 2 > values.length;
+}
+
+/** Port numbers mostly count up from row to row, unlike VLANs. */
+export function hasConsecutiveNumbers(column: CsvColumn): boolean {
+  const numbers = listRealValues(column).map(Number);
+  const stepCount = numbers.filter((number, index) => number - 1 === numbers[index - 1]).length;
+  return stepCount > 0 && stepCount * 2 >= numbers.length;
 }

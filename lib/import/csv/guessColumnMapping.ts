@@ -1,8 +1,14 @@
-import { AMBIGUOUS_HEADER_ALIASES, HEADER_ALIASES } from '@/constants/headerAliases';
+import {
+  AMBIGUOUS_HEADER_ALIASES,
+  HEADER_ALIASES,
+  HEADER_KEYWORDS,
+  OTHER_MEANING_KEYWORDS,
+  SOURCE_PORT_HEADERS,
+} from '@/constants/headerAliases';
 import { groupBy } from '@/lib/rules/groupBy';
 import type { ColumnMapping, CsvField } from '@/types/portImport';
 
-import { normalizeHeader } from './cellPatterns';
+import { isKnownHeader, normalizeHeader } from './cellPatterns';
 import {
   hasDevicesWithPorts,
   hasDistinctValues,
@@ -11,26 +17,30 @@ import {
   hasNamedPorts,
   hasPossiblePorts,
   hasSpeeds,
-  hasSpeedsWithUnits,
   hasText,
   hasValues,
   hasVlans,
   type ColumnTest,
 } from './columnContents';
-import { hasPortColumn } from './columnMapping';
+import { findMappedField, hasPortColumn } from './columnMapping';
+import { guessFromValues } from './guessFromValues';
 import { listCsvColumns, type CsvColumn, type CsvTable } from './tableLayout';
 
+function isSourcePortColumn(column: CsvColumn): boolean {
+  return SOURCE_PORT_HEADERS.includes(column.header) && hasPossiblePorts(column);
+}
+
 /** Fields claim columns in this order. Each takes a column that passes its earliest test. */
-const FIELD_TESTS: readonly [CsvField, ...ColumnTest[]][] = [
+const FIELD_TESTS: readonly [CsvField, ColumnTest, ...ColumnTest[]][] = [
   ['deviceAndPort', hasDevicesWithPorts],
-  ['port', hasNamedPorts, hasPossiblePorts],
+  ['port', isSourcePortColumn, hasNamedPorts, hasPossiblePorts],
   ['device', hasText],
   ['destinationDevice', hasValues],
   ['destinationPort', hasPossiblePorts],
-  ['vlan', hasVlans, hasValues],
   ['voiceVlan', hasVlans],
   ['allowedVlans', hasVlans],
   ['destinationVlan', hasVlans],
+  ['vlan', hasVlans, hasValues],
   ['mode', hasModes],
   ['linkState', hasLinkStates],
   ['speed', hasSpeeds],
@@ -44,79 +54,66 @@ const FIELD_TESTS: readonly [CsvField, ...ColumnTest[]][] = [
   ['tag', hasDistinctValues],
 ];
 
-function isUnmapped(mapping: ColumnMapping, column: CsvColumn): boolean {
-  return !Object.values(mapping).includes(column.index);
+const PORT_FIELD_BY_OWNER = [
+  ['destinationDevice', 'destinationPort'],
+  ['patchPanel', 'panelPort'],
+  ['endpoint', 'endpointPort'],
+] as const;
+
+/** Normalizes the headers. A plain "Port" after "New switch" or "Patch panel" is that device's port. */
+function normalizeColumns(columns: readonly CsvColumn[]): CsvColumn[] {
+  const headers = columns.map((column) => normalizeHeader(column.header));
+  const hasSeveralPorts =
+    headers.filter((header) => HEADER_ALIASES.port.includes(header)).length > 1;
+  return columns.map((column, index) => {
+    const [header = '', previousHeader = ''] = [headers[index], headers[index - 1]];
+    const isPlainPort = hasSeveralPorts && (header === 'port' || header === 'interface');
+    const pair =
+      isPlainPort &&
+      PORT_FIELD_BY_OWNER.find(([owner]) => HEADER_ALIASES[owner].includes(previousHeader));
+    return { ...column, header: pair ? normalizeHeader(pair[1]) : header };
+  });
+}
+
+/** Matches a header that no alias lists, such as "VLANs on port", by the field's keyword. */
+function hasKeyword({ header }: CsvColumn, field: CsvField): boolean {
+  const keyword = HEADER_KEYWORDS[field];
+  if (!keyword?.test(header) || isKnownHeader(header)) return false;
+  return !OTHER_MEANING_KEYWORDS.test(header.replace(keyword, ''));
 }
 
 function guessFromHeaders(columns: readonly CsvColumn[]): ColumnMapping {
   const mapping: ColumnMapping = {};
-  const columnsByHeader = groupBy(columns, (column) => normalizeHeader(column.header));
+  const columnsByHeader = groupBy(columns, (column) => column.header);
+  const isUnmapped: ColumnTest = (column) => !findMappedField(mapping, column.index);
 
   function listCandidates(aliases: readonly string[] = []): CsvColumn[] {
-    return aliases
-      .flatMap((alias) => columnsByHeader.get(alias) ?? [])
-      .filter((column) => isUnmapped(mapping, column));
+    return aliases.flatMap((alias) => columnsByHeader.get(alias) ?? []).filter(isUnmapped);
   }
 
   for (const [field, ...tests] of FIELD_TESTS) {
     if (mapping.deviceAndPort !== undefined && (field === 'device' || field === 'port')) continue;
     const certainColumns = listCandidates(HEADER_ALIASES[field]);
     const candidates = [...certainColumns, ...listCandidates(AMBIGUOUS_HEADER_ALIASES[field])];
-    const column = tests.map((test) => candidates.find(test)).find(Boolean) ?? certainColumns[0];
+    const keywordColumns = columns.filter(
+      (column) => isUnmapped(column) && hasKeyword(column, field),
+    );
+    const column =
+      [...candidates, ...keywordColumns].find(tests[0]) ??
+      tests.map((test) => candidates.find(test)).find(Boolean) ??
+      certainColumns[0];
     if (column) mapping[field] = column.index;
   }
-  return mapping;
-}
-
-/** Assumes the usual order: a device directly before its port, and the source before the destination. */
-function guessFromValues(columns: readonly CsvColumn[]): ColumnMapping {
-  const mapping: ColumnMapping = {};
-
-  function claimColumn(field: CsvField, ...tests: ColumnTest[]): void {
-    const column = columns.find(
-      (candidate) => isUnmapped(mapping, candidate) && tests.every((test) => test(candidate)),
-    );
-    if (column) mapping[field] ??= column.index;
-  }
-
-  function precedes(field: CsvField): ColumnTest {
-    return (column) => column.index + 1 === mapping[field];
-  }
-
-  function followsDeviceNames({ index }: CsvColumn): boolean {
-    const previous = columns.find((column) => column.index === index - 1);
-    return (
-      previous !== undefined &&
-      isUnmapped(mapping, previous) &&
-      hasText(previous) &&
-      !hasDistinctValues(previous)
-    );
-  }
-
-  claimColumn('port', hasNamedPorts);
-  claimColumn('port', hasPossiblePorts, followsDeviceNames);
-  claimColumn('port', hasPossiblePorts);
-  claimColumn('linkState', hasLinkStates);
-  claimColumn('mode', hasModes, (column) => !column.sampleValues.some((value) => /\d/.test(value)));
-  claimColumn('speed', hasSpeedsWithUnits);
-  claimColumn('device', precedes('port'), hasText);
-  claimColumn('destinationPort', hasNamedPorts);
-  claimColumn('destinationPort', hasPossiblePorts, hasDistinctValues, followsDeviceNames);
-  claimColumn('vlan', hasVlans);
-  if (mapping.device !== undefined)
-    claimColumn('destinationDevice', precedes('destinationPort'), hasText);
-  claimColumn('description', hasText);
-  return mapping;
+  if (hasPortColumn(mapping)) return mapping;
+  // An unfamiliar header can mean anything, so only unmistakable ports are taken from under one.
+  const portColumn = columns.find((column) => isUnmapped(column) && hasNamedPorts(column));
+  return portColumn ? { ...mapping, port: portColumn.index } : mapping;
 }
 
 /** Guesses each column's field from its header and its values, or from the values alone. */
 export function guessColumnMapping(table: CsvTable): ColumnMapping {
   const columns = listCsvColumns(table);
-  if (table.headers.length === 0) return guessFromValues(columns);
-
-  const mapping = guessFromHeaders(columns);
-  if (hasPortColumn(mapping)) return mapping;
-  // An unfamiliar header can mean anything, so only unmistakable ports are taken from under one.
-  const portColumn = columns.find((column) => isUnmapped(mapping, column) && hasNamedPorts(column));
-  return portColumn ? { ...mapping, port: portColumn.index } : mapping;
+  return table.headers.length === 0
+    ? guessFromValues(columns)
+    : guessFromHeaders(normalizeColumns(columns));
 }

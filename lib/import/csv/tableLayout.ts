@@ -1,5 +1,6 @@
 /** Separates a file's titles and header from its data. */
 
+import { foldCase } from '@/lib/rules/text';
 import type { CsvRow } from '@/types/portImport';
 
 import { countMatches, isKnownHeader, isNamedPort, isPossiblePort } from './cellPatterns';
@@ -42,9 +43,27 @@ export function guessHeaderRowIndex(rows: readonly CsvRow[]): number | null {
   return isRowOfWords || scores[dataIndex - 1] === 1 ? dataIndex - 1 : null;
 }
 
+/** Tells repeated headers apart by the merged cells above them: "Current" or "New" over "Port". */
+function readHeaders(rows: readonly CsvRow[], headerRowIndex: number): string[] {
+  const headers = rows[headerRowIndex]?.cells ?? [];
+  const groupCells = rows[headerRowIndex - 1]?.cells ?? [];
+  const namedHeaders = headers.filter(Boolean).map(foldCase);
+  if (new Set(namedHeaders).size === namedHeaders.length || countMatches(groupCells, Boolean) < 2)
+    return headers;
+  return headers.map((header, index) => {
+    const [qualifier] =
+      groupCells
+        .slice(0, index + 1)
+        .findLast(Boolean)
+        ?.split(' ') ?? [];
+    const qualifiedHeader = `${qualifier} ${header}`;
+    return header && qualifier && isKnownHeader(qualifiedHeader) ? qualifiedHeader : header;
+  });
+}
+
 export function splitTable(rows: readonly CsvRow[], headerRowIndex: number | null): CsvTable {
   if (headerRowIndex !== null) {
-    return { headers: rows[headerRowIndex]?.cells ?? [], dataRows: rows.slice(headerRowIndex + 1) };
+    return { headers: readHeaders(rows, headerRowIndex), dataRows: rows.slice(headerRowIndex + 1) };
   }
   const firstDataIndex = rows
     .slice(0, HEADER_SEARCH_ROW_COUNT)

@@ -8,7 +8,7 @@ import type { CableHop, Device, IsoDateTime, Mapping, Port } from '@/types/entit
 import type { MappingEnds } from '@/types/mappingRow';
 import type { ImportSnapshot } from '@/types/portImport';
 
-import { DEVICE_KINDS, type DeviceKind } from './deviceKinds';
+import type { TypeAndRole } from './deviceKinds';
 import { RowWrites } from './RowWrites';
 
 export interface PlanContext {
@@ -91,10 +91,9 @@ export class PlanDraft {
       : this.findDevice(deviceName)?.portsByKey.get(this.getLabelKey(label));
   }
 
-  ensureDevice(name: string, kind: DeviceKind): DraftDevice {
+  ensureDevice(name: string, { type, role }: TypeAndRole): DraftDevice {
     const existing = this.findDevice(name);
     if (existing) return existing;
-    const { type, role } = DEVICE_KINDS[kind];
     const { createId, projectId } = this.context;
     return this.addDevice(
       this.devices.insert(buildDevice({ id: createId(), projectId, type, role, name })),

@@ -1,5 +1,6 @@
 /** Merges a row's cabling into a mapping's path, keeping the hops and labels that it does not name. */
 
+import { DEVICE_KINDS } from '@/constants/deviceKinds';
 import type { PathHop } from '@/types/cablePath';
 import type { PortValues } from '@/types/portImport';
 
@@ -55,11 +56,11 @@ export function applyCabling(
   if (hops[0] && values.cableLabel && isChanged('cableLabel'))
     hops[0].cableLabel = values.cableLabel;
   if (values.patchPanel && values.panelPort) {
-    const panel = draft.ensureDevice(values.patchPanel, 'patch_panel');
+    const panel = draft.ensureDevice(values.patchPanel, DEVICE_KINDS.patchPanel);
     setHop(hops, 1, 'patch_panel', draft.ensurePort(panel, values.panelPort));
   }
   if (values.endpoint && (isChanged('endpoint') || isChanged('endpointPort'))) {
-    const endpoint = draft.ensureDevice(values.endpoint, 'endpoint');
+    const endpoint = draft.ensureDevice(values.endpoint, DEVICE_KINDS.endpoint);
     const port = draft.ensurePort(endpoint, values.endpointPort ?? findFreePortLabel(endpoint));
     const hasEndpoint = hops.at(-1)?.deviceType === 'endpoint';
     setHop(hops, hasEndpoint ? hops.length - 1 : hops.length, 'endpoint', port);

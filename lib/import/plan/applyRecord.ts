@@ -1,4 +1,5 @@
 import { NOT_MOVING } from '@/constants/csvFields';
+import { DEVICE_KINDS } from '@/constants/deviceKinds';
 import type { Port } from '@/types/entities';
 import type { PortRecord, PortValues, ValueChange } from '@/types/portImport';
 
@@ -16,7 +17,9 @@ function applyDestination(draft: PlanDraft, link: DraftLink, values: PortValues)
 
   const { destinationDevice, destinationPort = NOT_MOVING } = values;
   const target =
-    destinationDevice === undefined ? null : draft.ensureDevice(destinationDevice, 'target');
+    destinationDevice === undefined
+      ? null
+      : draft.ensureDevice(destinationDevice, DEVICE_KINDS.targetSwitch);
   const destination = target && draft.ensurePort(target, destinationPort);
   ends.destDeviceName = target?.device.name ?? null;
   ends.destPortLabel = destination?.port.label ?? null;
@@ -47,7 +50,7 @@ export function applyRecord(
   const { values } = record;
   const changedFields = changes.map((change) => change.field);
   const isChanged = (field: keyof PortValues): boolean => changedFields.includes(field);
-  const owner = draft.ensureDevice(record.device, 'current');
+  const owner = draft.ensureDevice(record.device, DEVICE_KINDS.currentSwitch);
   const source = draft.ensurePort(owner, record.port);
   const { port, link } = source;
 

@@ -17,7 +17,7 @@ import type {
 } from '@/types/portImport';
 
 import { applyRecord } from './applyRecord';
-import { DEVICE_KINDS, getDeviceKind } from './deviceKinds';
+import { describeKind } from './deviceKinds';
 import { PlanDraft, type DraftLink, type DraftPort, type PlanContext } from './PlanDraft';
 import { findRecordError } from './recordErrors';
 import { resolveRecord } from './resolveRecord';
@@ -140,7 +140,7 @@ function requireCurrentSwitch(draft: PlanDraft, deviceName: string): void {
   if (!device || device.role === 'current') return;
   throw new ValidationError(
     'deviceName',
-    `${device.name} is ${DEVICE_KINDS[getDeviceKind(device)].label}, and a baseline comes from a current switch. Check a target’s output on the Cutover screen.`,
+    `${device.name} is ${describeKind(device)}, and a baseline comes from a current switch. Check a target’s output on the Cutover screen.`,
   );
 }
 

@@ -1,13 +1,14 @@
 /** The checks that a row passes before it changes the draft, so that an invalid row creates nothing. */
 
 import { FIELD_LABELS, NOT_MOVING } from '@/constants/csvFields';
+import { DEVICE_KINDS } from '@/constants/deviceKinds';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_PORTS_PER_DEVICE } from '@/constants/limits';
 import { formatNumber } from '@/lib/format/numbers';
 import { formatMappingSource } from '@/lib/format/recordLabels';
 import { foldCase } from '@/lib/rules/text';
 import type { PortRecord } from '@/types/portImport';
 
-import { DEVICE_KINDS, getDeviceKind, type DeviceKind } from './deviceKinds';
+import { describeKind, isSameKind, type TypeAndRole } from './deviceKinds';
 import type { DraftDevice, PlanDraft } from './PlanDraft';
 import { CABLING_FIELDS } from './valueChanges';
 import { quoteValue } from '../quoteValue';
@@ -23,7 +24,7 @@ const NAME_FIELDS = [
 
 /** A device that a row names, and the port that it uses. */
 interface DeviceReference {
-  kind: DeviceKind;
+  kind: TypeAndRole;
   name: string;
   portLabel: string | undefined;
 }
@@ -62,18 +63,30 @@ function listDeviceReferences(
 ): DeviceReference[] {
   const isTargetRow = !values.destinationPort && draft.findDevice(device)?.device.role === 'target';
   const references: DeviceReference[] = [
-    { kind: isTargetRow ? 'target' : 'current', name: device, portLabel: port },
+    {
+      kind: isTargetRow ? DEVICE_KINDS.targetSwitch : DEVICE_KINDS.currentSwitch,
+      name: device,
+      portLabel: port,
+    },
   ];
   if (values.destinationDevice)
     references.push({
-      kind: 'target',
+      kind: DEVICE_KINDS.targetSwitch,
       name: values.destinationDevice,
       portLabel: values.destinationPort,
     });
   if (values.patchPanel)
-    references.push({ kind: 'patch_panel', name: values.patchPanel, portLabel: values.panelPort });
+    references.push({
+      kind: DEVICE_KINDS.patchPanel,
+      name: values.patchPanel,
+      portLabel: values.panelPort,
+    });
   if (values.endpoint)
-    references.push({ kind: 'endpoint', name: values.endpoint, portLabel: values.endpointPort });
+    references.push({
+      kind: DEVICE_KINDS.endpoint,
+      name: values.endpoint,
+      portLabel: values.endpointPort,
+    });
   return references;
 }
 
@@ -86,11 +99,11 @@ function findDeviceError(draft: PlanDraft, record: PortRecord): string | null {
   for (const reference of listDeviceReferences(draft, record)) {
     const { kind, name, portLabel } = reference;
     const existing = draft.findDevice(name);
-    const actualKind = existing
-      ? getDeviceKind(existing.device)
-      : newReferences.find((other) => foldCase(other.name) === foldCase(name))?.kind;
-    if (actualKind && actualKind !== kind) {
-      return `${name} is ${DEVICE_KINDS[actualKind].label}, so it cannot be ${DEVICE_KINDS[kind].label}. Check the columns, or use another name.`;
+    const actualKind =
+      existing?.device ??
+      newReferences.find((other) => foldCase(other.name) === foldCase(name))?.kind;
+    if (actualKind && !isSameKind(actualKind, kind)) {
+      return `${name} is ${describeKind(actualKind)}, so it cannot be ${describeKind(kind)}. Check the columns, or use another name.`;
     }
     if (existing && isFull(existing) && !draft.findPort(name, portLabel)) {
       return `${name} has reached the limit of ${formatNumber(MAX_PORTS_PER_DEVICE)} ports. Use another device.`;

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { pickFile, pressButton } from './actions';
+import { openSection, pickFile, pressButton } from './actions';
 
 /** From the Import screen, imports a file with the default choices and waits for the summary. */
 export async function importFile(page: Page, file) {
@@ -12,4 +12,10 @@ export async function importFile(page: Page, file) {
 
 export function createCsvFile(name, lines) {
   return { name, mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) };
+}
+
+/** Opens the Import screen of a project that has no devices yet. */
+export async function openImport(page: Page) {
+  await openSection(page, 'Comparison');
+  await pressButton(page, 'Import');
 }

@@ -1,0 +1,68 @@
+/** Extracts each field's text from a row, including from cells that hold two fields. */
+
+import { BLANK_MARKERS } from '@/constants/csvFields';
+import { unescapeFormula } from '@/lib/rules/formulaEscape';
+import { memoize } from '@/lib/rules/memoize';
+import { CSV_FIELDS, type ColumnMapping, type CsvField } from '@/types/portImport';
+
+import { isPossiblePort } from './cellPatterns';
+
+/** A field that is blank or not mapped is undefined. */
+export type FieldTexts = Partial<Record<CsvField, string>>;
+
+/** Meraki's `idf-1 / 49 - uplink`, or `idf-1 Gi1/0/5` */
+const DEVICE_AND_PORT = /^(.+?) \/ (\S+)|^([^\s:]+)[\s:]+(\S.*)/;
+/** SolarWinds' `GigabitEthernet0/1 - Gi0/1 · Uplink`, or `49 (uplink)` */
+const PORT_AND_REMARK = /^(\S+)(?: - \S+)? · (.+)$|^(\S+) (?:- (.+)|\((.+)\))$/;
+/** Meraki's `10, voice 20` */
+const VLAN_AND_VOICE = /^(\d+),? voice (\d+)$/i;
+
+function cleanCell(cell: string | undefined, field: CsvField): string | undefined {
+  if (!cell) return undefined;
+  // "TBD" is a meaningful description, but a dash is not.
+  const isBlank =
+    field === 'description' ? /^[-–—]+$/.test(cell) : BLANK_MARKERS.has(cell.toLowerCase());
+  return isBlank ? undefined : unescapeFormula(cell);
+}
+
+/** Removes what tools add to a port: the text marker of `'1/1/5`, the decimals of `5.0`. */
+function cleanPort(text: string): string {
+  return text.replace(/^'(?=\d)|^(\d+)[.,]00?$/, '$1');
+}
+
+export function splitPortAndRemark(text: string): { port: string; remark?: string } {
+  const [port, remark] = PORT_AND_REMARK.exec(text)?.slice(1).filter(Boolean) ?? [];
+  // A second port after a dash is a range, which the row checks reject.
+  const hasRemark = port && remark && isPossiblePort(port) && !isPossiblePort(remark);
+  return hasRemark ? { port, remark } : { port: cleanPort(text) };
+}
+
+export function createCellReader(
+  columnMapping: ColumnMapping,
+): (cells: readonly string[]) => FieldTexts {
+  const mappedColumns = CSV_FIELDS.flatMap((field) => {
+    const index = columnMapping[field];
+    return index === undefined ? [] : [{ field, index }];
+  });
+  const readPort = memoize(splitPortAndRemark);
+
+  return (cells) => {
+    const texts: FieldTexts = {};
+    for (const { field, index } of mappedColumns) texts[field] = cleanCell(cells[index], field);
+
+    if (texts.deviceAndPort) {
+      const parts = DEVICE_AND_PORT.exec(texts.deviceAndPort)?.slice(1).filter(Boolean);
+      [texts.device, texts.port] = parts ?? [undefined, texts.deviceAndPort];
+    }
+    if (texts.port) {
+      const { port, remark } = readPort(texts.port);
+      texts.port = port;
+      texts.description ??= remark;
+    }
+    if (texts.destinationPort) texts.destinationPort = readPort(texts.destinationPort).port;
+    if (texts.panelPort) texts.panelPort = cleanPort(texts.panelPort);
+    const vlanMatch = texts.vlan && VLAN_AND_VOICE.exec(texts.vlan);
+    if (vlanMatch) [, texts.vlan, texts.voiceVlan] = vlanMatch;
+    return texts;
+  };
+}

@@ -1,0 +1,248 @@
+import { formatMappingEnds } from '@/lib/format/recordLabels';
+import { previewImport } from '@/lib/queries/importPlan';
+import { listMappingRows } from '@/lib/queries/mappingRows';
+import { createRequest, importLines } from '@/test/factories/imports';
+import { insertDevice, insertPlan } from '@/test/factories/records';
+import {
+  createTestProject,
+  readLastAuditEntry,
+  readRows,
+  setProjectStatus,
+} from '@/test/factories/store';
+
+const HEADER = 'Switch,Port,VLAN,New switch,New port';
+const OVERWRITE = { overwritesValues: true };
+
+let context;
+
+beforeEach(async () => {
+  context = await createTestProject();
+});
+
+function importRows(rows, choices = {}) {
+  return importLines(context, [HEADER, ...rows], choices);
+}
+
+function readMappings() {
+  return listMappingRows(context.database, context.projectId);
+}
+
+async function readPortLabels() {
+  return (await readRows(context, 'ports')).map((port) => port.label);
+}
+
+function createFullSwitchRows() {
+  return Array.from({ length: 5000 }, (_, index) => `a,Gi0/${index},10,b,Te0/${index}`);
+}
+
+describe('a first import', () => {
+  it('creates a current and a target switch', async () => {
+    await importRows(['a,1,10,b,1', 'A,2,10,,']);
+
+    expect(await readRows(context, 'devices')).toMatchObject([
+      { name: 'a', role: 'current', portCount: 2 },
+      { name: 'b', role: 'target', portCount: 1 },
+    ]);
+  });
+
+  it('gives each source port one mapping', async () => {
+    await importRows(['a,1,,b,7', 'a,2,,,', 'a,3,,IGNORE,IGNORE']);
+
+    expect(await readMappings()).toMatchObject([
+      { state: 'mapped', destPortLabel: '7' },
+      { state: 'unmapped', isExcluded: false },
+      { state: 'unmapped', isExcluded: true },
+    ]);
+  });
+
+  it('lists the devices and mappings in one audit entry', async () => {
+    await importRows(['a,1,,b,7']);
+
+    expect((await readLastAuditEntry(context)).payload).toMatchObject({
+      summary: 'Imported 1 row from ports.csv',
+      records: [{ label: 'a' }, { label: 'b' }, { label: 'a 1 → b 7' }],
+    });
+  });
+
+  it('reports what the preview showed', async () => {
+    const rows = ['a,1,10,b,1', 'a,2,5000,b,2', 'a,Po1,,,'];
+    const preview = await previewImport(
+      context.database,
+      context.projectId,
+      createRequest([HEADER, ...rows]),
+    );
+
+    expect(await importRows(rows)).toEqual(preview);
+  });
+
+  it('ignores devices of the same name in another project', async () => {
+    await importLines(await createTestProject({}, context), [HEADER, 'a,1,10,b,1']);
+
+    expect((await importRows(['b,1,20,a,1'])).rowCounts.created).toBe(1);
+  });
+
+  it('writes 5,000 rows in at most 100 SQL calls', async () => {
+    context.sqlDriver.statements.length = 0;
+
+    await importRows(createFullSwitchRows());
+
+    expect(context.sqlDriver.statements.length).toBeLessThanOrEqual(100);
+  });
+
+  it('leaves no row when a write fails midway', async () => {
+    await context.sqlDriver.executeScript(
+      "CREATE TRIGGER failInsert BEFORE INSERT ON mappings BEGIN SELECT RAISE(ABORT, 'failure'); END",
+    );
+
+    await expect(importRows(['a,1,10,b,1'])).rejects.toThrow('failure');
+    expect(await readRows(context, 'devices')).toEqual([]);
+  });
+
+  it('is refused in a signed-off project', async () => {
+    await setProjectStatus(context, 'signed_off');
+
+    await expect(importRows(['a,1,,,'])).rejects.toMatchObject({ errorCode: 'read_only' });
+  });
+});
+
+describe('an invalid row', () => {
+  it.each([
+    [',Gi0/2,,,', 'has no device'],
+    ['a,,,b,2', 'The port is missing'],
+    ['A,GigabitEthernet0/01,,,', 'already on line 2'],
+    ['a,Gi0/2,,B,01', 'Port already mapped from a Gi0/1'],
+    ['a,Gi0/2,,b,', '“b” has no port'],
+    ['a,Gi0/2,,,2', '“2” has no device'],
+    ['c,1,,a,2', 'a is a current switch, so it cannot be a target switch'],
+    ['c,1,,c,2', 'c is a current switch, so it cannot be a target switch'],
+    ['b,2,,c,1', 'b is a target switch, so it cannot be a current switch'],
+    [`${'x'.repeat(201)},1,,,`, 'Use at most 200 characters'],
+  ])('%j names its cause', async (row, message) => {
+    const report = await importRows(['a,Gi0/1,,b,1', row]);
+
+    expect(report.rows[1].rejection).toEqual({
+      outcome: 'error',
+      message: expect.stringContaining(message),
+    });
+  });
+
+  it('creates nothing', async () => {
+    await importRows(['a,1,,b,1', 'c,2,,b,1']);
+
+    expect(await readRows(context, 'devices')).toMatchObject([{ name: 'a' }, { name: 'b' }]);
+  });
+
+  it('does not make a later row for its port a duplicate', async () => {
+    await importRows(['a,1,5000,,', 'a,1,10,,']);
+
+    expect(await readMappings()).toMatchObject([{ vlan: '10' }]);
+  });
+
+  it('names the limit when a device would exceed 5,000 ports', async () => {
+    await importRows(createFullSwitchRows());
+
+    expect((await importRows(['a,Gi1/1,,,'])).rows[0].rejection.message).toContain(
+      'limit of 5,000 ports',
+    );
+  });
+});
+
+describe('importing again', () => {
+  it('fills blank values', async () => {
+    await importRows(['a,1,,,']);
+
+    await importRows(['a,1,10,b,1']);
+
+    expect(await readMappings()).toMatchObject([{ vlan: '10', destPortLabel: '1' }]);
+  });
+
+  it('erases nothing with an empty cell', async () => {
+    await importRows(['a,1,10,b,1']);
+
+    await importRows(['a,1,,,'], OVERWRITE);
+
+    expect(await readMappings()).toMatchObject([{ vlan: '10', destPortLabel: '1' }]);
+  });
+
+  it('names both values of a difference', async () => {
+    await importRows(['a,1,10,,']);
+
+    const report = await importRows(['a,1,20,,']);
+
+    expect(report.rows[0].rejection.message).toContain('VLAN is “10” in the project and “20” here');
+  });
+
+  it('overwrites a differing value when the user chooses to', async () => {
+    await importRows(['a,1,10,skip,']);
+
+    await importRows(['a,1,20,b,1'], OVERWRITE);
+
+    expect(await readMappings()).toMatchObject([
+      { vlan: '20', state: 'mapped', isExcluded: false },
+    ]);
+  });
+
+  it('lets a row take the destination that an earlier row gives up', async () => {
+    await importRows(['a,1,,b,1', 'a,2,,b,2']);
+
+    await importRows(['a,2,,b,3', 'a,1,,b,2'], OVERWRITE);
+
+    expect((await readMappings()).map(formatMappingEnds)).toEqual(['a 1 → b 2', 'a 2 → b 3']);
+  });
+
+  it.each(['moved', 'verified', 'failed'])('never changes a %s mapping', async (state) => {
+    await insertPlan(context, [state]);
+    const expected = await readMappings();
+
+    await importRows(['old-1,Gi1/0/1,20,new-1,Te1/0/2', 'new-1,Te1/0/1,30,,'], OVERWRITE);
+
+    expect(await readMappings()).toEqual(expected);
+  });
+
+  it('only sets the attributes of a target port', async () => {
+    await importRows(['a,1,10,b,1']);
+
+    await importRows(['b,1,30,,']);
+
+    expect(await readMappings()).toMatchObject([{ vlan: '10', destVlan: '30' }]);
+  });
+});
+
+describe('placeholder ports', () => {
+  function insertPlaceholders(labels, fields = {}) {
+    const ports = labels.map((label) => ({ label, isPlaceholder: true, ...fields }));
+    return insertDevice(context, { name: 'a', ports });
+  }
+
+  it('renames the placeholder with the same number', async () => {
+    await insertPlaceholders(['1', '2', '3']);
+
+    await importRows(['a,Gi1/0/2,,,']);
+
+    expect(await readPortLabels()).toEqual(['1', 'Gi1/0/2', '3']);
+  });
+
+  it('raises the port count when they run out', async () => {
+    await insertPlaceholders(['1']);
+
+    await importRows(['a,Gi1/0/7,,,', 'a,Gi1/0/8,,,']);
+
+    expect(await readRows(context, 'devices')).toMatchObject([{ portCount: 2 }]);
+  });
+
+  it('keeps a placeholder that is in use', async () => {
+    await insertPlaceholders(['1'], { description: 'Printer' });
+
+    await importRows(['a,Gi1/0/1,,,']);
+
+    expect(await readPortLabels()).toEqual(['1', 'Gi1/0/1']);
+  });
+
+  it('lets a row use the label of a placeholder that an earlier row renamed', async () => {
+    await insertPlaceholders(['1', '2']);
+
+    await importRows(['a,A1,,,', 'a,1,,,']);
+
+    expect(await readPortLabels()).toEqual(['A1', '1']);
+  });
+});

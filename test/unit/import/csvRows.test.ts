@@ -1,0 +1,66 @@
+import { readLines } from '@/test/factories/imports';
+
+function readRow(line, choices = {}) {
+  return readLines(['Switch,Port,VLAN,New switch,New port', 'a,Gi0/9,1,b,9', line], choices)[1];
+}
+
+it.each(['IGNORE,IGNORE', ',skip', 'Not moving,'])(
+  'reads the destination %j as Not moving',
+  (cells) => {
+    expect(readRow(`a,1,,${cells}`)).toEqual({
+      device: 'a',
+      port: '1',
+      destinationPort: 'Not moving',
+    });
+  },
+);
+
+it.each(['-,-', 'N/A,n/a', 'TBD,TBD'])('reads the destination %j as blank', (cells) => {
+  expect(readRow(`a,1,,${cells}`)).toEqual({ device: 'a', port: '1' });
+});
+
+it.each([
+  ['a logical interface', 'a,Vlan204,9999,IGNORE,IGNORE'],
+  ['a repeated header', 'Switch,Port,VLAN,New switch,New port'],
+  ['a total', 'Total,48,,,'],
+  ['a comment', '#a,1,10,b,1'],
+  ['a heading', ',Second floor,,,'],
+])('skips %s', (_name, line) => {
+  expect(readRow(line).outcome).toBe('skipped');
+});
+
+it.each(['1-Jan', 'Jan-13', '01/01/2005', '2001-01-05', '1.1.2005', '38353'])(
+  'rejects the port %s as a date',
+  (port) => {
+    expect(readRow(`a,${port},,,`).message).toContain(`“${port}” was turned into a date`);
+  },
+);
+
+it.each(['1-24', 'Gi0/1-4', 'Gi0/1 - Gi0/4', '"Gi0/1,Gi0/2"'])(
+  'rejects %s as several ports',
+  (port) => {
+    expect(readRow(`a,${port},,,`).message).toContain('more than one port');
+  },
+);
+
+it.each([
+  ['a,1,10,20,b,1', 'more cells than the header'],
+  ['a,1,10,#N/A,#N/A', 'Destination device is the formula error #N/A'],
+  ['a,1,10,b,Po1', '“Po1” is a logical interface'],
+  ['a,1,Voice,,', 'VLAN “Voice” has no number'],
+])('rejects %s and names the cause', (line, message) => {
+  expect(readRow(line)).toMatchObject({
+    outcome: 'error',
+    message: expect.stringContaining(message),
+  });
+});
+
+it('uses the number that the user gave to a VLAN name, in any case', () => {
+  const row = readRow('a,1,VOICE,,', { vlanNumbers: [{ name: 'Voice', vlan: '20' }] });
+
+  expect(row).toEqual({ device: 'a', port: '1', vlan: '20' });
+});
+
+it('reads a port that has only tagged VLANs as a trunk', () => {
+  expect(readLines(['Port,VLAN,Tagged VLANs', '1,,10:20'])[0].vlan).toBe('trunk');
+});
