@@ -5,10 +5,7 @@ import type { MappingEnds } from '@/types/mappingRow';
 import { MAPPING_END_COLUMNS, queryMappingsInOrder } from './mappingRows';
 
 export type CheckedMapping = MappingEnds &
-  Pick<
-    Mapping,
-    'state' | 'isExcluded' | 'verifiedAt' | 'verdict' | 'verdictEvidence' | 'verdictAt'
-  >;
+  Pick<Mapping, 'state' | 'verifiedAt' | 'verdict' | 'verdictEvidence' | 'verdictAt'>;
 
 /** Lists, in natural order, the cables that were checked by hand or from switch output. */
 export function listCheckedMappings(
@@ -17,7 +14,7 @@ export function listCheckedMappings(
 ): Promise<CheckedMapping[]> {
   return queryMappingsInOrder(database, projectId)
     .select(MAPPING_END_COLUMNS)
-    .select(['state', 'isExcluded', 'verifiedAt', 'verdict', 'verdictEvidence', 'verdictAt'])
+    .select(['state', 'verifiedAt', 'verdict', 'verdictEvidence', 'verdictAt'])
     .where('state', '<>', 'unmapped')
     .where((builder) =>
       builder('state', 'in', ['verified', 'failed']).or('verdict', 'is not', null),

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { ProjectScreen } from '@/components/navigation/ProjectScreen';
+import { CsvExportCard } from '@/components/reports/CsvExportCard';
 import { PaperSizeField } from '@/components/reports/PaperSizeField';
 import { PdfJobBar } from '@/components/reports/PdfJobBar';
+import { ProjectFileCard } from '@/components/reports/ProjectFileCard';
 import { RackPaperCard } from '@/components/reports/RackPaperCard';
 import { ReportSectionsCard } from '@/components/reports/ReportSectionsCard';
 import { ReportStatusNotice } from '@/components/reports/ReportStatusNotice';
@@ -67,6 +69,8 @@ export function ReportsScreen(): ReactElement {
                   deviceCount={sectionCounts.summary}
                   onCreate={job.startJob}
                 />
+                <CsvExportCard />
+                <ProjectFileCard />
               </Column>
             </Grid>
           </ScrollBody>

@@ -1,4 +1,3 @@
-import { formatPortReference } from '@/lib/format/recordLabels';
 import { summarizeCablePath, type CablePathSummary } from '@/lib/rules/cablePathSummary';
 import { groupBy } from '@/lib/rules/groupBy';
 import type { CableHopRow } from '@/types/cablePath';
@@ -18,9 +17,9 @@ export function attachCablePaths<Row extends MappingRow>(
   }));
 }
 
-/** "PP-A 14", or null for a path without a panel. */
+/** "PP-A port 14", or null for a path without a panel. */
 export function formatPanelPort({ panelName, panelPortLabel }: CablePathSummary): string | null {
-  return panelName && panelPortLabel && formatPortReference(panelName, panelPortLabel);
+  return panelName && panelPortLabel && `${panelName} port ${panelPortLabel}`;
 }
 
 /** The states that a printed row calls out. */

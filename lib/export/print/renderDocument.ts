@@ -12,7 +12,7 @@ import {
   type StyledText,
 } from './textLines';
 
-const HEADER_HEIGHT = 70;
+const HEADER_HEIGHT = 84;
 /** The footer's height without its text. Most of it is spare room under the last block. */
 const FOOTER_PADDING = 30;
 const MARGIN_TEXT_WIDTH = 440;

@@ -42,7 +42,7 @@ html {
   -webkit-print-color-adjust: exact;
   print-color-adjust: exact;
 }
-p { white-space: pre-wrap; overflow-wrap: break-word; }
+p { text-align: left; white-space: pre-wrap; overflow-wrap: break-word; }
 svg, img { display: block; flex: none; }
 ${textRules.join('\n')}
 ${toneRules.join('\n')}

@@ -16,7 +16,7 @@ import type { Block } from '../print/paginate';
 import { formatPrintedTime } from '../print/printedTime';
 import type { PrintDocument } from '../print/renderDocument';
 import { layOutTable, type TableColumn, type TableRow } from '../print/table';
-import { layOutSubheading, layOutText } from '../print/textBlocks';
+import { layOutParagraph, layOutSubheading, layOutText } from '../print/textBlocks';
 import { styleText, type StyledText, type TextContent } from '../print/textLines';
 
 const CABLE_COLUMNS: TableColumn[] = [
@@ -113,7 +113,8 @@ function* layOutCutSheet(data: CutSheetData): Generator<Block> {
     project.site,
     `${formatCount(cables.length, 'cable')} in working order`,
   ]);
-  yield layOutText([styleText('heading', project.name), styleText('paragraph', summary)]);
+  yield layOutText([styleText('heading', project.name)]);
+  yield layOutParagraph(summary);
   for (const step of data.steps) {
     yield* layOutStep(step, cableEntriesByStepId.has(step.id));
     yield* layOutCables(step.id);

@@ -2,6 +2,7 @@
 
 import { PRINT_WIDTH } from '@/constants/paper';
 import { PRINT_PALETTE } from '@/constants/printPalette';
+import { formatDeviceKind } from '@/lib/format/deviceSummary';
 import {
   formatMappingDestination,
   formatMappingSource,
@@ -14,7 +15,6 @@ import type { MappingRow } from '@/types/mappingRow';
 
 import { renderQrCode } from './qrCode';
 import { formatPanelPort, type WithCablePath } from '../print/cableText';
-import { describeDeviceKind } from '../print/deviceText';
 import { splitIntoGridRows } from '../print/grid';
 import { createBlock, type Block } from '../print/paginate';
 import type { PrintDocument } from '../print/renderDocument';
@@ -95,7 +95,7 @@ function createDeviceLabel(device: Device): PrintedLabel {
     code: createDeviceCode(device.id),
     content: [
       styleText('subheading', device.name),
-      styleText('body', joinSummary([describeDeviceKind(device), device.model])),
+      styleText('body', joinSummary([formatDeviceKind(device), device.model])),
       styleText('body', formatDeviceLocation(device)),
       styleText('code', device.assetTag),
     ],

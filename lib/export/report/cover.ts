@@ -12,11 +12,22 @@ import { createBlock, type Block } from '../print/paginate';
 import { formatPrintedTime } from '../print/printedTime';
 import { layOutFacts } from '../print/table';
 import { layOutSubheading } from '../print/textBlocks';
-import { renderLines, styleText, sumLineHeights, wrapContent } from '../print/textLines';
+import {
+  renderLines,
+  styleText,
+  sumLineHeights,
+  wrapContent,
+  type StyledText,
+} from '../print/textLines';
 
 const TITLE_PADDING = 32;
 const TITLE_PANEL_MIN_HEIGHT = 330;
-const MAX_LARGE_TITLE_LINE_COUNT = 3;
+const MAX_TITLE_HEIGHT = 220;
+const TITLE_STYLES = [
+  { nameStyle: 'title', siteStyle: 'subtitle' },
+  { nameStyle: 'heading', siteStyle: 'paragraph' },
+  { nameStyle: 'subheading', siteStyle: 'paragraph' },
+] as const;
 const LOGO_SIZE = 44;
 const STATUS_PADDING = 16;
 const STATUS_STRIPE_WIDTH = 6;
@@ -46,18 +57,23 @@ const LOGO_SVG = `<svg width="${LOGO_SIZE}" height="${LOGO_SIZE}" viewBox="18 18
 <path d="${LOGO.destinationPortPath}" fill="${PRINT_PALETTE.logoHighlight}"/>
 </svg>`;
 
-function layOutTitlePanel({ name, site }: Project): Block {
-  const textWidth = PRINT_WIDTH - 2 * TITLE_PADDING;
-  const isLongName =
-    wrapContent([styleText('title', name)], textWidth).length > MAX_LARGE_TITLE_LINE_COUNT;
-  const lines = wrapContent(
-    [
+/** Returns the title in the largest styles that keep it compact, else in the smallest. */
+function wrapTitle({ name, site }: Project): StyledText[] {
+  let lines: StyledText[] = [];
+  for (const { nameStyle, siteStyle } of TITLE_STYLES) {
+    const content = [
       styleText('overline', 'Switch migration report'),
-      styleText(isLongName ? 'heading' : 'title', name),
-      styleText('subtitle', site),
-    ],
-    textWidth,
-  );
+      styleText(nameStyle, name),
+      styleText(siteStyle, site),
+    ];
+    lines = wrapContent(content, PRINT_WIDTH - 2 * TITLE_PADDING);
+    if (sumLineHeights(lines) <= MAX_TITLE_HEIGHT) break;
+  }
+  return lines;
+}
+
+function layOutTitlePanel(project: Project): Block {
+  const lines = wrapTitle(project);
   const contentHeight = LOGO_SIZE + sumLineHeights(lines) + 3 * TITLE_PADDING;
   const html = `${LOGO_SVG}<div>${renderLines(lines)}</div>`;
   return createBlock('titlePanel', Math.max(TITLE_PANEL_MIN_HEIGHT, contentHeight), html);
@@ -119,7 +135,11 @@ function* layOutStateBar(counts: MappingCounts): Generator<Block> {
     const noun = state === 'mapped' ? 'to move' : MAPPING_STATE_LABELS[state].toLowerCase();
     return { state, label: `${formatNumber(counts[state])} ${noun}` };
   });
-  yield { ...createBlock('columns stateBar', STATE_BAR_HEIGHT, segments.join('')), marginTop: 16 };
+  yield {
+    ...createBlock('columns stateBar', STATE_BAR_HEIGHT, segments.join('')),
+    marginTop: 16,
+    keepsWithNext: true,
+  };
   yield { ...layOutStateLegend(legendEntries), marginTop: 10 };
 }
 

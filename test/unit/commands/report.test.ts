@@ -1,3 +1,4 @@
+import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { alterAuditEntry } from '@/dev/alterAuditEntry';
 import { createPdf } from '@/lib/commands/pdf/createPdf';
 import { insertRows } from '@/lib/database/bulkWrites';
@@ -124,6 +125,16 @@ it('prints markup in users’ text as text', async () => {
 
   expect(html).not.toContain('<script');
   expect(text).toContain(markup);
+});
+
+it('paginates names of the maximum length in a script with very wide letters', async () => {
+  const name = 'ஔ'.repeat(MAX_NAME_LENGTH);
+  const context = await createTestProject({ name, site: name });
+  await insertDevice(context, { name, rack: name, uPosition: 1, uHeight: 60 });
+
+  const { text } = await printReport(context);
+
+  expect(text.replaceAll(' ', '')).toContain(name);
 });
 
 it('tells a result from switch output apart from a check by hand', async () => {

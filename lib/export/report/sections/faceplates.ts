@@ -1,7 +1,6 @@
 import { MAPPING_STATE_LABELS } from '@/constants/labels';
 import { PRINT_WIDTH } from '@/constants/paper';
 import { PRINT_PALETTE } from '@/constants/printPalette';
-import { describeDeviceKind } from '@/lib/export/print/deviceText';
 import { createBlock, type Block } from '@/lib/export/print/paginate';
 import { layOutSubheading } from '@/lib/export/print/textBlocks';
 import {
@@ -11,6 +10,7 @@ import {
   sumLineHeights,
   wrapContent,
 } from '@/lib/export/print/textLines';
+import { formatDeviceKind } from '@/lib/format/deviceSummary';
 import { joinSummary } from '@/lib/format/recordLabels';
 import { formatDeviceLocation } from '@/lib/rules/deviceLocation';
 import {
@@ -73,7 +73,7 @@ function* layOutSwitch(device: Device, ports: readonly PortStatus[]): Generator<
       const caption = joinSummary([
         device.name,
         members.length > 1 && `Member ${member.number}`,
-        describeDeviceKind(device),
+        formatDeviceKind(device),
         formatDeviceLocation(device, section.ports[0]?.label),
       ]);
       const lines = wrapContent([styleText('paragraph', caption, 'text')], PRINT_WIDTH);

@@ -5,6 +5,7 @@ import type { Block } from '@/lib/export/print/paginate';
 import { layOutTable, type TableColumn, type TableRow } from '@/lib/export/print/table';
 import { layOutIntroduction, layOutParagraph } from '@/lib/export/print/textBlocks';
 import { styleText, type StyledText } from '@/lib/export/print/textLines';
+import { describeMissingDestination } from '@/lib/format/mappingText';
 import { formatCount, formatNumber } from '@/lib/format/numbers';
 import {
   formatMappingDestination,
@@ -13,6 +14,7 @@ import {
 } from '@/lib/format/recordLabels';
 import { formatSpeed } from '@/lib/rules/speeds';
 import { formatVlan } from '@/lib/rules/vlans';
+import type { MappingState } from '@/types/entities';
 import type { MappingRow } from '@/types/mappingRow';
 
 const COLUMNS: TableColumn[] = [
@@ -24,13 +26,9 @@ const COLUMNS: TableColumn[] = [
   { title: 'State', width: 92 },
 ];
 
-export function styleMappingState({
-  state,
-  isExcluded,
-}: Pick<MappingRow, 'state' | 'isExcluded'>): StyledText | null {
-  const label = isExcluded ? 'Not moving' : MAPPING_STATE_LABELS[state];
+export function styleMappingState(state: MappingState): StyledText | null {
   const styleName = state === 'unmapped' ? 'body' : 'strong';
-  return styleText(styleName, label, MAPPING_STATE_APPEARANCE[state].tone);
+  return styleText(styleName, MAPPING_STATE_LABELS[state], MAPPING_STATE_APPEARANCE[state].tone);
 }
 
 function createRow(mapping: WithCablePath<MappingRow>): TableRow {
@@ -39,7 +37,10 @@ function createRow(mapping: WithCablePath<MappingRow>): TableRow {
   return {
     cells: [
       [styleText('code', formatMappingSource(mapping))],
-      [styleText('code', formatMappingDestination(mapping))],
+      [
+        styleText('code', formatMappingDestination(mapping)) ??
+          styleText('secondary', describeMissingDestination(mapping)),
+      ],
       [
         styleText('body', title),
         styleText('secondary', description !== title && description),
@@ -47,7 +48,7 @@ function createRow(mapping: WithCablePath<MappingRow>): TableRow {
       ],
       [styleText('body', vlan && formatVlan(vlan))],
       [styleText('body', speed && formatSpeed(speed))],
-      [styleMappingState(mapping)],
+      [styleMappingState(mapping.state)],
     ],
     details: [styleText('secondary', mapping.note)],
     isHighlighted: isProblemState(mapping.state),

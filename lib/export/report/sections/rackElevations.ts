@@ -30,8 +30,8 @@ const RACK_WIDTH = (PRINT_WIDTH - GAP) / COLUMN_COUNT;
 const U_LABEL_WIDTH = 20;
 const BAY_WIDTH = RACK_WIDTH - U_LABEL_WIDTH - 1;
 const U_HEIGHT = 18;
-/** A taller drawing is scaled down, so that it fits a page under its headings. */
-const MAX_DRAWING_HEIGHT = 600;
+/** A taller rack is scaled down, so that it fits a page under its headings. */
+const MAX_RACK_HEIGHT = 620;
 const DEVICE_PADDING = 6;
 const SOCKETS_WIDTH = 160;
 const SOCKETS_HEIGHT = 11;
@@ -55,12 +55,13 @@ function abbreviateName(name: string, maxWidth: number): string {
   return `${wrapText(name, style, maxWidth - measureText('…', style))[0]}…`;
 }
 
-function renderSockets({ device, member }: Placement, x: number, color: string): string {
+function renderSockets({ device, member }: Placement, x: number): string {
+  const colors = COLORS_BY_ROLE[device.role];
   const section = member && listFaceplateSections(member, device.type)[0];
   if (!section || device.type === 'endpoint') return '';
   const viewBox = `0 0 ${section.width} ${Math.max(section.height, 2 * SOCKET_SIZE)}`;
   return `<svg x="${x}" y="${(U_HEIGHT - SOCKETS_HEIGHT) / 2}" width="${SOCKETS_WIDTH}" height="${SOCKETS_HEIGHT}" viewBox="${viewBox}" preserveAspectRatio="xMinYMid">
-<path d="${section.sockets.map(getSocketPath).join('')}" fill="${color}" fill-opacity="0.55"/></svg>`;
+<path d="${section.sockets.map(getSocketPath).join('')}" fill="${colors.text}" fill-opacity="0.6" stroke="${colors.fill}" stroke-width="3"/></svg>`;
 }
 
 function renderPlacement(placement: Placement, topU: number): string {
@@ -75,7 +76,7 @@ function renderPlacement(placement: Placement, topU: number): string {
   return `<g transform="translate(${x} ${y})">
 <rect width="${width}" height="${placement.uHeight * U_HEIGHT}" fill="${colors.fill}" stroke="${PRINT_PALETTE.outline}"/>
 <text class="code" x="${DEVICE_PADDING}" y="${U_HEIGHT / 2}" dy="0.35em" fill="${colors.text}">${escapeHtml(abbreviateName(name, width - 2 * DEVICE_PADDING))}</text>
-${hasRoomForSockets ? renderSockets(placement, socketsX, colors.text) : ''}</g>`;
+${hasRoomForSockets ? renderSockets(placement, socketsX) : ''}</g>`;
 }
 
 function renderEmptyU(uPosition: number, y: number): string {
@@ -93,12 +94,12 @@ function layOutRack({ name, uCount, usedUCount, placements }: RackElevation<Port
   );
   const devices = placements.map((placement) => renderPlacement(placement, topU));
   const fullHeight = slots.length * U_HEIGHT + 2 * DEVICE_PADDING;
-  const height = Math.min(fullHeight, MAX_DRAWING_HEIGHT);
-  const drawing = `<svg width="${RACK_WIDTH}" height="${height}" viewBox="0 ${-DEVICE_PADDING} ${RACK_WIDTH} ${fullHeight}" preserveAspectRatio="xMinYMin">${slots.join('')}${devices.join('')}</svg>`;
   const lines = wrapContent(
     [styleText('strong', name), styleText('secondary', `${usedUCount}U used`)],
     RACK_WIDTH,
   );
+  const height = Math.min(fullHeight, MAX_RACK_HEIGHT - sumLineHeights(lines));
+  const drawing = `<svg width="${RACK_WIDTH}" height="${height}" viewBox="0 ${-DEVICE_PADDING} ${RACK_WIDTH} ${fullHeight}" preserveAspectRatio="xMinYMin">${slots.join('')}${devices.join('')}</svg>`;
   return createBlock('rack', sumLineHeights(lines) + height, renderLines(lines) + drawing);
 }
 

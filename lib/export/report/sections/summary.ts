@@ -1,8 +1,8 @@
-import { describeDeviceKind } from '@/lib/export/print/deviceText';
 import type { Block } from '@/lib/export/print/paginate';
 import { layOutTable, type TableColumn, type TableRow } from '@/lib/export/print/table';
 import { layOutParagraph, layOutSubheading } from '@/lib/export/print/textBlocks';
 import { styleText } from '@/lib/export/print/textLines';
+import { formatDeviceKind } from '@/lib/format/deviceSummary';
 import { formatCount, formatNumber } from '@/lib/format/numbers';
 import { formatDeviceLocation } from '@/lib/rules/deviceLocation';
 import { calculateProgressPercent, type MappingCounts } from '@/lib/rules/progress';
@@ -54,7 +54,7 @@ function createRow(device: Device): TableRow {
   return {
     cells: [
       [styleText('code', device.name)],
-      [styleText('body', describeDeviceKind(device))],
+      [styleText('body', formatDeviceKind(device))],
       [styleText('body', device.model)],
       [styleText('body', formatDeviceLocation(device))],
       [styleText('code', device.assetTag)],

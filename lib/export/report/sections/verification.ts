@@ -55,7 +55,7 @@ function createEvidenceRow(mapping: CheckedMapping): TableRow {
         styleText(isFailing ? 'strong' : 'body', getResultLabel(verdict)),
         styleText('secondary', verdict && describeEvidence(verdict, mapping.verdictEvidence)),
       ],
-      [styleMappingState(mapping), styleTime(mapping.verifiedAt ?? mapping.verdictAt)],
+      [styleMappingState(mapping.state), styleTime(mapping.verifiedAt ?? mapping.verdictAt)],
     ],
     isHighlighted: isFailing || mapping.state === 'failed',
   };
