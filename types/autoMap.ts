@@ -5,6 +5,7 @@ type PortFields = Pick<Port, 'label' | 'labelKey' | 'isUplink'>;
 export interface AutoMapSource extends PortFields, Pick<Mapping, 'state' | 'isExcluded'> {
   mappingId: string;
   deviceName: string;
+  description: string | null;
   isInUse: boolean;
 }
 

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Flex';
 
-interface PortNameProps {
+export interface PortNameProps {
   /** Omit where a heading already names the device. */
   deviceName?: string | null;
   portLabel: string;

@@ -1,9 +1,23 @@
-import { LINK_STATE_LABELS, MAPPING_STATE_LABELS } from '@/constants/labels';
+import {
+  DEVICE_ROLE_LABELS,
+  DEVICE_TYPE_LABELS,
+  LINK_STATE_LABELS,
+  MAPPING_STATE_LABELS,
+} from '@/constants/labels';
+import { summarizeCablePath } from '@/lib/rules/cablePathSummary';
 import { formatSpeed } from '@/lib/rules/speeds';
 import { describeVlan } from '@/lib/rules/vlans';
+import type { PathHop } from '@/types/cablePath';
+import type { Device } from '@/types/entities';
 import type { MappingRow } from '@/types/mappingRow';
+import type { PortReference } from '@/types/portReference';
 
-import { formatMappingDestination, formatMappingSource, joinSummary } from './recordLabels';
+import {
+  formatMappingDestination,
+  formatMappingSource,
+  formatPortReference,
+  joinSummary,
+} from './recordLabels';
 
 type MappingWithEndpoint = MappingRow & { endpointName: string | null };
 
@@ -52,4 +66,19 @@ export function formatMappingAccessibilityLabel(mapping: MappingWithEndpoint): s
   ]
     .filter(Boolean)
     .join(', ');
+}
+
+export function formatPickedPort({ deviceName, portLabel }: PortReference): string {
+  return formatPortReference(deviceName, portLabel);
+}
+
+/** Names a mapping by what is on its cable, or else by its source port. */
+export function formatMappingTitle(mapping: MappingRow, hops: readonly PathHop[]): string {
+  const { endpointName } = summarizeCablePath(hops, mapping.sourcePortId);
+  return mapping.description ?? endpointName ?? mapping.sourcePortLabel;
+}
+
+/** "Current switch", "Patch panel" */
+export function describeDeviceKind({ type, role }: Pick<Device, 'type' | 'role'>): string {
+  return role === 'none' ? DEVICE_TYPE_LABELS[type] : `${DEVICE_ROLE_LABELS[role]} switch`;
 }

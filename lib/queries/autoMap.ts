@@ -9,10 +9,12 @@ import type { AutoMapPorts, AutoMapSource, AutoMapTarget } from '@/types/autoMap
 import { getDevice } from './devices';
 import {
   IS_SOURCE_PORT_IN_USE,
+  listMappingRowsByIds,
   MAPPING_END_COLUMNS,
   queryMappings,
   queryMappingsInOrder,
 } from './mappingRows';
+import { findSuggestedSourceId, findSuggestedTargetId } from './suggestedSwitches';
 
 function listSourcePorts(
   database: Database,
@@ -34,6 +36,7 @@ function listSourcePorts(
       'sourcePort.label',
       'sourcePort.labelKey',
       'sourcePort.isUplink',
+      'sourcePort.description',
       IS_SOURCE_PORT_IN_USE.as('isInUse'),
     ])
     .where('sourceDevice.id', 'in', deviceIds)
@@ -76,4 +79,53 @@ export async function getAutoMapPorts(
     targetDeviceName: targetDevice.name,
     targetPorts: await listTargetPorts(database, projectId, targetDeviceId),
   };
+}
+
+export interface AutoMapRequest {
+  /** The selected mappings. Without them, Auto-map works on one current switch. */
+  mappingIds?: string[];
+  sourceDeviceId?: string;
+  targetDeviceId?: string;
+}
+
+export interface AutoMapSetup extends AutoMapPorts {
+  sourceDeviceId: string;
+  sourceDeviceNames: string[];
+  targetDeviceId: string;
+}
+
+export interface MissingSwitch {
+  missingRole: 'current' | 'target';
+}
+
+async function findSourceDeviceId(
+  database: Database,
+  projectId: string,
+  { mappingIds = [], sourceDeviceId }: AutoMapRequest,
+): Promise<string | null> {
+  const [firstMapping] = await listMappingRowsByIds(database, projectId, mappingIds.slice(0, 1));
+  return (
+    firstMapping?.sourceDeviceId ?? sourceDeviceId ?? findSuggestedSourceId(database, projectId)
+  );
+}
+
+/** Loads the ports to plan on, suggesting each switch that `request` leaves open. */
+export async function getAutoMapSetup(
+  database: Database,
+  projectId: string,
+  request: AutoMapRequest,
+): Promise<AutoMapSetup | MissingSwitch> {
+  const sourceDeviceId = await findSourceDeviceId(database, projectId, request);
+  if (sourceDeviceId === null) return { missingRole: 'current' };
+  const targetDeviceId =
+    request.targetDeviceId ?? (await findSuggestedTargetId(database, projectId, sourceDeviceId));
+  if (targetDeviceId === null) return { missingRole: 'target' };
+
+  const { mappingIds } = request;
+  const sources: AutoMapSources = mappingIds
+    ? { scope: 'selection', mappingIds }
+    : { scope: 'all', deviceId: sourceDeviceId };
+  const ports = await getAutoMapPorts(database, projectId, sources, targetDeviceId);
+  const sourceDeviceNames = [...new Set(ports.sourcePorts.map((port) => port.deviceName))];
+  return { ...ports, sourceDeviceId, sourceDeviceNames, targetDeviceId };
 }

@@ -6,6 +6,7 @@ import type { MappingRow } from '@/types/mappingRow';
 
 import { listCableHops, listPortUsages } from './cablePaths';
 import { getMappingRow } from './mappingRows';
+import { findSuggestedTargetId } from './suggestedSwitches';
 
 export interface MappingDetail {
   mapping: MappingRow;
@@ -15,6 +16,8 @@ export interface MappingDetail {
   steps: Pick<ChecklistStep, 'id' | 'order' | 'title'>[];
   /** The other paths that use a panel port of this one. */
   sharedPanelPorts: PortUsage[];
+  /** The destination's switch, or for an unmapped port the most likely one. */
+  targetDeviceId: string | null;
 }
 
 export async function getMappingDetail(
@@ -51,5 +54,8 @@ export async function getMappingDetail(
   );
   const usages = await listPortUsages(database, projectId, panelPortIds);
   const sharedPanelPorts = usages.filter((usage) => usage.mappingId !== mappingId);
-  return { mapping, hops, devices, steps, sharedPanelPorts };
+  const targetDeviceId =
+    mapping.destDeviceId ??
+    (await findSuggestedTargetId(database, projectId, mapping.sourceDeviceId));
+  return { mapping, hops, devices, steps, sharedPanelPorts, targetDeviceId };
 }

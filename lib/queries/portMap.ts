@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 
-import { isInList } from '@/lib/database/predicates';
+import { belongsToProject, isInList } from '@/lib/database/predicates';
 import type { Database } from '@/lib/database/schema';
 import { requireRecord } from '@/lib/errors';
 import { EMPTY_MAPPING_FILTER, type MappingFilter } from '@/lib/rules/mappingSearch';
+import type { Device, Mapping } from '@/types/entities';
 import type { MappingRow } from '@/types/mappingRow';
 import type { Page } from '@/types/page';
 
@@ -86,4 +87,34 @@ export async function countUndecidedPorts(database: Database, projectId: string)
     .select(({ fn }) => fn.countAll<number>().as('count'))
     .executeTakeFirstOrThrow();
   return count;
+}
+
+/** Lists the switches and panels, and `selectedDeviceId` even if it is an endpoint. */
+export function listFilterDevices(
+  database: Database,
+  projectId: string,
+  selectedDeviceId: string | null,
+): Promise<Pick<Device, 'id' | 'name' | 'type' | 'role'>[]> {
+  return database
+    .selectFrom('devices')
+    .select(['id', 'name', 'type', 'role'])
+    .where('projectId', '=', projectId)
+    .where((builder) => builder('type', '!=', 'endpoint').or('id', '=', selectedDeviceId))
+    .orderBy((builder) => builder('role', '=', 'none'))
+    .orderBy('role')
+    .orderBy('sortKey')
+    .execute();
+}
+
+export function listMappingStates(
+  database: Database,
+  projectId: string,
+  mappingIds: readonly string[],
+): Promise<Pick<Mapping, 'state' | 'isExcluded'>[]> {
+  return database
+    .selectFrom('mappings')
+    .select(['state', 'isExcluded'])
+    .where(belongsToProject('mappings', projectId))
+    .where(isInList('id', mappingIds))
+    .execute();
 }

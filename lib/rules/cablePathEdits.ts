@@ -3,12 +3,7 @@ import type { Device, Port } from '@/types/entities';
 import type { MappingRow } from '@/types/mappingRow';
 import type { PickedPort } from '@/types/portReference';
 
-type MappingSource = Pick<
-  MappingRow,
-  'sourcePortId' | 'sourcePortLabel' | 'sourceDeviceId' | 'sourceDeviceName'
->;
-
-export function getSourcePort(mapping: MappingSource): PickedPort {
+export function getSourcePort(mapping: MappingRow): PickedPort {
   return {
     portId: mapping.sourcePortId,
     portLabel: mapping.sourcePortLabel,
@@ -16,6 +11,14 @@ export function getSourcePort(mapping: MappingSource): PickedPort {
     deviceName: mapping.sourceDeviceName,
     deviceType: 'switch',
   };
+}
+
+export function getDestinationPort(mapping: MappingRow): PickedPort | null {
+  const { destPortId: portId, destPortLabel: portLabel } = mapping;
+  const { destDeviceId: deviceId, destDeviceName: deviceName } = mapping;
+  if (portId === null || portLabel === null || deviceId === null || deviceName === null)
+    return null;
+  return { portId, portLabel, deviceId, deviceName, deviceType: 'switch' };
 }
 
 export function createPickedPort(
@@ -66,4 +69,26 @@ export function insertHop(
   const isInnerHop = hasFarEndDevice && port.deviceType === 'patch_panel';
   hopsFromSource.splice(isInnerHop ? -1 : hops.length, 0, newHop);
   return startsAtSource ? hopsFromSource : reverseCablePath(hopsFromSource);
+}
+
+export function moveHop(hops: readonly PathHop[], fromIndex: number, toIndex: number): PathHop[] {
+  const reorderedHops = [...hops];
+  const movedHops = reorderedHops.splice(fromIndex, 1);
+  reorderedHops.splice(toIndex, 0, ...movedHops);
+  return reorderedHops;
+}
+
+/** Removes a hop with the cable on its far side, so the cable in the switch port keeps its label. */
+export function removeHop(
+  hops: readonly PathHop[],
+  hopIndex: number,
+  sourcePortId: string,
+): PathHop[] {
+  const endsAtSource = hops[0]?.portId !== sourcePortId && hops.at(-1)?.portId === sourcePortId;
+  if (!endsAtSource) return hops.filter((_, index) => index !== hopIndex);
+
+  const reversedIndex = hops.length - 1 - hopIndex;
+  const hopsFromSource = reverseCablePath(hops).filter((_, index) => index !== reversedIndex);
+  // Without its endpoint, a path is valid only if it starts at the source.
+  return hopIndex === 0 ? hopsFromSource : reverseCablePath(hopsFromSource);
 }

@@ -26,9 +26,11 @@ export const CABLE_PATH_STATUS_LABELS: Record<CablePathStatus, string> = {
 };
 
 /** "PP-A 05", or the name alone for an endpoint's first port. */
-export function formatHop({ deviceName, deviceType, portLabel }: PathHop): string {
+export function formatHop({ deviceName, deviceType, portLabel }: PathHop, separator = ' '): string {
   if (deviceName === null) return 'Deleted port';
-  return deviceType === 'endpoint' && portLabel === '1' ? deviceName : `${deviceName} ${portLabel}`;
+  return deviceType === 'endpoint' && portLabel === '1'
+    ? deviceName
+    : `${deviceName}${separator}${portLabel}`;
 }
 
 function findRepeatedHopIndex(hops: readonly PathHop[]): number {

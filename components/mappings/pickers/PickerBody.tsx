@@ -9,5 +9,5 @@ export function PickerBody({ children }: { children: ReactNode }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  body: { flexShrink: 1, height: 460, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  body: { flexShrink: 1, height: 476, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
 });

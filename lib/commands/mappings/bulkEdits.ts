@@ -10,6 +10,7 @@ import type { MappingRow } from '@/types/mappingRow';
 
 import type { ProjectContext } from '../context';
 import { runProjectCommand } from '../runProjectCommand';
+import { deleteStepLinks } from './stepLinks';
 
 type AuditDescription = Pick<AuditChange, 'action' | 'summary'>;
 
@@ -44,11 +45,16 @@ export function unmapMappings(
   context: ProjectContext,
   mappingIds: readonly string[],
 ): Promise<number> {
-  return runProjectCommand(context, async ({ transaction, project }) => {
+  return runProjectCommand(context, async (scope) => {
+    const { transaction, project } = scope;
     const selectedMappings = await listMappingRowsByIds(transaction, project.id, mappingIds);
     const mappings = selectedMappings.filter(canUnmapInBulk);
     const rows = mappings.map(({ id }) => ({ id, destPortId: null, state: 'unmapped' as const }));
     await updateRows(transaction, 'mappings', project.id, rows);
+    await deleteStepLinks(
+      scope,
+      rows.map(({ id }) => id),
+    );
 
     const records = mappings.map((mapping) => ({
       ...createSourceRecord(mapping),

@@ -27,6 +27,7 @@ import type { CommandScope, ProjectContext } from '../context';
 import { runProjectCommand } from '../runProjectCommand';
 import { describeExclusion } from './bulkEdits';
 import { replaceCablePaths } from './replaceCablePaths';
+import { deleteStepLinks, transferStepLinks } from './stepLinks';
 import { validateMappingEdit, type DestinationTransfer } from './validateMappingEdit';
 
 export interface SaveMappingInput extends MappingInput {
@@ -71,23 +72,10 @@ async function writeMapping(
       ...(isExcluded !== mapping.isExcluded && getExclusionColumns(isExcluded, scope.now)),
     },
   ]);
+  if (state === 'unmapped') await deleteStepLinks(scope, [mapping.id]);
   if (!areHopsEqual(mapping.hops, hops)) {
     await replaceCablePaths(scope, [{ mappingId: mapping.id, hops }]);
   }
-}
-
-/** The steps that were to move the old source's cable now move the new source's. */
-async function transferStepLinks(
-  { transaction }: CommandScope,
-  fromMappingId: string,
-  toMappingId: string,
-): Promise<void> {
-  await transaction.deleteFrom('stepMappings').where('mappingId', '=', toMappingId).execute();
-  await transaction
-    .updateTable('stepMappings')
-    .set({ mappingId: toMappingId })
-    .where('mappingId', '=', fromMappingId)
-    .execute();
 }
 
 function getAuditValues(mapping: MappingSnapshot): AuditValues {
@@ -136,17 +124,26 @@ function describeEdit(
   return { action: 'update', summary: `Edited ${source}` };
 }
 
-async function applyTransfer(
+/** `destPortId` is unique, so each port is released before the other mapping takes it. */
+async function writeTransfer(
   scope: CommandScope,
-  editedMappingId: string,
+  mapping: MappingSnapshot,
+  fields: MappingFields,
   { kind, mappingId, destPortId }: DestinationTransfer,
-): Promise<AuditRecord> {
-  const before = await readSnapshot(scope, mappingId);
-  await updateRows(scope.transaction, 'mappings', scope.project.id, [
+): Promise<void> {
+  const { transaction, project } = scope;
+  if (kind === 'swap') {
+    await updateRows(transaction, 'mappings', project.id, [
+      { id: mappingId, destPortId: null, state: 'unmapped' },
+    ]);
+    await writeMapping(scope, mapping, fields);
+  } else {
+    await transferStepLinks(scope, mapping.id, mappingId);
+    await writeMapping(scope, mapping, { ...fields, destPortId: null });
+  }
+  await updateRows(transaction, 'mappings', project.id, [
     { id: mappingId, ...getMappedColumns(destPortId) },
   ]);
-  if (kind === 'source_change') await transferStepLinks(scope, editedMappingId, mappingId);
-  return createAuditRecord(before, await readSnapshot(scope, mappingId));
 }
 
 /**
@@ -160,18 +157,14 @@ export function saveMapping(context: ProjectContext, input: SaveMappingInput): P
     if (areMappingFieldsEqual(before, fields)) return { result: undefined, audit: null };
     const transfer = await validateMappingEdit(scope, before, fields, input.allowsSwap === true);
 
-    // destPortId is unique, so a port is released before another mapping takes it.
-    if (transfer?.kind === 'swap') {
-      await updateRows(scope.transaction, 'mappings', scope.project.id, [
-        { id: transfer.mappingId, destPortId: null, state: 'unmapped' },
-      ]);
-    }
-    const destPortId = transfer?.kind === 'source_change' ? null : fields.destPortId;
-    await writeMapping(scope, before, { ...fields, destPortId });
+    const otherBefore = transfer && (await readSnapshot(scope, transfer.mappingId));
+    if (transfer) await writeTransfer(scope, before, fields, transfer);
+    else await writeMapping(scope, before, fields);
+
     const after = await readSnapshot(scope, before.id);
     const records = [createAuditRecord(before, after)];
-    if (transfer) records.push(await applyTransfer(scope, before.id, transfer));
-
+    if (otherBefore)
+      records.push(createAuditRecord(otherBefore, await readSnapshot(scope, otherBefore.id)));
     return {
       result: undefined,
       audit: {

@@ -113,3 +113,16 @@ export function describeAutoMapProblems(
   const portCount = formatCount(assignments.length + problems.length, 'port');
   return `${formatNumber(problems.length)} of ${portCount} cannot be mapped to ${targetDeviceName}.`;
 }
+
+/** Returns whether applying the plan is allowed and would change anything. */
+export function canApplyAutoMap(plan: AutoMapPlan, options: AutoMapOptions): boolean {
+  if (plan.problems.length > 0 && !options.allowsPartial) return false;
+  return (
+    plan.assignments.length > 0 || (options.excludesRemaining && plan.remainingPorts.length > 0)
+  );
+}
+
+/** A switch entered by hand has no port in use, and would otherwise have nothing to map. */
+export function suggestScope(sourcePorts: readonly AutoMapSource[]): 'in_use' | 'all' {
+  return sourcePorts.some((port) => port.isInUse) ? 'in_use' : 'all';
+}

@@ -1,0 +1,105 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { ReadOnlyBar } from '@/components/navigation/ReadOnlyBar';
+import { BackButton } from '@/components/ui/BackButton';
+import { Column, Row } from '@/components/ui/Flex';
+import { SegmentedControl } from '@/components/ui/forms/ChoiceField';
+import { Screen } from '@/components/ui/Screen';
+import { FixedBody } from '@/components/ui/ScreenBody';
+import { useShowToast } from '@/components/ui/toastStore';
+import { useLayout } from '@/components/ui/useLayout';
+import { SPACING } from '@/constants/dimensions';
+import type { AutoMapDraft } from '@/hooks/mappings/useAutoMapDraft';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useProjectCommand } from '@/hooks/useCommand';
+import { useIsReadOnly } from '@/hooks/useProject';
+import { applyAutoMap } from '@/lib/commands/mappings/applyAutoMap';
+import { formatCount } from '@/lib/format/numbers';
+
+import { AutoMapOptionFields } from './AutoMapOptionFields';
+import { AutoMapPairList, AutoMapSummary } from './AutoMapPreview';
+
+const PHONE_TABS = [
+  { value: 'options', label: 'Options' },
+  { value: 'preview', label: 'Preview' },
+] as const;
+
+function PhoneLayout({ draft }: { draft: AutoMapDraft }): ReactElement {
+  const [tab, setTab] = useState<(typeof PHONE_TABS)[number]['value']>('options');
+  return (
+    <>
+      <SegmentedControl label="View" options={PHONE_TABS} value={tab} onChange={setTab} />
+      {tab === 'preview' ? (
+        <AutoMapPairList draft={draft} />
+      ) : (
+        <ScrollView contentContainerStyle={styles.options}>
+          <AutoMapSummary draft={draft} />
+          <AutoMapOptionFields draft={draft} />
+        </ScrollView>
+      )}
+    </>
+  );
+}
+
+function TabletLayout({ draft }: { draft: AutoMapDraft }): ReactElement {
+  const { isShort } = useLayout();
+  return (
+    <Row isFlexible gap="lg" align="stretch">
+      <Column style={styles.optionColumn}>
+        <ScrollView contentContainerStyle={styles.options}>
+          {isShort && <AutoMapSummary draft={draft} />}
+          <AutoMapOptionFields draft={draft} />
+        </ScrollView>
+      </Column>
+      <Column isFlexible gap="md">
+        {!isShort && <AutoMapSummary draft={draft} />}
+        <AutoMapPairList draft={draft} />
+      </Column>
+    </Row>
+  );
+}
+
+export function AutoMapEditor({ draft }: { draft: AutoMapDraft }): ReactElement {
+  const { setup, options, plan } = draft;
+  const navigation = useAppNavigation();
+  const showToast = useShowToast();
+  const { isPhone } = useLayout();
+  const isReadOnly = useIsReadOnly();
+  const command = useProjectCommand(applyAutoMap);
+
+  function applyPlan(): void {
+    command.run(options, ({ summary }) => {
+      showToast({ message: summary });
+      navigation.goBack();
+    });
+  }
+
+  return (
+    <Screen
+      title="Auto-map"
+      summary={`${setup.sourceDeviceNames.join(', ')} to ${setup.targetDeviceName}`}
+      leading={<BackButton />}
+      primaryAction={{
+        label:
+          plan.assignments.length > 0
+            ? `Map ${formatCount(plan.assignments.length, 'port')}`
+            : 'Apply',
+        icon: 'auto-fix',
+        isDisabled: isReadOnly || !draft.canApply,
+        isLoading: command.isPending,
+        onPress: applyPlan,
+      }}
+    >
+      <ReadOnlyBar />
+      <FixedBody>
+        {isPhone ? <PhoneLayout draft={draft} /> : <TabletLayout draft={draft} />}
+      </FixedBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  optionColumn: { width: '45%', maxWidth: 420 },
+  options: { gap: SPACING.md },
+});

@@ -1,0 +1,113 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ScanFieldButton } from '@/components/scan/ScanFieldButton';
+import { AppText } from '@/components/ui/AppText';
+import { Column, Row } from '@/components/ui/Flex';
+import { TextField } from '@/components/ui/forms/TextField';
+import { IconButton } from '@/components/ui/IconButton';
+import { IconTile } from '@/components/ui/IconTile';
+import { createStyleHook } from '@/components/ui/styling';
+import { DEVICE_TYPE_ICONS } from '@/constants/appearance';
+import { DEVICE_TYPE_LABELS } from '@/constants/labels';
+import { formatHop } from '@/lib/rules/cableTrace';
+import type { PathHop } from '@/types/cablePath';
+
+interface HopRowProps {
+  hop: PathHop;
+  hopIndex: number;
+  hopCount: number;
+  isSource: boolean;
+  isBroken: boolean;
+  isReadOnly: boolean;
+  onMove: (toIndex: number) => void;
+  onRemove: () => void;
+}
+
+export function HopRow(props: HopRowProps): ReactElement {
+  const { hop, hopIndex, onMove } = props;
+  const styles = useStyles();
+  const name = formatHop(hop);
+  const typeLabel = hop.deviceType
+    ? DEVICE_TYPE_LABELS[hop.deviceType]
+    : 'Remove it to repair the path';
+  return (
+    <Row gap="md">
+      <IconTile
+        icon={hop.deviceType ? DEVICE_TYPE_ICONS[hop.deviceType] : 'help'}
+        tone={props.isBroken ? 'danger' : undefined}
+      />
+      <Column isFlexible>
+        <AppText variant="secondaryStrong" isMonospace numberOfLines={2}>
+          {formatHop(hop, ' · ')}
+        </AppText>
+        <AppText variant="secondary">{props.isSource ? 'Source port' : typeLabel}</AppText>
+      </Column>
+      {!props.isReadOnly && (
+        <View style={styles.buttons}>
+          <IconButton
+            isBorderless
+            label={`Move ${name} up`}
+            icon="arrow-up"
+            tone="secondaryText"
+            isDisabled={hopIndex === 0}
+            onPress={() => onMove(hopIndex - 1)}
+          />
+          <IconButton
+            isBorderless
+            label={`Move ${name} down`}
+            icon="arrow-down"
+            tone="secondaryText"
+            isDisabled={hopIndex === props.hopCount - 1}
+            onPress={() => onMove(hopIndex + 1)}
+          />
+          <IconButton
+            isBorderless
+            label={`Remove ${name}`}
+            icon="close"
+            tone="secondaryText"
+            onPress={props.onRemove}
+          />
+        </View>
+      )}
+    </Row>
+  );
+}
+
+interface HopCableFieldProps {
+  hop: PathHop;
+  nextHop: PathHop | undefined;
+  errorMessage: string | undefined;
+  isReadOnly: boolean;
+  onChangeText: (cableLabel: string) => void;
+}
+
+/** The label of the cable from `hop` to the next one, beside a line that joins their icons. */
+export function HopCableField({ hop, nextHop, ...fieldProps }: HopCableFieldProps): ReactElement {
+  const styles = useStyles();
+  const nextName = nextHop ? formatHop(nextHop) : 'the far end';
+  return (
+    <View style={styles.cable}>
+      <TextField
+        {...fieldProps}
+        kind="identifier"
+        label={`Cable to ${nextName}`}
+        placeholder="Label (optional)"
+        value={hop.cableLabel ?? ''}
+        trailing={
+          !fieldProps.isReadOnly && (
+            <ScanFieldButton
+              label={`Scan the cable to ${nextName}`}
+              onCodeScanned={fieldProps.onChangeText}
+            />
+          )
+        }
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  buttons: { flexDirection: 'row' },
+  cable: { marginLeft: 17, paddingLeft: 29, borderLeftWidth: 2, borderLeftColor: palette.accent },
+}));

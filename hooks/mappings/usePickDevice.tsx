@@ -1,0 +1,50 @@
+import { DevicePickerDialog } from '@/components/mappings/pickers/DevicePickerDialog';
+import { useDialogs } from '@/components/ui/dialogs/useDialogs';
+import type { DeviceKind } from '@/constants/deviceKinds';
+import { createDevice } from '@/lib/commands/devices';
+import type { Device } from '@/types/entities';
+
+import { useProjectCommand } from '../useCommand';
+import { useProject } from '../useProject';
+
+const BLANK_DEVICE_FIELDS = {
+  model: null,
+  uplinkModule: null,
+  portPattern: null,
+  uplinkPattern: null,
+  rack: null,
+  uPosition: null,
+  uHeight: null,
+  assetTag: null,
+};
+
+/** Returns a function that picks a device of one kind, or creates it in place. */
+export function usePickDevice(): (deviceKind: DeviceKind) => Promise<Device | null> {
+  const dialogs = useDialogs();
+  const projectId = useProject().id;
+  const createCommand = useProjectCommand(createDevice);
+
+  return (deviceKind) => {
+    const { type, role, quickPortCounts } = deviceKind;
+
+    async function createNamedDevice(name: string, portCount: number): Promise<Device> {
+      const { device } = await createCommand.execute({
+        ...BLANK_DEVICE_FIELDS,
+        type,
+        role,
+        name,
+        portCount,
+      });
+      return device;
+    }
+
+    return dialogs.openDialog<Device>((close) => (
+      <DevicePickerDialog
+        projectId={projectId}
+        deviceKind={deviceKind}
+        onCreate={quickPortCounts.length > 0 ? createNamedDevice : undefined}
+        close={close}
+      />
+    ));
+  };
+}

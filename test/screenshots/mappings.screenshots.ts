@@ -1,0 +1,108 @@
+import { captureScreen } from './captureScreen';
+import {
+  confirmOperator,
+  createProject,
+  fillField,
+  isPhone,
+  loadSampleProjects,
+  openProject,
+  openSection,
+  pressButton,
+} from '../e2e/support/actions';
+import { test } from '../e2e/support/fixtures';
+import {
+  createDeviceInPicker,
+  openConnectRange,
+  openMappingEditor,
+  openPicker,
+  openPortMap,
+  searchPorts,
+  startSelecting,
+} from '../e2e/support/portMap';
+
+async function openSamplePortMap(page, projectName) {
+  await loadSampleProjects(page);
+  await openProject(page, projectName);
+  await openSection(page, 'Port map');
+}
+
+function getMappedRows(page, role = 'button') {
+  return page.getByRole(role, { name: / to .*, (Mapped|Moved|Verified)/ });
+}
+
+test('empty port map', async ({ page }) => {
+  await createProject(page);
+  await openSection(page, 'Port map');
+  await captureScreen(page, 'port-map-empty');
+});
+
+test('port map in cutover', async ({ page }) => {
+  await openSamplePortMap(page, 'Floor 3 access refresh');
+  await captureScreen(page, 'port-map');
+  await startSelecting(page);
+  await getMappedRows(page, 'checkbox').nth(0).click();
+  await getMappedRows(page, 'checkbox').nth(1).click();
+  await captureScreen(page, 'port-map-selection');
+  await pressButton(page, 'Stop selecting');
+  await searchPorts(page, 'no such port');
+  await captureScreen(page, 'port-map-no-results');
+  await pressButton(page, 'Close search');
+  await getMappedRows(page).nth(1).click();
+  await captureScreen(page, 'mapping-detail');
+});
+
+test('signed-off mapping', async ({ page }) => {
+  await openSamplePortMap(page, 'Clinic closet swap');
+  await captureScreen(page, 'port-map-read-only');
+  await getMappedRows(page).first().click();
+  await pressButton(page, 'Edit');
+  await captureScreen(page, 'mapping-editor-read-only');
+});
+
+test('mapping editor', async ({ page }) => {
+  await openPortMap(page, {
+    mappingCount: 96,
+    hasCablePaths: true,
+    notes: ['Takes about 3 minutes to boot after the move.'],
+  });
+  await openMappingEditor(page, 'old-1 Gi1/0/1 to new-1 Gi1/0/1');
+  await captureScreen(page, 'mapping-editor');
+  await pressButton(page, 'Remove old-1 Gi1/0/1');
+  await openPicker(page, 'Destination');
+  await captureScreen(page, 'mapping-editor-port-grid');
+  await pressButton(page, 'Gi1/0/2, Mapped');
+  await pressButton(page, 'Save');
+  await confirmOperator(page);
+  await captureScreen(page, 'mapping-editor-swap');
+  await pressButton(page, 'Cancel');
+  await captureScreen(page, 'mapping-editor-invalid');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Swap');
+  await captureScreen(page, 'mapping-detail-broken');
+});
+
+test('auto-map', async ({ page }) => {
+  await openPortMap(page, { mappingCount: 92, isMapped: false });
+  await captureScreen(page, 'port-map-unmapped');
+  await pressButton(page, 'Auto-map');
+  await captureScreen(page, 'auto-map');
+  await page.getByRole('radio', { name: 'Fill in order' }).click();
+  await openPicker(page, 'To');
+  await page.getByRole('button', { name: 'new-2,' }).click();
+  if (isPhone(page)) await page.getByRole('radio', { name: 'Preview' }).click();
+  await captureScreen(page, 'auto-map-shortfall');
+});
+
+test('connect a range', async ({ page }) => {
+  await openPortMap(page, { mappingCount: 48 });
+  await openConnectRange(page);
+  await openPicker(page, 'Patch panel');
+  await captureScreen(page, 'connect-range-new-panel');
+  await createDeviceInPicker(page, 'PP-A', 'New 24-port');
+  await confirmOperator(page);
+  await fillField(page, 'First cable label', 'P-0101');
+  await captureScreen(page, 'connect-range');
+  await fillField(page, 'Number of ports', '30');
+  await pressButton(page, 'Connect');
+  await captureScreen(page, 'connect-range-invalid');
+});
