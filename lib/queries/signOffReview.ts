@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Database } from '@/lib/database/schema';
+import { countFindings } from '@/lib/rules/comparison';
 import {
   listSignOffBlockers,
   listSignOffWarnings,
@@ -107,8 +108,8 @@ async function getWorkCounts(database: Database, project: Project): Promise<Work
 async function getPlanCounts(database: Database, projectId: string): Promise<PlanCounts> {
   const comparison = await getComparison(database, projectId);
   return {
-    mismatchCount: comparison.vlanCounts.mismatch + comparison.speedCounts.mismatch,
-    brokenPathCount: comparison.findings.filter(({ kind }) => kind === 'broken_path').length,
+    mismatchCount: countFindings(comparison, 'vlan_mismatch') + countFindings(comparison, 'speed_mismatch'),
+    brokenPathCount: countFindings(comparison, 'broken_path'),
   };
 }
 

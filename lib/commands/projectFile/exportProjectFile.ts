@@ -3,7 +3,7 @@ import { strToU8 } from 'fflate';
 import { generateTableParts } from '@/lib/export/projectFile/tableParts';
 import { generateZipChunks, type ArchiveEntry } from '@/lib/export/projectFile/zipWriter';
 import { formatExportFileName } from '@/lib/format/fileNames';
-import { listPhotoFiles, readRowPages } from '@/lib/queries/projectFile/tableRows';
+import { listPhotoLocations, readRowPages } from '@/lib/queries/projectFile/tableRows';
 import { getProject } from '@/lib/queries/projects';
 import {
   getArchivedPhotoPath,
@@ -38,7 +38,7 @@ async function* generateEntries(
     partCountByTable: {},
     missingPhotoIds: [],
   };
-  const photos = await listPhotoFiles(database, project.id);
+  const photos = await listPhotoLocations(database, project.id);
   const stepCount = PROJECT_TABLES.length + photos.length;
 
   for (const [tableIndex, table] of PROJECT_TABLES.entries()) {

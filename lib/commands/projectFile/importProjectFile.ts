@@ -14,7 +14,7 @@ import {
 } from '@/lib/import/projectFile/readProjectFile';
 import { getHistoryRelation } from '@/lib/queries/projectFile/historyRelation';
 import { findInvalidReference } from '@/lib/queries/projectFile/invalidReferences';
-import { listPhotoFiles, type PhotoFile } from '@/lib/queries/projectFile/tableRows';
+import { listPhotoLocations, type PhotoLocation } from '@/lib/queries/projectFile/tableRows';
 import { createDamagedFileError } from '@/lib/rules/projectFile/errors';
 import { PROJECT_TABLES } from '@/lib/rules/projectFile/format';
 import { describeUpdateConflict, isUpdateConflict } from '@/lib/rules/projectFile/historyRelation';
@@ -57,7 +57,7 @@ async function replaceRows({
 
 async function writeNewPhotos(
   { fileStore, projectFile, writtenPaths, advanceProgress }: ImportScope,
-  photos: readonly PhotoFile[],
+  photos: readonly PhotoLocation[],
   localPaths: ReadonlySet<string>,
 ): Promise<void> {
   const missingPhotoIds = new Set(projectFile.manifest.missingPhotoIds);
@@ -81,9 +81,9 @@ async function replaceProject(scope: ImportScope): Promise<string[]> {
     throw new AppError('invalid_state', describeUpdateConflict(relation).message);
   }
 
-  const localPaths = (await listPhotoFiles(transaction, projectId)).map((photo) => photo.filePath);
+  const localPaths = (await listPhotoLocations(transaction, projectId)).map((photo) => photo.filePath);
   await replaceRows(scope).catch(rethrowConstraintError);
-  const photos = await listPhotoFiles(transaction, projectId);
+  const photos = await listPhotoLocations(transaction, projectId);
   await writeNewPhotos(scope, photos, new Set(localPaths));
 
   const importedPaths = new Set(photos.map((photo) => photo.filePath));

@@ -7,7 +7,7 @@ import type { Photo } from '@/types/entities';
 
 const PAGE_SIZE = 1000;
 
-export type PhotoFile = Pick<Photo, 'id' | 'filePath'>;
+export type PhotoLocation = Pick<Photo, 'id' | 'filePath'>;
 
 /**
  * Yields all rows of the project in insertion order. Each page continues the scan by `rowid`;
@@ -29,7 +29,7 @@ export async function* readRowPages(
   }
 }
 
-export function listPhotoFiles(database: Database, projectId: string): Promise<PhotoFile[]> {
+export function listPhotoLocations(database: Database, projectId: string): Promise<PhotoLocation[]> {
   return database
     .selectFrom('photos')
     .select(['id', 'filePath'])
