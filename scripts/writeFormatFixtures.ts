@@ -30,7 +30,8 @@ const OUTPUT_DIRECTORY = 'test/fixtures/formats';
 const DATABASE_PATH = `${OUTPUT_DIRECTORY}/database-v${MIGRATIONS.length}.sqlite`;
 const PROJECT_FILE_PATH = `${OUTPUT_DIRECTORY}/project-v${PROJECT_FILE_VERSION}.${PROJECT_FILE_EXTENSION}`;
 /** One gray pixel. */
-const JPEG_BASE64 = '/9j/4AAQSkZJRgABAQAAAQABAAD/2wBDAP//////////////////////////////////////////////////////////////////////////////////////wAALCAABAAEBAREA/8QAFAABAAAAAAAAAAAAAAAAAAAAAP/EABQQAQAAAAAAAAAAAAAAAAAAAAD/2gAIAQEAAD8AP//Z';
+const JPEG_BASE64 =
+  '/9j/4AAQSkZJRgABAQAAAQABAAD/2wBDAP//////////////////////////////////////////////////////////////////////////////////////wAALCAABAAEBAREA/8QAFAABAAAAAAAAAAAAAAAAAAAAAP/EABQQAQAAAAAAAAAAAAAAAAAAAAD/2gAIAQEAAD8AP//Z';
 
 const imageEncoder: ImageEncoder = {
   encodeJpeg: async () => ({ base64: JPEG_BASE64, width: 1, height: 1 }),
@@ -39,7 +40,8 @@ const imageEncoder: ImageEncoder = {
 /** Keeps photos in memory and writes the export to `PROJECT_FILE_PATH`. */
 function createFixtureFileStore(): FileStore {
   const bytesByPath = new Map<string, Uint8Array>();
-  const rejectCall = (): Promise<never> => Promise.reject(new Error('The fixture file store only writes and reads'));
+  const rejectCall = (): Promise<never> =>
+    Promise.reject(new Error('The fixture file store only writes and reads'));
   return {
     writeFile: async (path, bytes) => void bytesByPath.set(path, bytes),
     readFile: async (path) => bytesByPath.get(path) ?? null,
@@ -81,7 +83,11 @@ async function createFixtureProject(store: StoreContext): Promise<string> {
   });
   const { database, projectId } = context;
   const plannedMappings = await listMappingRows(database, projectId);
-  await createStep(context, { title: 'Move panel 1', mappingIds: plannedMappings.map(({ id }) => id) });
+  await createStep(context, {
+    title: 'Move panel 1',
+    notes: 'Start with the uplink',
+    mappingIds: plannedMappings.map(({ id }) => id),
+  });
   await markMappingsMoved(context, { mappings: plannedMappings.slice(0, 2) });
 
   const movedMappings = await listMappingRows(database, projectId);
@@ -92,12 +98,16 @@ async function createFixtureProject(store: StoreContext): Promise<string> {
     { ...context, imageEncoder },
     {
       title: 'No link on desk 2',
+      description: 'The port stays dark',
       severity: 'high',
       target: { targetType: 'mapping', targetId: faultyMapping.id },
       photoUris: ['photo.jpg'],
     },
   );
-  await signOffProject(context, { signedBy: 'Site manager', overrideReason: 'Agreed with the client' });
+  await signOffProject(context, {
+    signedBy: 'Site manager',
+    overrideReason: 'Agreed with the client',
+  });
   return projectId;
 }
 

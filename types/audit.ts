@@ -75,9 +75,11 @@ export interface AuditChange {
 
 /**
  * The parsed `after` column. It repeats the columns that the hash formula omits. The order of the
- * fields is part of the format, since queries read a prefix of the JSON text.
+ * fields is part of the format, since queries read substrings of the JSON text.
  */
 export interface AuditPayload {
+  /** The distinct case-folded words of the entry's readable text, separated by spaces. */
+  searchText: string;
   id: string;
   projectId: string;
   operator: string;
@@ -87,8 +89,6 @@ export interface AuditPayload {
   summary: string;
   values: AuditValues | null;
   recordCount: number;
-  /** The distinct case-folded words of the entry's readable text, separated by spaces. */
-  searchText: string;
   records: AuditRecord[];
 }
 

@@ -5,6 +5,7 @@ import { requireRecord } from '@/lib/errors';
 import {
   parseAuditOverview,
   parseAuditRecords,
+  RECORDS_START,
   SEARCH_TEXT_END,
   SEARCH_TEXT_START,
 } from '@/lib/rules/auditPayload';
@@ -22,13 +23,18 @@ export interface AuditEntryFilter {
   searchWords?: readonly string[];
 }
 
-/** The payload without its search text and records, which are large in a bulk entry. */
-const PAYLOAD_PREFIX = sql<string>`substr(after, 1, instr(after, ${SEARCH_TEXT_START}) - 1)`;
+// SQL string positions start at 1.
+const SEARCH_TEXT_POSITION = sql.lit(SEARCH_TEXT_START.length + 1);
+const FIELDS_POSITION = sql`instr(after, ${SEARCH_TEXT_END})`;
+const RECORDS_POSITION = sql`instr(after, ${RECORDS_START})`;
 
+const SEARCH_TEXT = sql`substr(after, ${SEARCH_TEXT_POSITION}, ${FIELDS_POSITION} - ${SEARCH_TEXT_POSITION})`;
+/** The payload without its search text and records, which are large in a bulk entry. */
+const FIELDS_TEXT = sql<string>`substr(after, ${FIELDS_POSITION}, ${RECORDS_POSITION} - ${FIELDS_POSITION})`;
+
+/** Both sides are case-folded already. The word is escaped as it is in the stored JSON string. */
 function hasWordInSearchText(word: string): RawBuilder<SqlBool> {
-  const storedWord = JSON.stringify(word).slice(1, -1);
-  const escapedWord = storedWord.replace(/[\\%_]/g, '\\$&');
-  return sql`after LIKE ${`%${SEARCH_TEXT_START}%${escapedWord}%${SEARCH_TEXT_END}%`} ESCAPE '\\'`;
+  return sql`instr(${SEARCH_TEXT}, ${JSON.stringify(word).slice(1, -1)}) > 0`;
 }
 
 /** Ids occur only in id fields, so the payload needs no parsing. */
@@ -45,7 +51,7 @@ export async function listAuditEntries(
 ): Promise<AuditEntryRow[]> {
   let query = database
     .selectFrom('auditEntries')
-    .select(['seq', 'at', 'operator', 'entity', 'action', 'hash', PAYLOAD_PREFIX.as('prefix')])
+    .select(['seq', 'at', 'operator', 'entity', 'action', 'hash', FIELDS_TEXT.as('fieldsText')])
     .where('projectId', '=', projectId)
     .orderBy('seq', 'desc');
   if (filter.seq !== undefined) query = query.where('seq', '=', filter.seq);
@@ -56,9 +62,9 @@ export async function listAuditEntries(
   if (page) query = query.limit(page.limit).offset(page.offset);
 
   const rows = await query.execute();
-  return rows.map(({ prefix, at, ...columns }) => ({
+  return rows.map(({ fieldsText, at, ...columns }) => ({
     ...columns,
-    ...parseAuditOverview(prefix),
+    ...parseAuditOverview(fieldsText),
     at: isIsoDateTime(at) ? at : null,
   }));
 }

@@ -108,7 +108,8 @@ async function getWorkCounts(database: Database, project: Project): Promise<Work
 async function getPlanCounts(database: Database, projectId: string): Promise<PlanCounts> {
   const comparison = await getComparison(database, projectId);
   return {
-    mismatchCount: countFindings(comparison, 'vlan_mismatch') + countFindings(comparison, 'speed_mismatch'),
+    mismatchCount:
+      countFindings(comparison, 'vlan_mismatch') + countFindings(comparison, 'speed_mismatch'),
     brokenPathCount: countFindings(comparison, 'broken_path'),
   };
 }

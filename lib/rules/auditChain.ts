@@ -4,6 +4,7 @@ import type { CryptoService } from '@/lib/services/crypto';
 import type { AuditChange, AuditEntry, AuditPayload } from '@/types/audit';
 import type { Project } from '@/types/entities';
 
+import { SEARCH_TEXT_END } from './auditPayload';
 import { buildSearchText } from './auditSearch';
 
 export const GENESIS_HASH = '0'.repeat(64);
@@ -17,6 +18,7 @@ type AuditEntryHeader = Pick<
 
 export function buildAuditEntry(header: AuditEntryHeader, change: AuditChange): UnhashedAuditEntry {
   const payload: AuditPayload = {
+    searchText: buildSearchText(header.operator, change),
     id: header.id,
     projectId: header.projectId,
     operator: header.operator,
@@ -26,7 +28,6 @@ export function buildAuditEntry(header: AuditEntryHeader, change: AuditChange): 
     summary: change.summary,
     values: change.after ?? null,
     recordCount: change.records.length,
-    searchText: buildSearchText(header.operator, change),
     records: change.records,
   };
   return {
@@ -48,10 +49,11 @@ export function getHashInput(
 
 /** Compares text, so that the payload of a bulk entry is never parsed. */
 function doColumnsMatchPayload(entry: AuditEntry): boolean {
-  const { id, projectId, operator, entity, entityId, before } = entry;
-  const leadingFields = JSON.stringify({ id, projectId, operator, entity, entityId }).slice(0, -1);
-  const expectedPrefix = `${leadingFields},"before":${before ?? 'null'},"summary":`;
-  return before !== 'null' && entry.after.slice(0, expectedPrefix.length) === expectedPrefix;
+  const { id, projectId, operator, entity, entityId, before, after } = entry;
+  const fields = JSON.stringify({ id, projectId, operator, entity, entityId }).slice(1, -1);
+  const expectedText = `",${fields},"before":${before ?? 'null'},"summary":`;
+  const start = after.indexOf(SEARCH_TEXT_END);
+  return before !== 'null' && after.slice(start, start + expectedText.length) === expectedText;
 }
 
 /**

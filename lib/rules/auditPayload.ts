@@ -6,9 +6,10 @@ import { AUDIT_ENTITIES, type AuditOverview, type AuditRecord } from '@/types/au
 
 import { parseJson } from './parseJson';
 
-/** The text on either side of `searchText`. A JSON string cannot contain an unescaped quote. */
-export const SEARCH_TEXT_START = ',"searchText":"';
-export const SEARCH_TEXT_END = '","records":[';
+// Delimiters in a payload's text. No value can imitate them, since JSON escapes its quotes.
+export const SEARCH_TEXT_START = '{"searchText":"';
+export const SEARCH_TEXT_END = '","id":';
+export const RECORDS_START = ',"records":[';
 
 const UNREADABLE_OVERVIEW: AuditOverview = {
   before: null,
@@ -38,9 +39,9 @@ const recordsSchema = z.object({
   ),
 });
 
-/** `payloadPrefix` is the payload's text up to `SEARCH_TEXT_START`. */
-export function parseAuditOverview(payloadPrefix: string): AuditOverview {
-  return parseJson(overviewSchema, `${payloadPrefix}}`) ?? UNREADABLE_OVERVIEW;
+/** `fieldsText` is the payload's text from `SEARCH_TEXT_END` up to `RECORDS_START`. */
+export function parseAuditOverview(fieldsText: string): AuditOverview {
+  return parseJson(overviewSchema, `${SEARCH_TEXT_START}${fieldsText}}`) ?? UNREADABLE_OVERVIEW;
 }
 
 export function parseAuditRecords(payloadText: string): AuditRecord[] {

@@ -1,9 +1,9 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
+import { rollBackMappings } from '@/lib/commands/cutover';
 import { exportProjectFile } from '@/lib/commands/projectFile/exportProjectFile';
 import { importProjectFile } from '@/lib/commands/projectFile/importProjectFile';
 import { startCutover } from '@/lib/commands/projects';
-import { rollBackMappings } from '@/lib/commands/cutover';
 import { readProjectFile } from '@/lib/import/projectFile/readProjectFile';
 import { createPickedFile } from '@/test/fakes/pickedFile';
 
@@ -52,7 +52,10 @@ export async function readStoreSnapshot({ database, fileStore }) {
   for (const { name } of tables) {
     rowsByTable[name] = await database.selectFrom(name).selectAll().orderBy('rowid').execute();
   }
-  const files = [...fileStore.files].map(([path, bytes]) => [path, Buffer.from(bytes).toString('hex')]);
+  const files = [...fileStore.files].map(([path, bytes]) => [
+    path,
+    Buffer.from(bytes).toString('hex'),
+  ]);
   return { rowsByTable, hexByPath: Object.fromEntries(files) };
 }
 

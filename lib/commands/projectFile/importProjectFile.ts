@@ -81,7 +81,9 @@ async function replaceProject(scope: ImportScope): Promise<string[]> {
     throw new AppError('invalid_state', describeUpdateConflict(relation).message);
   }
 
-  const localPaths = (await listPhotoLocations(transaction, projectId)).map((photo) => photo.filePath);
+  const localPaths = (await listPhotoLocations(transaction, projectId)).map(
+    (photo) => photo.filePath,
+  );
   await replaceRows(scope).catch(rethrowConstraintError);
   const photos = await listPhotoLocations(transaction, projectId);
   await writeNewPhotos(scope, photos, new Set(localPaths));

@@ -29,7 +29,10 @@ export async function* readRowPages(
   }
 }
 
-export function listPhotoLocations(database: Database, projectId: string): Promise<PhotoLocation[]> {
+export function listPhotoLocations(
+  database: Database,
+  projectId: string,
+): Promise<PhotoLocation[]> {
   return database
     .selectFrom('photos')
     .select(['id', 'filePath'])

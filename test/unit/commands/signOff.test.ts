@@ -38,20 +38,25 @@ describe('signOffProject', () => {
     await expect(signing).rejects.toMatchObject({ fieldName: 'signedBy' });
   });
 
-  it.each([undefined, '', '  \n'])('rejects the override reason %j while there is a blocker', async (overrideReason) => {
-    const context = await createTestProject();
-    await insertIssue(context, { severity: 'critical' });
+  it.each([undefined, '', '  \n'])(
+    'rejects the override reason %j while there is a blocker',
+    async (overrideReason) => {
+      const context = await createTestProject();
+      await insertIssue(context, { severity: 'critical' });
 
-    const signing = signOffProject(context, { ...SIGNATURE, overrideReason });
+      const signing = signOffProject(context, { ...SIGNATURE, overrideReason });
 
-    await expect(signing).rejects.toMatchObject({ fieldName: 'overrideReason' });
-  });
+      await expect(signing).rejects.toMatchObject({ fieldName: 'overrideReason' });
+    },
+  );
 
   it('rejects an input without the overrideReason key while there is a blocker', async () => {
     const context = await createTestProject();
     await insertPlan(context, ['moved']);
 
-    await expect(signOffProject(context, SIGNATURE)).rejects.toMatchObject({ fieldName: 'overrideReason' });
+    await expect(signOffProject(context, SIGNATURE)).rejects.toMatchObject({
+      fieldName: 'overrideReason',
+    });
   });
 
   it('records the blockers that an override accepts', async () => {
@@ -90,7 +95,11 @@ describe('reopenProject', () => {
 
     await reopenProject(context, REOPENING);
 
-    expect(await readProject(context)).toMatchObject({ status: 'planning', signedBy: null, signedAt: null });
+    expect(await readProject(context)).toMatchObject({
+      status: 'planning',
+      signedBy: null,
+      signedAt: null,
+    });
   });
 
   it('returns to the cutover if it had started', async () => {

@@ -24,7 +24,10 @@ const temporaryDirectory = mkdtempSync(join(tmpdir(), 'patchover-'));
 afterAll(() => rmSync(temporaryDirectory, { recursive: true }));
 
 async function createProjectContext(store) {
-  const project = await store.database.selectFrom('projects').select('id').executeTakeFirstOrThrow();
+  const project = await store.database
+    .selectFrom('projects')
+    .select('id')
+    .executeTakeFirstOrThrow();
   return { ...store, projectId: project.id, operator: 'Day shift' };
 }
 
@@ -32,7 +35,11 @@ async function openDatabaseFixture(version) {
   const path = join(mkdtempSync(join(temporaryDirectory, 'copy-')), 'patchover.db');
   copyFileSync(`${FIXTURE_DIRECTORY}/database-v${version}.sqlite`, path);
   const sqlDriver = createFakeSqlDriver(path);
-  return createProjectContext({ ...createFakeServices(), sqlDriver, database: await openDatabase(sqlDriver) });
+  return createProjectContext({
+    ...createFakeServices(),
+    sqlDriver,
+    database: await openDatabase(sqlDriver),
+  });
 }
 
 async function openFileFixture(version) {
@@ -68,7 +75,9 @@ describe.each([
 
     const entries = await listAuditEntries(database, projectId, { searchWords: ['client'] });
 
-    expect(entries).toMatchObject([{ summary: 'Signed off by Site manager, overriding 2 blockers' }]);
+    expect(entries).toMatchObject([
+      { summary: 'Signed off by Site manager, overriding 2 blockers' },
+    ]);
   });
 
   it('continues its audit chain', async () => {
@@ -81,9 +90,14 @@ describe.each([
   });
 });
 
-it.each(DATABASE_VERSIONS)('migrates a database of version %i to the schema of a new one', async (version) => {
-  expect(await readSchema(await openDatabaseFixture(version))).toEqual(await readSchema(await createTestStore()));
-});
+it.each(DATABASE_VERSIONS)(
+  'migrates a database of version %i to the schema of a new one',
+  async (version) => {
+    expect(await readSchema(await openDatabaseFixture(version))).toEqual(
+      await readSchema(await createTestStore()),
+    );
+  },
+);
 
 it.each(FILE_VERSIONS)('restores the photo in a project file of version %i', async (version) => {
   const context = await openFileFixture(version);

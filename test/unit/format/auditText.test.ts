@@ -1,4 +1,9 @@
-import { formatAuditAction, formatAuditField, formatAuditValue, formatFieldChanges } from '@/lib/format/auditText';
+import {
+  formatAuditAction,
+  formatAuditField,
+  formatAuditValue,
+  formatFieldChanges,
+} from '@/lib/format/auditText';
 
 it.each([
   ['cableLabel', 'Cable label'],
@@ -29,7 +34,10 @@ it.each([
 });
 
 it('joins the changed fields and omits those that are empty on both sides', () => {
-  const text = formatFieldChanges({ state: 'moved' }, { state: 'failed', reason: 'No link', note: null });
+  const text = formatFieldChanges(
+    { state: 'moved' },
+    { state: 'failed', reason: 'No link', note: null },
+  );
 
   expect(text).toBe('State: Moved → Failed · Reason: No link');
 });

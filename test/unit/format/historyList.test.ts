@@ -16,7 +16,13 @@ it('puts a heading before the first entry of each day', () => {
   ]);
 
   expect(items.map((item) => item.title ?? item.entry.seq)).toEqual([
-    'Sunday 17 January 2027', 4, 'Saturday 16 January 2027', 3, 2, 'Unknown day', 1,
+    'Sunday 17 January 2027',
+    4,
+    'Saturday 16 January 2027',
+    3,
+    2,
+    'Unknown day',
+    1,
   ]);
 });
 

@@ -9,7 +9,9 @@ it.each([
 ])('marks in "%s" the words %j', (text, words, expectedText) => {
   const segments = splitAtMatches(text, words);
 
-  expect(segments.map((segment) => (segment.isMatch ? `[${segment.text}]` : segment.text)).join('')).toBe(expectedText);
+  expect(
+    segments.map((segment) => (segment.isMatch ? `[${segment.text}]` : segment.text)).join(''),
+  ).toBe(expectedText);
 });
 
 it('shortens a long note around its first match', () => {

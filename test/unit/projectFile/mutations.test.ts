@@ -7,7 +7,12 @@ import { AppError } from '@/lib/errors';
 import { listAuditEntries } from '@/lib/queries/auditEntries';
 import { getSignOffReview } from '@/lib/queries/signOffReview';
 import { PROJECT_TABLES } from '@/lib/rules/projectFile/format';
-import { createPopulatedProject, editJsonEntry, importBytes, readStoreSnapshot } from '@/test/factories/projectFile';
+import {
+  createPopulatedProject,
+  editJsonEntry,
+  importBytes,
+  readStoreSnapshot,
+} from '@/test/factories/projectFile';
 
 const PROPERTY_OPTIONS = { seed: 20270116, numRuns: 300 };
 // A committed file, so that the seed gives the same mutations on every run.
@@ -51,23 +56,34 @@ const splicedBytesArbitrary = fc
 it.each([
   ['overwritten', overwrittenBytesArbitrary],
   ['inserted, repeated or removed', splicedBytesArbitrary],
-])('gives the identical project or a user-facing error when bytes are %s', async (_case, bytesArbitrary) => {
-  await fc.assert(
-    fc.asyncProperty(bytesArbitrary, (bytes) =>
-      expectImportOrUserError(bytes, async () => {
-        expect(await readStoreSnapshot(store)).toEqual(importedSnapshot);
-      }),
-    ),
-    PROPERTY_OPTIONS,
-  );
-});
+])(
+  'gives the identical project or a user-facing error when bytes are %s',
+  async (_case, bytesArbitrary) => {
+    await fc.assert(
+      fc.asyncProperty(bytesArbitrary, (bytes) =>
+        expectImportOrUserError(bytes, async () => {
+          expect(await readStoreSnapshot(store)).toEqual(importedSnapshot);
+        }),
+      ),
+      PROPERTY_OPTIONS,
+    );
+  },
+);
 
 it('gives a readable project or a user-facing error when one value is replaced', async () => {
   const mutationArbitrary = fc.record({
-    path: fc.constantFrom('manifest.json', ...PROJECT_TABLES.map((table) => `tables/${table}/1.json`)),
+    path: fc.constantFrom(
+      'manifest.json',
+      ...PROJECT_TABLES.map((table) => `tables/${table}/1.json`),
+    ),
     rowIndex: fc.nat(),
     columnIndex: fc.nat(),
-    value: fc.oneof(fc.jsonValue({ maxDepth: 1 }), fc.string({ unit: 'binary' }), fc.integer(), fc.constant(undefined)),
+    value: fc.oneof(
+      fc.jsonValue({ maxDepth: 1 }),
+      fc.string({ unit: 'binary' }),
+      fc.integer(),
+      fc.constant(undefined),
+    ),
   });
 
   await fc.assert(

@@ -6,7 +6,14 @@ import { importProjectFile } from '@/lib/commands/projectFile/importProjectFile'
 import { readProjectFile } from '@/lib/import/projectFile/readProjectFile';
 import { verifyAuditChain } from '@/lib/queries/auditChainStatus';
 import { alterDatabase } from '@/test/factories/auditLog';
-import { copyToNewStore, createPopulatedProject, editArchive, exportBytes, importBytes, readStoreSnapshot } from '@/test/factories/projectFile';
+import {
+  copyToNewStore,
+  createPopulatedProject,
+  editArchive,
+  exportBytes,
+  importBytes,
+  readStoreSnapshot,
+} from '@/test/factories/projectFile';
 import { insertPhoto } from '@/test/factories/records';
 import { createTestStore, readLastAuditEntry } from '@/test/factories/store';
 import { createPickedFile } from '@/test/fakes/pickedFile';
@@ -71,7 +78,10 @@ it('opens a file that was unzipped and zipped again', async () => {
   const context = await createPopulatedProject();
   const store = await createTestStore();
 
-  await importBytes(store, editArchive(await exportBytes(context), () => {}));
+  await importBytes(
+    store,
+    editArchive(await exportBytes(context), () => {}),
+  );
 
   expect(await readStoreSnapshot(store)).toEqual(await readStoreSnapshot(context));
 });
@@ -115,7 +125,10 @@ it('writes each photo to the export before it reads the next', async () => {
 });
 
 it('reads at most one photo from the file at a time', async () => {
-  const file = createPickedFile('job.patchover', await exportBytes(await createProjectWithPhotos(5)));
+  const file = createPickedFile(
+    'job.patchover',
+    await exportBytes(await createProjectWithPhotos(5)),
+  );
   const readBytes = jest.spyOn(file, 'readBytes');
   const store = await createTestStore();
 

@@ -2,7 +2,14 @@ import { deletePhoto } from '@/lib/commands/photos';
 import { CanceledError } from '@/lib/errors';
 import { createFileWriteError } from '@/lib/services/fileStore';
 import { alterDatabase, appendEntry, createAuditRecords } from '@/test/factories/auditLog';
-import { copyToNewStore, createPopulatedProject, editArchive, exportBytes, importBytes, readStoreSnapshot } from '@/test/factories/projectFile';
+import {
+  copyToNewStore,
+  createPopulatedProject,
+  editArchive,
+  exportBytes,
+  importBytes,
+  readStoreSnapshot,
+} from '@/test/factories/projectFile';
 import { insertPhoto } from '@/test/factories/records';
 
 /** A project and its copy on another device, where its photo was deleted and two were added. */
@@ -60,7 +67,10 @@ it('keeps a local photo that the other device lost', async () => {
 
 it('has both the old and the new photo files at the moment of the commit', async () => {
   const { local, remote } = await createHandedOverProject();
-  const expectedPaths = new Set([...local.fileStore.files.keys(), ...remote.fileStore.files.keys()]);
+  const expectedPaths = new Set([
+    ...local.fileStore.files.keys(),
+    ...remote.fileStore.files.keys(),
+  ]);
   const { executeScript } = local.sqlDriver;
   let pathsAtCommit;
   local.sqlDriver.executeScript = (sql) => {
@@ -118,7 +128,10 @@ it.each([
     'the second photo cannot be written',
     ({ fileStore }) => {
       const { writeFile } = fileStore;
-      jest.spyOn(fileStore, 'writeFile').mockImplementationOnce(writeFile).mockRejectedValueOnce(createFileWriteError());
+      jest
+        .spyOn(fileStore, 'writeFile')
+        .mockImplementationOnce(writeFile)
+        .mockRejectedValueOnce(createFileWriteError());
     },
   ],
   ['the database is full', ({ sqlDriver }) => sqlDriver.executeScript('PRAGMA max_page_count = 1')],
@@ -127,7 +140,9 @@ it.each([
     ({ sqlDriver }) => {
       const { executeScript } = sqlDriver;
       sqlDriver.executeScript = (sql) =>
-        sql === 'COMMIT' ? Promise.reject(new Error('database or disk is full')) : executeScript(sql);
+        sql === 'COMMIT'
+          ? Promise.reject(new Error('database or disk is full'))
+          : executeScript(sql);
     },
   ],
 ])('keeps the local rows and photos when %s', async (_case, injectFault) => {

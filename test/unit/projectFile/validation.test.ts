@@ -1,7 +1,15 @@
 import { strToU8, zipSync } from 'fflate';
 
 import { readProjectFile } from '@/lib/import/projectFile/readProjectFile';
-import { createPopulatedProject, editArchive, editFirstRow, editJsonEntry, exportBytes, importBytes, readStoreSnapshot } from '@/test/factories/projectFile';
+import {
+  createPopulatedProject,
+  editArchive,
+  editFirstRow,
+  editJsonEntry,
+  exportBytes,
+  importBytes,
+  readStoreSnapshot,
+} from '@/test/factories/projectFile';
 import { readRows } from '@/test/factories/store';
 import { createPickedFile } from '@/test/fakes/pickedFile';
 import { FAKE_JPEG_BYTES } from '@/test/fakes/services';
@@ -27,7 +35,10 @@ async function expectRejectedWithoutChange(bytes, expectedMessage) {
 
 /** An archive of empty entries whose directory gives each the size `byteCount`. */
 function createOversizedArchive(entryCount, byteCount) {
-  const entries = Array.from({ length: entryCount }, (_, index) => [`${index}.jpg`, new Uint8Array()]);
+  const entries = Array.from({ length: entryCount }, (_, index) => [
+    `${index}.jpg`,
+    new Uint8Array(),
+  ]);
   const bytes = Buffer.from(zipSync(Object.fromEntries(entries)));
   for (const { index } of bytes.toString('latin1').matchAll(DIRECTORY_SIGNATURE)) {
     bytes.writeUInt32LE(byteCount, index + UNPACKED_SIZE_OFFSET);
@@ -64,13 +75,16 @@ it('rejects a file in which one byte of a photo changed', async () => {
   await expectRejectedWithoutChange(bytes, DAMAGED_MESSAGE);
 });
 
-it.each(['tables/issues/', 'photos/'])('rejects a file that lacks an entry under %s', async (directory) => {
-  const bytes = editArchive(validBytes, (entries) => {
-    delete entries[Object.keys(entries).find((path) => path.startsWith(directory))];
-  });
+it.each(['tables/issues/', 'photos/'])(
+  'rejects a file that lacks an entry under %s',
+  async (directory) => {
+    const bytes = editArchive(validBytes, (entries) => {
+      delete entries[Object.keys(entries).find((path) => path.startsWith(directory))];
+    });
 
-  await expectRejectedWithoutChange(bytes, DAMAGED_MESSAGE);
-});
+    await expectRejectedWithoutChange(bytes, DAMAGED_MESSAGE);
+  },
+);
 
 it.each([
   ['mappings', { state: 'teleported' }],
@@ -116,8 +130,11 @@ it('rejects a mapping to a free port of another project', async () => {
 it.each([
   [20, 60_000_000, 'limit of 1 GB when unpacked'],
   [1, 100_000_000, 'limit of 64 MB for one photo'],
-])('refuses %i entries of %i bytes from the directory alone', async (entryCount, byteCount, expectedMessage) => {
-  const file = createPickedFile('job.patchover', createOversizedArchive(entryCount, byteCount));
+])(
+  'refuses %i entries of %i bytes from the directory alone',
+  async (entryCount, byteCount, expectedMessage) => {
+    const file = createPickedFile('job.patchover', createOversizedArchive(entryCount, byteCount));
 
-  await expect(readProjectFile(file, local.crypto)).rejects.toThrow(expectedMessage);
-});
+    await expect(readProjectFile(file, local.crypto)).rejects.toThrow(expectedMessage);
+  },
+);

@@ -79,7 +79,11 @@ it.each([
   ['an entry inserted before the first', 1, createCopySql(0)],
   ['an entry inserted after the head', 6, createCopySql(6)],
   ['an altered head hash', 5, "UPDATE projects SET auditHeadHash = 'other'"],
-  ['a NULL before replaced by its JSON', 1, "UPDATE auditEntries SET before = 'null' WHERE seq = 1"],
+  [
+    'a NULL before replaced by its JSON',
+    1,
+    "UPDATE auditEntries SET before = 'null' WHERE seq = 1",
+  ],
 ])('reports %s at entry %i', async (_case, expectedSeq, sql) => {
   const context = await createProjectWithLog(5);
 
@@ -93,7 +97,10 @@ it('reports the next entry when an altered entry was given a matching hash', asy
   const entry = (await readRows(context, 'auditEntries'))[2];
   const hash = calculateHash({ ...entry, action: 'delete' });
 
-  await alterDatabase(context, `UPDATE auditEntries SET action = 'delete', hash = '${hash}' WHERE seq = 3`);
+  await alterDatabase(
+    context,
+    `UPDATE auditEntries SET action = 'delete', hash = '${hash}' WHERE seq = 3`,
+  );
 
   expect((await verifyChain(context)).brokenAtSeq).toBe(4);
 });

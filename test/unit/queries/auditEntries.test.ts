@@ -1,6 +1,11 @@
 import { listAuditEntries, listAuditRecords } from '@/lib/queries/auditEntries';
 import { splitSearchWords } from '@/lib/rules/text';
-import { alterDatabase, appendEntry, createAuditRecords, createProjectWithLog } from '@/test/factories/auditLog';
+import {
+  alterDatabase,
+  appendEntry,
+  createAuditRecords,
+  createProjectWithLog,
+} from '@/test/factories/auditLog';
 import { createTestProject } from '@/test/factories/store';
 
 async function listSeqs(context, filter?, page?) {
@@ -62,7 +67,7 @@ it('reads the records of one entry', async () => {
 
 it('reads a summary that imitates the syntax of the payload', async () => {
   const context = await createTestProject();
-  const summary = 'Renamed x","searchText":"y","records":[';
+  const summary = 'Renamed x","id":"y","records":[';
   await appendEntry(context, { summary });
 
   const [entry] = await listAuditEntries(context.database, context.projectId);
@@ -90,7 +95,14 @@ describe('search', () => {
         summary: 'Edited the printer cable',
         before: { note: 'Was SW-0042', vlan: null },
         after: { note: 'Fits a 19" rack\nat 100% in C:\\temp', isUplink: true },
-        records: [{ entity: 'mapping', id: RECORD_ID, label: 'Шкаф Gi1/0/7', after: { state: 'rolled_back' } }],
+        records: [
+          {
+            entity: 'mapping',
+            id: RECORD_ID,
+            label: 'Шкаф Gi1/0/7',
+            after: { state: 'rolled_back' },
+          },
+        ],
       },
     );
     return listSeqs(context, { searchWords: splitSearchWords(query) });
@@ -112,8 +124,8 @@ describe('search', () => {
 
   it.each([
     ['a payload key', 'summary'],
-    ['the key before the search text', 'searchtext'],
-    ['the key after the search text', 'records'],
+    ['the first payload key', 'searchtext'],
+    ['the last payload key', 'records'],
     ['a field name', 'isuplink'],
     ['an id', 'feedc0de'],
     ['a stored enum value', 'rolled_back'],

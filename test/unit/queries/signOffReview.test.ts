@@ -1,7 +1,13 @@
 import { startCutover } from '@/lib/commands/projects';
 import { getSignOffReview } from '@/lib/queries/signOffReview';
 import { alterDatabase } from '@/test/factories/auditLog';
-import { insertHops, insertIssue, insertPlan, insertStep, updateRecord } from '@/test/factories/records';
+import {
+  insertHops,
+  insertIssue,
+  insertPlan,
+  insertStep,
+  updateRecord,
+} from '@/test/factories/records';
 import { createTestProject } from '@/test/factories/store';
 
 const BEFORE_CUTOVER = '2027-01-10T12:00:00.000Z';
@@ -47,13 +53,16 @@ describe('blockers', () => {
   it.each([
     [false, 1],
     [true, 0],
-  ])('counts an unmapped port in use with isExcluded %s as %i', async (isExcluded, expectedCount) => {
-    const context = await createFinishedCutover();
-    await updateRecord(context, 'ports', context.spare.sourcePortId, { linkState: 'up' });
-    await updateRecord(context, 'mappings', context.spare.id, { isExcluded });
+  ])(
+    'counts an unmapped port in use with isExcluded %s as %i',
+    async (isExcluded, expectedCount) => {
+      const context = await createFinishedCutover();
+      await updateRecord(context, 'ports', context.spare.sourcePortId, { linkState: 'up' });
+      await updateRecord(context, 'mappings', context.spare.id, { isExcluded });
 
-    expect((await getReview(context)).blockerCount).toBe(expectedCount);
-  });
+      expect((await getReview(context)).blockerCount).toBe(expectedCount);
+    },
+  );
 
   it.each([
     ['open', 'critical', 1],
@@ -83,8 +92,14 @@ describe('warnings', () => {
         await updateRecord(context, 'ports', context.cable.destPortId, { vlan: '20' });
       },
     ],
-    ['1 cable path is broken', (context) => insertHops(context, context.cable.id, [{ portId: null }])],
-    ['Integrity broken at #2', (context) => alterDatabase(context, 'DELETE FROM auditEntries WHERE seq = 2')],
+    [
+      '1 cable path is broken',
+      (context) => insertHops(context, context.cable.id, [{ portId: null }]),
+    ],
+    [
+      'Integrity broken at #2',
+      (context) => alterDatabase(context, 'DELETE FROM auditEntries WHERE seq = 2'),
+    ],
     [
       '1 verified cable failed a later switch check',
       (context) => updateRecord(context, 'mappings', context.cable.id, { verdict: 'link_down' }),
@@ -95,7 +110,11 @@ describe('warnings', () => {
     ],
     [
       '1 port was marked Not moving during the cutover',
-      (context) => updateRecord(context, 'mappings', context.spare.id, { isExcluded: true, excludedAt: DURING_CUTOVER }),
+      (context) =>
+        updateRecord(context, 'mappings', context.spare.id, {
+          isExcluded: true,
+          excludedAt: DURING_CUTOVER,
+        }),
     ],
   ])('warns "%s"', async (expectedMessage, arrangeProject) => {
     const context = await createFinishedCutover();
@@ -105,11 +124,21 @@ describe('warnings', () => {
   });
 
   it.each([
-    ['a skipped step', (context) => insertStep(context, { state: 'skipped', reason: 'Not needed' })],
-    ['a downgrade during planning', (context) => insertIssue(context, { downgradedAt: BEFORE_CUTOVER })],
+    [
+      'a skipped step',
+      (context) => insertStep(context, { state: 'skipped', reason: 'Not needed' }),
+    ],
+    [
+      'a downgrade during planning',
+      (context) => insertIssue(context, { downgradedAt: BEFORE_CUTOVER }),
+    ],
     [
       'an exclusion during planning',
-      (context) => updateRecord(context, 'mappings', context.spare.id, { isExcluded: true, excludedAt: BEFORE_CUTOVER }),
+      (context) =>
+        updateRecord(context, 'mappings', context.spare.id, {
+          isExcluded: true,
+          excludedAt: BEFORE_CUTOVER,
+        }),
     ],
   ])('does not warn about %s', async (_case, arrangeProject) => {
     const context = await createFinishedCutover();
