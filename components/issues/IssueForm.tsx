@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { Card } from '@/components/ui/Card';
@@ -12,6 +12,7 @@ import { ISSUE_SEVERITY_LABELS } from '@/constants/labels';
 import { useProjectCommand } from '@/hooks/useCommand';
 import { useReadOnlyReason } from '@/hooks/useProject';
 import { createIssue, updateIssue } from '@/lib/commands/issues';
+import { CanceledError } from '@/lib/errors';
 import { issueInputSchema, type IssueDraft, type IssueInput } from '@/lib/rules/issues';
 import { ISSUE_SEVERITIES } from '@/types/entities';
 
@@ -43,12 +44,18 @@ export function IssueForm({ issueId, initialValues, restoredDraft }: IssueFormPr
     resolver: zodResolver(issueInputSchema),
     defaultValues: restoredDraft ?? initialValues,
   });
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const { control } = form;
   const { field: severityField } = useController({ control, name: 'severity' });
   const { field: targetField } = useController({ control, name: 'target' });
 
   async function saveIssue(input: IssueInput): Promise<void> {
-    await command.execute(input);
+    try {
+      await command.execute(input);
+    } catch (error) {
+      setHasSaveFailed(!(error instanceof CanceledError));
+      throw error;
+    }
     showToast({ message: issueId ? 'Issue saved' : 'Issue added' });
   }
 
@@ -92,7 +99,7 @@ export function IssueForm({ issueId, initialValues, restoredDraft }: IssueFormPr
           isReadOnly={isReadOnly}
         />
       </Card>
-      <IssuePhotosField issueId={issueId} form={form} />
+      <IssuePhotosField issueId={issueId} form={form} hasSaveFailed={hasSaveFailed} />
     </FormScreen>
   );
 }

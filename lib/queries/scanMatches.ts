@@ -101,15 +101,18 @@ async function listPortMatches(
     .whereRef('ports.deviceId', '=', 'devices.id')
     .where('ports.labelKey', '=', normalizePortLabel(code))
     .$if(isNumeric, (query) => query.where('ports.label', '=', code))
+    .orderBy('devices.role')
     .orderBy('devices.sortKey')
     .execute();
 
-  return ports.map(({ deviceId, deviceType, mappingId, state, ...port }) => {
-    const match = {
-      matchedBy: 'port_label',
-      label: formatPortReference(port.deviceName, port.label),
-      description: port.description,
-    } as const;
+  // A mapping's source and destination often have the same label, and its match names both.
+  const portsByRecordId = groupBy(ports, (port) => port.mappingId ?? port.deviceId);
+  return Array.from(portsByRecordId.values(), (recordPorts) => {
+    const [{ deviceId, deviceType, mappingId, state, description }] = recordPorts;
+    const label = recordPorts
+      .map((port) => formatPortReference(port.deviceName, port.label))
+      .join(', ');
+    const match = { matchedBy: 'port_label', label, description } as const;
     return mappingId !== null && state !== null
       ? { ...match, recordType: 'mapping', recordId: mappingId, state }
       : { ...match, recordType: 'device', recordId: deviceId, deviceType };

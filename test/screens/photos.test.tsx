@@ -61,6 +61,23 @@ it('keeps the issue form when its photo cannot be written', async () => {
   expect(screen.getByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
 });
 
+it('keeps a photo whose pick finishes after a later one', async () => {
+  let finishFirstPick;
+  context.photoPicker.pickPhoto.mockReturnValueOnce(
+    new Promise((resolve) => {
+      finishFirstPick = resolve;
+    }),
+  );
+  await startNewIssue('Bent latch');
+  await takePhoto();
+  await takePhoto();
+  await screen.findByRole('button', { name: 'Photo 1 of 1' });
+
+  finishFirstPick({ status: 'picked', uri: 'file:///camera/first.heic' });
+
+  expect(await screen.findByRole('button', { name: 'Photo 2 of 2' })).toBeOnTheScreen();
+});
+
 it('asks before discarding a form whose only change is a photo', async () => {
   await startNewIssue('');
   await takePhoto();

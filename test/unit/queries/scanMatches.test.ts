@@ -1,6 +1,6 @@
 import { listScanMatches } from '@/lib/queries/scanMatches';
 import { createDeviceCode, createMappingCode } from '@/lib/rules/labelCodes';
-import { insertDevice, insertHops, insertPlan } from '@/test/factories/records';
+import { insertDevice, insertHops, insertPlan, updateRecord } from '@/test/factories/records';
 import { createTestProject } from '@/test/factories/store';
 
 let context;
@@ -59,6 +59,19 @@ it('resolves a panel port to the mapping whose path includes it', async () => {
   await insertHops(context, mappings[0].id, [{ portId: panel.ports[0].id }]);
 
   expect(await listMatchedIds('A06')).toEqual([mappings[0].id]);
+});
+
+it('names both ends of a mapping whose ports have the same label', async () => {
+  const current = await insertDevice(context, { ports: ['Gi1/0/7'] });
+  const target = await insertDevice(context, { name: 'new-1', role: 'target', ports: ['Gi1/0/7'] });
+  await updateRecord(context, 'mappings', current.mappings[0].id, {
+    state: 'mapped',
+    destPortId: target.ports[0].id,
+  });
+
+  const matches = await listScanMatches(context.database, context.projectId, 'Gi1/0/7');
+
+  expect(matches).toMatchObject([{ label: 'old-1 Gi1/0/7, new-1 Gi1/0/7' }]);
 });
 
 it('resolves an unused port to its device', async () => {
