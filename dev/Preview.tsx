@@ -3,7 +3,7 @@ import type { Services } from '@/lib/services/services';
 import type { ReactElement } from 'react';
 
 import type { DevControls } from './devControls';
-import { PdfOverlay, SampleProjectsBar, SettingsBar, ShareBar } from './PreviewBars';
+import { PdfOverlay, SampleProjectsBar, SettingsBar, ShareBar, WritingBar } from './PreviewBars';
 import { usePreviewStore } from './previewStore';
 
 interface PreviewProps {
@@ -14,12 +14,13 @@ interface PreviewProps {
 /** The unmodified app, with the stand-ins' bars drawn outside it. */
 export function Preview({ services, controls }: PreviewProps): ReactElement {
   const state = usePreviewStore();
+  if (state.isWriting) return <WritingBar />;
   return (
     <div style={{ display: 'flex', flexDirection: 'column', flex: 1, minWidth: 0 }}>
       {state.projectCount === 0 && <SampleProjectsBar controls={controls} />}
       {state.sharedFile && <ShareBar file={state.sharedFile} />}
       {state.isSettingsBarVisible && <SettingsBar />}
-      <App key={state.launchCount} services={services} />
+      <App services={services} />
       {state.previewedFile && <PdfOverlay file={state.previewedFile} />}
     </div>
   );

@@ -1,7 +1,7 @@
 /** What the preview draws outside the app. Plain DOM, so that it is never taken for the app. */
 
 import type { ExportFile } from '@/lib/services/fileStore';
-import { useRef, useTransition, type CSSProperties, type ReactElement } from 'react';
+import { useRef, type CSSProperties, type ReactElement } from 'react';
 
 import type { DevControls } from './devControls';
 import { usePreviewStore } from './previewStore';
@@ -29,18 +29,16 @@ const OVERLAY_STYLE: CSSProperties = {
 };
 
 export function SampleProjectsBar({ controls }: { controls: DevControls }): ReactElement {
-  const [isLoading, startLoading] = useTransition();
   return (
     <aside style={BAR_STYLE}>
       Browser preview
-      <button
-        disabled={isLoading}
-        onClick={() => startLoading(() => controls.loadSampleProjects())}
-      >
-        Load sample projects
-      </button>
+      <button onClick={() => void controls.loadSampleProjects()}>Load sample projects</button>
     </aside>
   );
+}
+
+export function WritingBar(): ReactElement {
+  return <aside style={{ ...BAR_STYLE, flex: 1 }}>Writing to the database…</aside>;
 }
 
 export function ShareBar({ file }: { file: ExportFile }): ReactElement {

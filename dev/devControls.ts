@@ -1,10 +1,10 @@
-import type { StoreContext } from '@/lib/commands/context';
 import type { CameraPermission } from '@/lib/services/scanner';
 import type { Services } from '@/lib/services/services';
 
 import { alterAuditEntry } from './alterAuditEntry';
 import { usePreviewStore } from './previewStore';
 import { generateProject, type GeneratedProjectOptions } from './samples/generateProject';
+import type { SampleStore } from './samples/sampleContext';
 import { createSampleProjects } from './samples/sampleProjects';
 
 /** Available in the browser console as `patchoverDev`. */
@@ -24,11 +24,13 @@ declare global {
 }
 
 export function createDevControls(services: Services): DevControls {
-  async function writeAndRelaunch(
-    write: (context: StoreContext) => Promise<unknown>,
-  ): Promise<void> {
-    await write({ ...services, database: await services.openDatabase() });
-    usePreviewStore.setState(({ launchCount }) => ({ launchCount: launchCount + 1 }));
+  async function writeAndRelaunch(write: (store: SampleStore) => Promise<unknown>): Promise<void> {
+    usePreviewStore.setState({ isWriting: true });
+    try {
+      await write({ ...services, database: await services.openDatabase() });
+    } finally {
+      usePreviewStore.setState({ isWriting: false });
+    }
   }
 
   return {

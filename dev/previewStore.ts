@@ -5,8 +5,8 @@ import { create } from 'zustand';
 interface PreviewState {
   /** Null until the database is open. */
   projectCount: number | null;
-  /** Incremented to remount the app, as a relaunch would. */
-  launchCount: number;
+  /** The app is unmounted while a dev control writes, and then starts as after a relaunch. */
+  isWriting: boolean;
   cameraPermission: CameraPermission;
   areFileWritesFailing: boolean;
   sharedFile: ExportFile | null;
@@ -17,7 +17,7 @@ interface PreviewState {
 /** The state of the simulated device, shared by the stand-ins and the bars around the app. */
 export const usePreviewStore = create<PreviewState>(() => ({
   projectCount: null,
-  launchCount: 0,
+  isWriting: false,
   cameraPermission: 'granted',
   areFileWritesFailing: false,
   sharedFile: null,

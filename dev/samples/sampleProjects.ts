@@ -1,13 +1,11 @@
-import type { StoreContext } from '@/lib/commands/context';
+import { createClinicSwap } from './clinicSwap';
+import { createFloorRefresh } from './floorRefresh';
+import type { SampleStore } from './sampleContext';
+import { createWarehouse } from './warehouse';
 
-import { generateProject } from './generateProject';
-
-export async function createSampleProjects(context: StoreContext): Promise<void> {
-  await generateProject(context, { name: 'Warehouse top of rack', mappingCount: 40 });
-  await generateProject(context, {
-    name: 'Floor 3 access refresh',
-    mappingCount: 96,
-    hasCablePaths: true,
-    isInCutover: true,
-  });
+/** Builds one project in each status through the app's own commands. */
+export async function createSampleProjects(store: SampleStore): Promise<void> {
+  await createWarehouse(store);
+  await createFloorRefresh(store);
+  await createClinicSwap(store);
 }

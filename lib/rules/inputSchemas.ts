@@ -9,7 +9,10 @@ import { formatNumber } from '@/lib/format/numbers';
 import { sanitizeText } from './text';
 
 type RequiredTextSchema = z.ZodType<string, string>;
-type OptionalTextSchema = z.ZodType<string | null, string | null | undefined>;
+type OptionalTextSchema = z.ZodPipe<
+  z.ZodOptional<z.ZodNullable<z.ZodString>>,
+  z.ZodType<string | null>
+>;
 
 function createTextSchema(maxLength: number): z.ZodString {
   return z

@@ -1,5 +1,12 @@
 import { captureScreen } from './captureScreen';
-import { fillField, loadSampleProjects, openProject, pressButton } from '../e2e/support/actions';
+import {
+  fillField,
+  isPhone,
+  loadSampleProjects,
+  openProject,
+  openSection,
+  pressButton,
+} from '../e2e/support/actions';
 import { test } from '../e2e/support/fixtures';
 
 test('new project', async ({ page }) => {
@@ -23,4 +30,18 @@ test('sample projects', async ({ page }) => {
   await pressButton(page, 'Cancel');
   await openProject(page, 'Floor 3 access refresh');
   await captureScreen(page, 'home-cutover');
+  await openSection(page, 'All projects');
+  await openProject(page, 'Clinic closet swap');
+  await captureScreen(page, 'home-signed');
+  await openSection(page, 'Comparison');
+  await captureScreen(page, 'comparison-clean');
+  await openSection(page, 'All projects');
+  await openProject(page, 'Warehouse top of rack');
+  await captureScreen(page, 'home-planning');
+  await openSection(page, 'Comparison');
+  await captureScreen(page, 'comparison');
+  if (isPhone(page)) {
+    await pressButton(page, 'Open menu');
+    await captureScreen(page, 'drawer');
+  }
 });

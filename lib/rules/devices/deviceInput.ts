@@ -8,19 +8,26 @@ import { DEVICE_ROLES, DEVICE_TYPES } from '@/types/entities';
 
 import { createNameSchema, optionalNameSchema } from '../inputSchemas';
 
-type OptionalIntegerSchema = z.ZodType<number | null, string | number | null | undefined>;
+type OptionalIntegerSchema = z.ZodPipe<
+  z.ZodOptional<z.ZodType<unknown, string | number | null>>,
+  z.ZodType<number | null>
+>;
 
 /** Accepts a number or the text of a field. Blank text is missing. */
 export function createIntegerSchema(min: number, max: number): OptionalIntegerSchema {
   return z
     .union([z.string(), z.number()])
     .nullish()
-    .transform((value) => String(value ?? '').trim())
-    .refine(
-      (text) => text === '' || (/^\d+$/.test(text) && Number(text) >= min && Number(text) <= max),
-      `Use a whole number from ${min} to ${formatNumber(max)}.`,
-    )
-    .transform((text) => (text === '' ? null : Number(text)));
+    .pipe(
+      z
+        .transform((value: string | number | null | undefined) => String(value ?? '').trim())
+        .refine(
+          (text) =>
+            text === '' || (/^\d+$/.test(text) && Number(text) >= min && Number(text) <= max),
+          `Use a whole number from ${min} to ${formatNumber(max)}.`,
+        )
+        .transform((text) => (text === '' ? null : Number(text))),
+    );
 }
 
 const uSchema = createIntegerSchema(1, MAX_U_POSITION);
