@@ -11,7 +11,8 @@ import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Screen } from '@/components/ui/Screen';
 import { FixedBody } from '@/components/ui/ScreenBody';
 import { VirtualList } from '@/components/ui/VirtualList';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useOpenLink } from '@/hooks/useAppNavigation';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useProjectCommand } from '@/hooks/useCommand';
 import { usePagedProjectQuery } from '@/hooks/useProjectQuery';
 import { useServices } from '@/hooks/useServices';
@@ -33,7 +34,8 @@ interface StepCablesEditorProps {
 }
 
 export function StepCablesEditor({ step, linkedIds }: StepCablesEditorProps): ReactElement {
-  const navigation = useAppNavigation();
+  const openLink = useOpenLink();
+  const closeScreen = useCloseScreen();
   const { database } = useServices();
   const showError = useShowError();
   const command = useProjectCommand(setStepMappings);
@@ -68,7 +70,7 @@ export function StepCablesEditor({ step, linkedIds }: StepCablesEditorProps): Re
   function saveLinks(): void {
     command.run({ stepId: step.id, mappingIds: [...selectedIds] }, () => {
       disableDiscardGuard();
-      navigation.goBack();
+      closeScreen();
     });
   }
 
@@ -80,7 +82,11 @@ export function StepCablesEditor({ step, linkedIds }: StepCablesEditorProps): Re
           title="No cables to link"
           message="Give each port a destination in the port map first."
           actions={[
-            { label: 'Open port map', icon: 'ethernet', onPress: () => navigation.push('PortMap') },
+            {
+              label: 'Open port map',
+              icon: 'ethernet',
+              onPress: () => openLink({ screen: 'PortMap' }),
+            },
           ]}
         />
       ) : (

@@ -7,7 +7,7 @@ import { useLayout } from '@/components/ui/useLayout';
 import { useOpenLink } from '@/hooks/useAppNavigation';
 import { formatRowNumber } from '@/lib/format/numbers';
 import { joinSummary } from '@/lib/format/recordLabels';
-import { formatStepSummary } from '@/lib/format/stepText';
+import { formatStepCables, formatStepSummary } from '@/lib/format/stepText';
 import type { StepRow } from '@/types/checklist';
 
 import { getStepStatus, StepStateBadge } from './StepStateBadge';
@@ -32,7 +32,9 @@ export function StepListRow({
   const openLink = useOpenLink();
   const { isPhone } = useLayout();
   const { label, icon, tone } = getStepStatus(step);
-  const summary = formatStepSummary(step);
+  // A phone has room for the whole title or for the notes, not for both.
+  const isTitleWrapped = isPhone && !isCompact;
+  const summary = isTitleWrapped ? formatStepCables(step) : formatStepSummary(step);
   const isPending = step.state === 'pending';
   const stateMark =
     isCompact || isPhone ? <Icon name={icon} tone={tone} /> : <StepStateBadge step={step} />;
@@ -43,6 +45,7 @@ export function StepListRow({
 
   return (
     <ListRow
+      isMultiline={isTitleWrapped}
       title={
         isCompact && !isSelected ? <AppText tone="secondaryText">{step.title}</AppText> : step.title
       }

@@ -18,12 +18,22 @@ interface CableFact {
   text: string | null;
 }
 
-/** What identifies the cable in the bundle. On a phone the card's heading names the endpoint. */
-export function CableFacts({ cable }: { cable: LocatedCable }): ReactElement {
+interface CableFactsProps {
+  cable: LocatedCable;
+  /** For a card whose heading names the endpoint. */
+  isEndpointHidden?: boolean;
+}
+
+/** What identifies the cable in the bundle. */
+export function CableFacts({ cable, isEndpointHidden }: CableFactsProps): ReactElement {
   const styles = useStyles();
   const { isPhone } = useLayout();
   const { cableLabel, panelName, vlan, speed } = cable;
   const facts: CableFact[] = [
+    {
+      icon: DEVICE_TYPE_ICONS.endpoint,
+      text: isEndpointHidden ? null : (cable.endpointName ?? cable.description),
+    },
     { icon: 'tag-outline', text: cableLabel && `Cable ${cableLabel}` },
     {
       icon: DEVICE_TYPE_ICONS.patch_panel,
@@ -46,13 +56,9 @@ export function CableFacts({ cable }: { cable: LocatedCable }): ReactElement {
     return <AppText variant="secondary">{joinSummary(facts.map((fact) => fact.text))}</AppText>;
   }
 
-  const endpointFact = {
-    icon: DEVICE_TYPE_ICONS.endpoint,
-    text: cable.endpointName ?? cable.description,
-  };
   return (
     <Row isWrapping>
-      {[endpointFact, ...facts]
+      {facts
         .filter((fact) => fact.text)
         .map(({ icon, text }) => (
           <Row key={icon} style={styles.fact}>

@@ -19,7 +19,7 @@ interface CableGuideProps {
 /** One cable's ends, in large type and on both faceplates. */
 export function CableGuide({ cable, header }: CableGuideProps): ReactElement {
   const { isPhone } = useLayout();
-  const facts = <CableFacts cable={cable} />;
+  const facts = <CableFacts cable={cable} isEndpointHidden={isPhone} />;
   return (
     <ScrollView contentContainerStyle={[styles.content, isPhone && styles.phoneContent]}>
       <Column>

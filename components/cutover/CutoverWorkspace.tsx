@@ -95,10 +95,11 @@ function TiledPanes({ cursor, onCursorChange }: PaneLayoutProps): ReactElement {
   return (
     <>
       <CutoverStatusPanel />
-      <BackOutWarning />
+      {!isWide && <BackOutWarning />}
       <View style={[styles.panes, isWide && styles.widePanes]}>
         <MovePane cursor={cursor} onCursorChange={onCursorChange} />
         <View style={isWide ? styles.sideLists : styles.bottomLists}>
+          {isWide && <BackOutWarning />}
           <QueuePane onCablePress={(mappingId) => onCursorChange({ mappingId, isExact: true })} />
           <View style={isWide ? styles.sideSteps : styles.bottomSteps}>
             <StepsPane />

@@ -1,6 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
@@ -31,12 +32,14 @@ export function QueuePane({
     counts && counts.failed > 0 && `${formatNumber(counts.failed)} failed`,
   ]);
 
+  const queuedCount = counts ? counts.moved + counts.failed + counts.rolled_back : 0;
+  const showAllLink = {
+    label: 'Show all',
+    onPress: () => openLink({ screen: 'VerificationQueue' }),
+  };
+
   return (
-    <Card
-      title={title}
-      link={{ label: 'Show all', onPress: () => openLink({ screen: 'VerificationQueue' }) }}
-      style={styles.card}
-    >
+    <Card title={title} link={showAllLink} style={styles.card}>
       <QueryBoundary query={query}>
         {(cables) =>
           cables.length === 0 ? (
@@ -52,6 +55,13 @@ export function QueuePane({
                   <Divider />
                 </Fragment>
               ))}
+              {queuedCount > cables.length && (
+                <Button
+                  variant="text"
+                  label={`${formatNumber(queuedCount - cables.length)} more`}
+                  onPress={showAllLink.onPress}
+                />
+              )}
             </ScrollView>
           )
         }

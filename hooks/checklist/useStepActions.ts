@@ -34,7 +34,7 @@ const REASON_PROMPTS = {
 export function useStepActions(step: StepRow): Record<StepAction, Omit<Action, 'icon'>> {
   const dialogs = useDialogs();
   const reportResult = useReportResult();
-  const { isGuarded, guardWrite } = useTapGuard();
+  const { isGuarded, guardWrite, startGuard } = useTapGuard();
   const command = useProjectCommand(transitionStep);
 
   function reportOutcome(outcome: string, onUndo?: () => void): void {
@@ -59,7 +59,9 @@ export function useStepActions(step: StepRow): Record<StepAction, Omit<Action, '
       message: step.title,
       onSubmit: (reason) => command.execute({ step, action, reason }),
     });
-    if (enteredReason !== null) reportOutcome(outcome);
+    if (enteredReason === null) return;
+    startGuard();
+    reportOutcome(outcome);
   }
 
   function isUnavailable(action: StepAction): boolean {

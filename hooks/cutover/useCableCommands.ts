@@ -53,7 +53,7 @@ function applyState(cables: Cables, state: MappingState): Cables {
 export function useCableCommands(onChanged?: CablesChangedListener): CableCommands {
   const dialogs = useDialogs();
   const reportResult = useReportResult();
-  const { isGuarded, guardWrite } = useTapGuard();
+  const { isGuarded, guardWrite, startGuard } = useTapGuard();
   const moveCommand = useProjectCommand(markMappingsMoved);
   const verifyCommand = useProjectCommand(verifyMappings);
   const retestCommand = useProjectCommand(retestMappings);
@@ -94,7 +94,9 @@ export function useCableCommands(onChanged?: CablesChangedListener): CableComman
       isDestructive: true,
       onSubmit: (reason) => rollBackCommand.execute({ mappings, reason }),
     });
-    if (enteredReason !== null) reportRollback(mappings);
+    if (enteredReason === null) return null;
+    startGuard();
+    reportRollback(mappings);
     return enteredReason;
   }
 

@@ -11,6 +11,8 @@ interface TapGuard {
   isGuarded: boolean;
   /** Guards while `write` is pending and for 400 ms after `onSuccess`. Shows a failure. */
   guardWrite: (write: Promise<unknown>, onSuccess: () => void) => void;
+  /** Guards for 400 ms: after a write that a dialog made. */
+  startGuard: () => void;
 }
 
 /** Keeps the second tap of a double tap from acting on whatever replaced the first tap's target. */
@@ -25,11 +27,15 @@ export function useTapGuard(): TapGuard {
     return () => clearTimeout(timer);
   }, [phase]);
 
+  function startGuard(): void {
+    setPhase('written');
+  }
+
   function guardWrite(write: Promise<unknown>, onSuccess: () => void): void {
     setPhase('writing');
     write.then(
       () => {
-        setPhase('written');
+        startGuard();
         onSuccess();
       },
       (error: unknown) => {
@@ -40,5 +46,5 @@ export function useTapGuard(): TapGuard {
     );
   }
 
-  return { isGuarded: phase !== 'idle', guardWrite };
+  return { isGuarded: phase !== 'idle', guardWrite, startGuard };
 }

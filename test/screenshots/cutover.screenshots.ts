@@ -3,25 +3,21 @@ import {
   confirmOperator,
   createProject,
   fillField,
+  loadSampleProjects,
   openGeneratedProject,
+  openProject,
   openSection,
   pressButton,
 } from '../e2e/support/actions';
 import {
   chooseHeaderAction,
+  generateSteps,
   markCablesMoved,
   pressDialogButton,
   showPane,
   startCutover,
 } from '../e2e/support/cutover';
 import { test } from '../e2e/support/fixtures';
-
-async function generateSteps(page) {
-  await openSection(page, 'Checklist');
-  await pressButton(page, 'Generate from port map');
-  await page.getByRole('button', { name: /^Add \d+ steps$/ }).click();
-  await confirmOperator(page);
-}
 
 test('checklist', async ({ page }) => {
   await openGeneratedProject(page, { mappingCount: 48, hasCablePaths: true });
@@ -115,4 +111,19 @@ test('cutover of an empty project', async ({ page }) => {
   await createProject(page);
   await openSection(page, 'Cutover');
   await captureScreen(page, 'cutover-empty');
+});
+
+test('cutover of the sample projects', async ({ page }) => {
+  await loadSampleProjects(page);
+  await openProject(page, 'Floor 3 access refresh');
+  await openSection(page, 'Cutover');
+  await captureScreen(page, 'cutover-sample');
+  await openSection(page, 'Checklist');
+  await captureScreen(page, 'checklist-in-cutover');
+  await openSection(page, 'All projects');
+  await openProject(page, 'Clinic closet swap');
+  await openSection(page, 'Cutover');
+  await captureScreen(page, 'cutover-signed-off');
+  await openSection(page, 'Checklist');
+  await captureScreen(page, 'checklist-read-only');
 });

@@ -7,6 +7,7 @@ import { ChoiceField, type ChoiceOption } from '@/components/ui/forms/ChoiceFiel
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { FixedBody } from '@/components/ui/ScreenBody';
 import { useShowToast } from '@/components/ui/toastStore';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useProjectCommand } from '@/hooks/useCommand';
 import { useOpenSection } from '@/hooks/useOpenSection';
 import { useIsReadOnly } from '@/hooks/useProject';
@@ -25,12 +26,10 @@ const GROUPING_OPTIONS: readonly ChoiceOption<StepGrouping>[] = [
   { value: 'mapping', label: 'Cable' },
 ];
 
-export function GenerateStepsScreen({
-  route,
-  navigation,
-}: RouteProps<'GenerateSteps'>): ReactElement {
+export function GenerateStepsScreen({ route }: RouteProps<'GenerateSteps'>): ReactElement {
   const mappingIds = route.params?.mappingIds;
   const isReadOnly = useIsReadOnly();
+  const closeScreen = useCloseScreen();
   const openSection = useOpenSection();
   const showToast = useShowToast();
   const command = useProjectCommand(generateSteps);
@@ -51,7 +50,7 @@ export function GenerateStepsScreen({
     onPress: () =>
       command.run(input, (stepCount) => {
         showToast({ message: `Added ${formatCount(stepCount, 'step')}` });
-        navigation.goBack();
+        closeScreen();
       }),
   };
   return (

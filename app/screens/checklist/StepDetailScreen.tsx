@@ -5,14 +5,16 @@ import { ProjectScreen } from '@/components/navigation/ProjectScreen';
 import { QueryScreen } from '@/components/ui/QueryScreen';
 import { useCanArrangeSteps } from '@/hooks/checklist/useCanArrangeSteps';
 import { useStepDeletion } from '@/hooks/checklist/useStepDeletion';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useProject } from '@/hooks/useProject';
 import { useProjectQuery } from '@/hooks/useProjectQuery';
 import { getStep } from '@/lib/queries/steps';
 import type { RouteProps } from '@/types/navigation';
 
-export function StepDetailScreen({ route, navigation }: RouteProps<'StepDetail'>): ReactElement {
+export function StepDetailScreen({ route }: RouteProps<'StepDetail'>): ReactElement {
   const { stepId } = route.params;
   const project = useProject();
+  const closeScreen = useCloseScreen();
   const canArrangeSteps = useCanArrangeSteps();
   const { createDeleteAction } = useStepDeletion();
   const query = useProjectQuery(['step', stepId], (database, projectId) =>
@@ -26,9 +28,7 @@ export function StepDetailScreen({ route, navigation }: RouteProps<'StepDetail'>
           summary={project.name}
           helpTopicId="checklist"
           actions={
-            canArrangeSteps
-              ? [{ ...createDeleteAction(step, () => navigation.goBack()), display: 'menu' }]
-              : []
+            canArrangeSteps ? [{ ...createDeleteAction(step, closeScreen), display: 'menu' }] : []
           }
         >
           <StepDetail step={step} />

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { confirmOperator, isPhone, openSection, pressButton } from './actions';
+import { confirmOperator, getButton, isPhone, openSection, pressButton } from './actions';
 
 export async function pressDialogButton(page: Page, name) {
   await pressButton(page.getByRole('dialog'), name);
@@ -12,6 +12,20 @@ export async function startCutover(page: Page, { isFirstWrite = true } = {}) {
   await pressButton(page, 'Start cutover');
   await pressDialogButton(page, 'Start cutover');
   if (isFirstWrite) await confirmOperator(page);
+  await expect(getButton(page, 'Mark moved')).toBeVisible();
+}
+
+/** Generates one step per 12 ports as the first write of a launch. */
+export async function generateSteps(page: Page) {
+  await openSection(page, 'Checklist');
+  await pressButton(page, 'Generate from port map');
+  await page.getByRole('button', { name: /^Add \d+ steps$/ }).click();
+  await confirmOperator(page);
+  await expect(getStepRows(page).first()).toBeVisible();
+}
+
+export function getStepRows(page: Page) {
+  return page.getByRole('button', { name: /^Step \d+:/ });
 }
 
 /** A tablet shows all three panes at once. */

@@ -1,0 +1,196 @@
+import {
+  fillField,
+  getButton,
+  getVisibleText,
+  isPhone,
+  openGeneratedProject,
+  openSection,
+  pressButton,
+} from './support/actions';
+import {
+  chooseCableAction,
+  chooseHeaderAction,
+  expectCable,
+  generateSteps,
+  getStepRows,
+  markCablesMoved,
+  pressDialogButton,
+  showPane,
+  startCutover,
+} from './support/cutover';
+import { addDevice } from './support/devices';
+import { expect, test } from './support/fixtures';
+
+/** The sortable list needs a few frames to lift a row, and to reorder under it. */
+const DRAG_PAUSE_MS = 400;
+
+async function dragStep(page, fromIndex, toIndex) {
+  const handles = page.getByTestId('drag-handle');
+  await handles.nth(fromIndex).hover();
+  const target = await handles.nth(toIndex).boundingBox();
+  await page.mouse.down();
+  await page.waitForTimeout(DRAG_PAUSE_MS);
+  await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: 20 });
+  await page.waitForTimeout(DRAG_PAUSE_MS);
+  await page.mouse.up();
+}
+
+test.describe('checklist', () => {
+  test.beforeEach(async ({ page }) => {
+    await openGeneratedProject(page, { mappingCount: 30 });
+    await generateSteps(page);
+  });
+
+  test('generates one step per block of 12 ports', async ({ page }) => {
+    await expect(getStepRows(page)).toContainText([
+      'Move old-1 Gi1/0/1 to 12',
+      'Move old-1 Gi1/0/13 to 24',
+      'Move old-1 Gi1/0/25 to 30',
+    ]);
+  });
+
+  test('stores the order of a dragged step', async ({ page }) => {
+    await dragStep(page, 0, 2);
+
+    await expect(
+      page.getByRole('button', { name: 'Step 3: Move old-1 Gi1/0/1 to 12' }),
+    ).toBeVisible();
+  });
+
+  test('moves a step down from its menu', async ({ page }) => {
+    await pressButton(page, 'Actions for step 1');
+
+    await pressDialogButton(page, 'Move down');
+
+    await expect(
+      page.getByRole('button', { name: 'Step 2: Move old-1 Gi1/0/1 to 12' }),
+    ).toBeVisible();
+  });
+
+  test('links the cables that match a search to a new step', async ({ page }) => {
+    await pressButton(page, 'Add steps');
+    await pressDialogButton(page, 'Write a step');
+    await fillField(page, 'Title', 'Test the phones');
+    await pressButton(page, 'Save');
+    await page.getByRole('button', { name: 'Step 4: Test the phones' }).click();
+    await pressButton(page, 'Choose cables');
+    await page.getByRole('searchbox').fill('110');
+
+    await pressButton(page, 'Select all');
+    await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(7);
+    await pressButton(page, 'Save');
+
+    await expect(getVisibleText(page, /^7 cables$/).first()).toBeVisible();
+  });
+
+  test('marks a whole step as moved', async ({ page }) => {
+    await startCutover(page, { isFirstWrite: false });
+    await showPane(page, 'Steps');
+    await getStepRows(page).first().click();
+
+    await pressButton(page, 'All cables');
+    await pressDialogButton(page, 'Mark moved');
+
+    await pressButton(page, 'Back');
+    await showPane(page, 'Move');
+    await expectCable(page, 'old-1 Gi1/0/13');
+  });
+
+  test('has no drag handles once the cutover has started', async ({ page }) => {
+    await startCutover(page, { isFirstWrite: false });
+
+    await openSection(page, 'Checklist');
+
+    await expect(getVisibleText(page, '0 of 3 done · order locked')).toBeVisible();
+    await expect(page.getByTestId('drag-handle')).toHaveCount(0);
+  });
+});
+
+test.describe('cutover', () => {
+  test.beforeEach(async ({ page }) => {
+    await openGeneratedProject(page, { mappingCount: 6 });
+    await startCutover(page);
+  });
+
+  test('marks only one cable on a double tap', async ({ page }) => {
+    await getButton(page, 'Mark moved').dblclick({ delay: 80 });
+
+    await expect(getButton(page, 'Mark moved')).toBeEnabled();
+    await expectCable(page, 'old-1 Gi1/0/2');
+  });
+
+  test('returns to the cable of a mis-tap on Undo', async ({ page }) => {
+    await markCablesMoved(page, 1);
+    await expectCable(page, 'old-1 Gi1/0/2');
+
+    await pressButton(page, 'Undo');
+
+    await expectCable(page, 'old-1 Gi1/0/1');
+    await expect(page.getByRole('img', { name: '6 to move' })).toBeVisible();
+  });
+
+  test('verifies a failed link that passes on retest', async ({ page }) => {
+    await markCablesMoved(page, 1);
+    await showPane(page, 'Verify');
+    await pressButton(page, 'Fail old-1 Gi1/0/1');
+
+    await pressButton(page, 'Retest old-1 Gi1/0/1');
+    await pressButton(page, 'Pass old-1 Gi1/0/1');
+
+    await expect(page.getByRole('img', { name: '1 verified, 5 to move' })).toBeVisible();
+  });
+
+  test('sends a cable to another port when its target port is faulty', async ({ page }) => {
+    await openSection(page, 'Devices');
+    await addDevice(page, ['Target'], { Name: 'spare-1', 'Port count': '8' });
+    await openSection(page, 'Cutover');
+
+    if (isPhone(page)) await chooseCableAction(page, 'Use another port');
+    else await pressButton(page, 'Other port');
+    await pressDialogButton(page, 'Device: new-1');
+    await page.getByRole('dialog').getByRole('button', { name: 'spare-1' }).click();
+    await pressDialogButton(page, '7, Unmapped');
+    await pressDialogButton(page, 'Mark it faulty');
+
+    await expect(page.getByLabel('Plug into spare-1 7')).toBeVisible();
+  });
+
+  test('lists a rollback with its reason', async ({ page }) => {
+    await markCablesMoved(page, 1);
+    await showPane(page, 'Verify');
+    await page.getByRole('button', { name: 'old-1 Gi1/0/1 → new-1 Gi1/0/1' }).click();
+    await expect(getButton(page, 'Pass')).toBeVisible();
+
+    await chooseCableAction(page, 'Roll back');
+    await fillField(page, 'Reason', 'Door controller stays offline');
+    await pressDialogButton(page, 'Roll back');
+
+    await chooseHeaderAction(page, 'Rollbacks');
+    await expect(getVisibleText(page, 'Door controller stays offline')).toBeVisible();
+  });
+
+  test('backs out in reverse order and asks for the reason once', async ({ page }) => {
+    await markCablesMoved(page, 3);
+    await chooseHeaderAction(page, 'Back out');
+    await expectCable(page, 'new-1 Gi1/0/3');
+
+    await pressButton(page, 'Moved back');
+    await pressDialogButton(page, 'Out of time');
+    await pressDialogButton(page, 'Roll back');
+    await expectCable(page, 'new-1 Gi1/0/2');
+    await pressButton(page, 'Moved back');
+
+    await expectCable(page, 'new-1 Gi1/0/1');
+  });
+
+  test('reopens at the same cable after the app is killed', async ({ page }) => {
+    await pressButton(page, 'Next cable');
+    await expectCable(page, 'old-1 Gi1/0/2');
+    await markCablesMoved(page, 2);
+    await expect(getButton(page, 'Mark moved')).toBeEnabled();
+
+    await page.reload();
+
+    await expectCable(page, 'old-1 Gi1/0/4');
+  });
+});

@@ -1,0 +1,83 @@
+import { screen } from '@testing-library/react-native';
+
+import { markMappingsMoved } from '@/lib/commands/cutover';
+import { createTestCutover } from '@/test/factories/cutover';
+import { insertStep } from '@/test/factories/records';
+import { createTestProject, setProjectStatus } from '@/test/factories/store';
+import { confirmOperator, pressButton, renderProject, TABLET_SIZE } from '@/test/support/renderApp';
+
+const MINUTE_MS = 60_000;
+
+/** Starts at 22:00 and moves four of six cables, one every five minutes. */
+async function createTimedCutover(windowEnd) {
+  const { context, mappings } = await createTestCutover(Array(6).fill('mapped'), { windowEnd });
+  for (const mapping of mappings.slice(0, 4)) {
+    context.clock.advanceBy(5 * MINUTE_MS);
+    await markMappingsMoved(context, { mappings: [mapping] });
+  }
+  return context;
+}
+
+it.each(['Elapsed: 0:20:00 of 1:00', 'Finish at this pace: 22:30 30 min spare'])(
+  'derives "%s" from the stored times at launch',
+  async (label) => {
+    const context = await createTimedCutover('2027-01-16T23:00:00.000Z');
+
+    await renderProject(context, 'Cutover', { size: TABLET_SIZE });
+
+    expect(await screen.findByLabelText(label)).toBeOnTheScreen();
+  },
+);
+
+it('warns when backing out would take longer than the time left', async () => {
+  const context = await createTimedCutover('2027-01-16T22:35:00.000Z');
+
+  await renderProject(context, 'Cutover');
+
+  expect(
+    await screen.findByText('Backing out takes about 20 min. The window ends in 15 min.'),
+  ).toBeOnTheScreen();
+});
+
+it('keeps the display awake until the screen closes', async () => {
+  const { context } = await createTestCutover(['mapped']);
+  await renderProject(context, 'Cutover');
+
+  await screen.unmount();
+
+  expect(context.system.setKeepAwake.mock.calls).toEqual([[true], [false]]);
+});
+
+it('confirms a move with haptic feedback', async () => {
+  const { context } = await createTestCutover(['mapped']);
+  await renderProject(context, 'Cutover');
+
+  await pressButton('Mark moved');
+  await confirmOperator();
+
+  await screen.findByText('All cables are moved');
+  expect(context.haptics.playFeedback).toHaveBeenCalledWith('success');
+});
+
+it('stops the clock at the sign-off', async () => {
+  const { context } = await createTestCutover(['verified']);
+  await setProjectStatus(context, 'signed_off');
+  context.clock.advanceBy(90 * MINUTE_MS);
+
+  await renderProject(context, 'Cutover');
+
+  expect(await screen.findByLabelText('Elapsed: 0:00')).toBeOnTheScreen();
+});
+
+it('reorders the sortable checklist through a step’s menu', async () => {
+  const context = await createTestProject();
+  await insertStep(context, { title: 'Back up' });
+  await insertStep(context, { title: 'Announce' });
+  await renderProject(context, 'Checklist');
+
+  await pressButton('Actions for step 2');
+  await pressButton('Move up');
+  await confirmOperator();
+
+  expect(await screen.findByRole('button', { name: /^Step 1: Announce/ })).toBeOnTheScreen();
+});
