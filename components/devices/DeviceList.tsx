@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
-import { createStyleHook } from '@/components/ui/styling';
+import { GroupHeading } from '@/components/history/GroupHeading';
 import { VirtualList } from '@/components/ui/VirtualList';
-import { SPACING } from '@/constants/dimensions';
 import type { DeviceSelection } from '@/hooks/devices/useDeviceSelection';
 import { insertGroupTitles } from '@/lib/rules/devices/deviceGroups';
 import type { Device } from '@/types/entities';
@@ -17,7 +15,6 @@ interface DeviceListProps {
 }
 
 export function DeviceList({ devices, selection, onEndReached }: DeviceListProps): ReactElement {
-  const styles = useStyles();
   return (
     <VirtualList
       data={insertGroupTitles(devices)}
@@ -26,9 +23,7 @@ export function DeviceList({ devices, selection, onEndReached }: DeviceListProps
       onEndReached={onEndReached}
       renderItem={({ item }) =>
         typeof item === 'string' ? (
-          <AppText variant="label" role="heading" aria-level={2} style={styles.groupTitle}>
-            {item}
-          </AppText>
+          <GroupHeading title={item} />
         ) : (
           <DeviceRow device={item} selection={selection} />
         )
@@ -36,11 +31,3 @@ export function DeviceList({ devices, selection, onEndReached }: DeviceListProps
     />
   );
 }
-
-const useStyles = createStyleHook((palette) => ({
-  groupTitle: {
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-    backgroundColor: palette.page,
-  },
-}));

@@ -7,12 +7,13 @@ import type { DevicePorts } from '@/hooks/devices/useDevicePorts';
 import { useOpenPort } from '@/hooks/devices/useOpenPort';
 import { useIsReadOnly } from '@/hooks/useProject';
 import type { Selection } from '@/hooks/useSelection';
+import { extendPortSelection } from '@/lib/rules/devices/portSelection';
 import type { PortStatus } from '@/types/portStatus';
 
 import { PortGrid } from './PortGrid';
 import { PortStateSummary } from './PortStateSummary';
 
-/** A device's faceplates and port grid. A tap opens a port; a long press starts a selection. */
+/** A device's faceplates and port grid. A tap opens a port; a long press starts or extends a selection. */
 export function DevicePortsView({
   device,
   ports,
@@ -24,6 +25,11 @@ export function DevicePortsView({
 
   function togglePort(port: PortStatus): void {
     selection.toggleId(port.id);
+  }
+
+  function selectUpToPort(port: PortStatus): void {
+    const portIds = ports.map(({ id }) => id);
+    selection.selectIds(extendPortSelection(portIds, selection.selectedIds, port.id));
   }
 
   if (ports.length === 0) {
@@ -43,7 +49,7 @@ export function DevicePortsView({
         faceplateDevice={device.type === 'endpoint' ? undefined : device}
         selectedPortIds={selection.selectedIds}
         onPortPress={selection.isSelecting ? togglePort : openPort}
-        onPortLongPress={isReadOnly ? undefined : togglePort}
+        onPortLongPress={isReadOnly ? undefined : selectUpToPort}
       />
     </FixedBody>
   );

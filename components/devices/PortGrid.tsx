@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -41,8 +41,9 @@ export function PortGrid({
   const [width, measureWidth] = useMeasuredWidth();
   const columnCount = (width ?? 0) >= WIDE_GRID_MIN_WIDTH ? WIDE_COLUMN_COUNT : NARROW_COLUMN_COUNT;
   const rows = listPortGridRows(ports, columnCount);
+  const [initialPortIds] = useState(selectedPortIds);
   const selectedRowIndex = rows.findIndex(
-    (row) => row.kind === 'ports' && row.ports.some((port) => selectedPortIds?.has(port.id)),
+    (row) => row.kind === 'ports' && row.ports.some((port) => initialPortIds?.has(port.id)),
   );
 
   function renderRow(row: PortGridRow<PortStatus>, rowIndex: number): ReactElement {

@@ -48,6 +48,11 @@ export function PortSelectionBar({
         <AppText variant="bodyStrong" aria-live="polite">
           {isEmpty ? 'Tap ports' : `${formatNumber(selectedPorts.length)} selected`}
         </AppText>
+        {!isEmpty && (
+          <AppText variant="caption" tone="secondaryText">
+            Hold for a range
+          </AppText>
+        )}
       </Column>
       <Button
         variant="text"

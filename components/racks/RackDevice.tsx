@@ -86,6 +86,7 @@ export function RackDevice({
               tone={device.role === 'target' ? 'accent' : 'secondaryText'}
               numberOfLines={1}
               maxFontSizeMultiplier={MAX_TEXT_SCALE}
+              style={styles.caption}
             >
               {caption}
             </AppText>
@@ -122,5 +123,6 @@ const useStyles = createStyleHook((palette) => ({
   textColumn: { flex: 1 },
   textLine: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.xs },
   name: { flexShrink: 1, fontWeight: '700' },
+  caption: { flexShrink: 0 },
   ports: { width: '68%' },
 }));

@@ -6,6 +6,7 @@ import {
   createDeviceFormSchema,
   DEFAULT_PORT_COUNTS,
   previewPorts,
+  selectPortLayoutValues,
   type DeviceFormValues,
   type PortLayoutValues,
   type PortPreview,
@@ -38,38 +39,8 @@ export function useDeviceForm(
     resolver: zodResolver(createDeviceFormSchema(existingPorts)),
     defaultValues,
   });
-  const [
-    type,
-    portSource,
-    model,
-    memberCount,
-    uplinkModule,
-    portCount,
-    portPattern,
-    uplinkPattern,
-  ] = useWatch({
-    control: form.control,
-    name: [
-      'type',
-      'portSource',
-      'model',
-      'memberCount',
-      'uplinkModule',
-      'portCount',
-      'portPattern',
-      'uplinkPattern',
-    ],
-  });
-  const layout = {
-    type,
-    portSource,
-    model,
-    memberCount,
-    uplinkModule,
-    portCount,
-    portPattern,
-    uplinkPattern,
-  };
+  const layout = useWatch({ control: form.control, compute: selectPortLayoutValues });
+  const { type, model, portSource, memberCount, portCount } = layout;
   const isNew = defaultValues.portSource !== 'existing';
   const knownModel = findDeviceModel(type, model);
 

@@ -29,7 +29,7 @@ function getAuditValues(columns: DevicePlan['columns']): DevicePlan['columns'] {
   const text = positions
     .map(([number, uPosition]) => `member ${number} at U${uPosition}`)
     .join(', ');
-  return { ...columns, memberUPositions: text || null };
+  return { ...columns, memberUPositions: positions.length > 1 ? text : null };
 }
 
 async function requireUniqueName({ transaction }: CommandScope, device: Device): Promise<void> {

@@ -40,8 +40,10 @@ test('one device', async ({ page }) => {
 test('200 devices', async ({ page }) => {
   await openGeneratedProject(page, { mappingCount: 4800 });
   await openSection(page, 'Racks');
+  await page.getByRole('button', { name: 'old-1, ' }).waitFor();
   await captureScreen(page, 'racks-200');
   await openSection(page, 'Devices');
+  await page.getByRole('button', { name: 'old-1, 48 ports' }).waitFor();
   await captureScreen(page, 'devices-200');
   await page.getByRole('searchbox').fill('firewall');
   await captureScreen(page, 'devices-no-results');

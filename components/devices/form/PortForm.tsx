@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, type Control } from 'react-hook-form';
 
 import { Card } from '@/components/ui/Card';
 import { CheckRow } from '@/components/ui/forms/CheckRow';
@@ -8,7 +8,7 @@ import { FormScreen } from '@/components/ui/forms/FormScreen';
 import { FormTextField } from '@/components/ui/forms/TextField';
 import { useShowToast } from '@/components/ui/toastStore';
 import { useProjectCommand } from '@/hooks/useCommand';
-import { useReadOnlyReason } from '@/hooks/useProject';
+import { useIsReadOnly, useReadOnlyReason } from '@/hooks/useProject';
 import { updatePorts } from '@/lib/commands/ports';
 import { formatCount } from '@/lib/format/numbers';
 import type { DeviceWithPorts } from '@/lib/queries/devices';
@@ -18,12 +18,34 @@ import {
   hasMixedValues,
   portFormSchema,
   type PortFormOutput,
+  type PortFormValues,
   type PortTextField,
 } from '@/lib/rules/devices/portInput';
 
 import { FieldRow } from './FieldRow';
 
 const MIXED_FLAG_DESCRIPTION = 'Differs between these ports. Leave it to keep each as it is.';
+
+interface FlagRowProps {
+  control: Control<PortFormValues, unknown, PortFormOutput>;
+  name: 'isUplink' | 'isFaulty';
+  label: string;
+  description: string;
+}
+
+function FlagRow({ control, name, label, description }: FlagRowProps): ReactElement {
+  const { value, onChange } = useController({ control, name }).field;
+  const isReadOnly = useIsReadOnly();
+  return (
+    <CheckRow
+      label={label}
+      description={value === null ? MIXED_FLAG_DESCRIPTION : description}
+      isChecked={value === true}
+      isDisabled={isReadOnly}
+      onPress={() => onChange(!value)}
+    />
+  );
+}
 
 /** Edits one port, or sets the same values on several. */
 export function PortForm({ device, ports }: DeviceWithPorts): ReactElement {
@@ -35,8 +57,6 @@ export function PortForm({ device, ports }: DeviceWithPorts): ReactElement {
     defaultValues: getPortFormValues(ports),
   });
   const { control } = form;
-  const uplink = useController({ control, name: 'isUplink' }).field;
-  const faulty = useController({ control, name: 'isFaulty' }).field;
   const isReadOnly = readOnlyReason !== null;
   const singlePort = ports.length === 1 ? ports[0] : undefined;
   const subject = singlePort ? `port ${singlePort.label}` : formatCount(ports.length, 'port');
@@ -100,28 +120,18 @@ export function PortForm({ device, ports }: DeviceWithPorts): ReactElement {
       </Card>
       {device.type === 'switch' && (
         <Card>
-          <CheckRow
+          <FlagRow
+            control={control}
+            name="isUplink"
             label="Uplink"
-            description={
-              uplink.value === null
-                ? MIXED_FLAG_DESCRIPTION
-                : 'Auto-map pairs uplinks with uplinks.'
-            }
-            isChecked={uplink.value === true}
-            isDisabled={isReadOnly}
-            onPress={() => uplink.onChange(!uplink.value)}
+            description="Auto-map pairs uplinks with uplinks."
           />
           {(device.role === 'target' || ports.some((port) => port.isFaulty)) && (
-            <CheckRow
+            <FlagRow
+              control={control}
+              name="isFaulty"
               label="Faulty"
-              description={
-                faulty.value === null
-                  ? MIXED_FLAG_DESCRIPTION
-                  : 'A faulty port is not free capacity, and auto-map skips it.'
-              }
-              isChecked={faulty.value === true}
-              isDisabled={isReadOnly}
-              onPress={() => faulty.onChange(!faulty.value)}
+              description="Not counted as free, and skipped by Auto-map."
             />
           )}
         </Card>

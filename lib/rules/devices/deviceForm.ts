@@ -94,6 +94,22 @@ export function getStoredDeviceValues(device: Device, ports: readonly Port[]): D
   };
 }
 
+/** Returns the values that decide the ports, so that typing in another field does not replan them. */
+export function selectPortLayoutValues(values: DeviceFormValues): PortLayoutValues {
+  const { type, model, portSource, memberCount, uplinkModule } = values;
+  const { portCount, portPattern, uplinkPattern } = values;
+  return {
+    type,
+    model,
+    portSource,
+    memberCount,
+    uplinkModule,
+    portCount,
+    portPattern,
+    uplinkPattern,
+  };
+}
+
 /** Omits the fields that `portSource` hides, so that an error in one cannot block saving. */
 function getPortLayoutInput(values: PortLayoutValues): z.input<typeof portLayoutSchema> {
   const isPattern = values.portSource === 'pattern';
