@@ -16,6 +16,8 @@ export interface PrintPage {
   html: string;
   /** The titles of the sections that start on this page. */
   sectionTitles: string[];
+  /** False when the page opens with a section heading. */
+  isContinuation: boolean;
 }
 
 /** Wraps `innerHtml` in an element that takes `height` px. */
@@ -56,6 +58,7 @@ function createPage(blocks: readonly Block[]): PrintPage {
   return {
     html: blocks.map(renderBlock).join(''),
     sectionTitles: blocks.flatMap((block) => block.sectionTitle ?? []),
+    isContinuation: blocks[0]?.sectionTitle === undefined,
   };
 }
 

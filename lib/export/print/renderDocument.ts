@@ -69,6 +69,20 @@ function wrapMarginText(text: string | undefined): StyledText[] {
   return wrapContent([styleText('secondary', text)], MARGIN_TEXT_WIDTH);
 }
 
+function renderMarginText(text: string | undefined): string {
+  return renderLines(wrapMarginText(text));
+}
+
+/** Returns, for each page, "Port map, continued" if it opens in the middle of that section. */
+function listContinuationLabels(pages: readonly PrintPage[]): (string | undefined)[] {
+  let sectionTitle: string | undefined;
+  return pages.map(({ isContinuation, sectionTitles }) => {
+    const label = isContinuation && sectionTitle ? `${sectionTitle}, continued` : undefined;
+    sectionTitle = sectionTitles.at(-1) ?? sectionTitle;
+    return label;
+  });
+}
+
 /** Paginates in code and writes the page numbers as text: WebKit prints no CSS page counters. */
 export async function renderDocument(
   document: PrintDocument,
@@ -84,14 +98,15 @@ export async function renderDocument(
   }
   const pages = paginateFrontMatter(document, bodyPages, mainHeight).concat(bodyPages);
 
-  const headerHtml = renderLines(wrapMarginText(document.headerText));
-  const projectNameHtml = renderLines(wrapMarginText(projectName));
+  const headerHtml = renderMarginText(document.headerText);
+  const projectNameHtml = renderMarginText(projectName);
+  const continuationLabels = listContinuationLabels(pages);
   const pageElements = pages.map((page, index) => {
     const pageLabel = `Patchover ${appVersion} · Page ${index + 1} of ${pages.length}`;
     return `<section class="page">
-<header style="height:${HEADER_HEIGHT}px">${headerHtml}</header>
+<header style="height:${HEADER_HEIGHT}px">${headerHtml}${renderMarginText(continuationLabels[index])}</header>
 <main style="height:${mainHeight}px">${page.html}</main>
-<footer style="height:${footerHeight}px">${projectNameHtml}${renderLines(wrapMarginText(pageLabel))}</footer>
+<footer style="height:${footerHeight}px">${projectNameHtml}${renderMarginText(pageLabel)}</footer>
 </section>`;
   });
 

@@ -21,7 +21,7 @@ import {
 } from '../print/textLines';
 
 const TITLE_PADDING = 32;
-const TITLE_PANEL_MIN_HEIGHT = 330;
+const TITLE_PANEL_MIN_HEIGHT = 360;
 const MAX_TITLE_HEIGHT = 220;
 const TITLE_STYLES = [
   { nameStyle: 'title', siteStyle: 'subtitle' },

@@ -114,6 +114,15 @@ it('lists a section in the contents with the page on which it starts', async () 
   expect(pages[1]).toContain(`Issues ${pageNumber} `);
 });
 
+it('names the section on a page that continues it', async () => {
+  const context = await createTestProject();
+  await insertPlan(context, Array(100).fill('mapped'));
+
+  const { pages } = await printReport(context, ['portMap']);
+
+  expect(pages[3]).toContain('Port map, continued');
+});
+
 it('prints markup in users’ text as text', async () => {
   const markup = '</title><script>"&';
   const context = await createTestProject({ name: markup, site: markup, operatorName: markup });
