@@ -16,6 +16,7 @@ import type { AppRoutes } from '@/types/navigation';
 import { createInitialState, getLocation } from './location';
 import { ProjectDrawer } from './ProjectDrawer';
 import { renderScreenLayout, useScreenOptions } from './stackOptions';
+import { HelpScreen } from '../screens/general/HelpScreen';
 import { PreferencesScreen } from '../screens/general/PreferencesScreen';
 import { ProjectEditorScreen } from '../screens/projects/ProjectEditorScreen';
 import { ProjectsScreen } from '../screens/projects/ProjectsScreen';
@@ -66,6 +67,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="ProjectEditor" component={ProjectEditorScreen} />
         <Stack.Screen name="Project" component={ProjectDrawer} />
         <Stack.Screen name="Preferences" component={PreferencesScreen} />
+        <Stack.Screen name="Help" component={HelpScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -9,6 +9,7 @@ import { Row } from '@/components/ui/Flex';
 import { InversePanel } from '@/components/ui/InversePanel';
 import { SegmentBar, type Segment } from '@/components/ui/SegmentBar';
 import { Touchable } from '@/components/ui/Touchable';
+import { useLayout } from '@/components/ui/useLayout';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/dimensions';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { formatCount, formatNumber } from '@/lib/format/numbers';
@@ -26,6 +27,7 @@ interface SwitchLine {
 
 function SwitchLink({ device, summary }: SwitchLine): ReactElement {
   const navigation = useAppNavigation();
+  const { isPhone } = useLayout();
   return (
     <View>
       <Divider />
@@ -37,7 +39,7 @@ function SwitchLink({ device, summary }: SwitchLine): ReactElement {
         <AppText variant="secondaryStrong" isMonospace numberOfLines={1}>
           {device.name}
         </AppText>
-        <AppText variant="secondary">{joinSummary([device.model, summary])}</AppText>
+        <AppText variant="secondary">{joinSummary([!isPhone && device.model, summary])}</AppText>
       </Touchable>
     </View>
   );

@@ -11,6 +11,9 @@ import { IconButton } from './IconButton';
 import { createStyleHook } from './styling';
 import { useLayout } from './useLayout';
 
+/** A longer title is set smaller, to fit between a phone's header buttons. */
+const MAX_PHONE_TITLE_LENGTH = 16;
+
 export interface HeaderAction extends Action {
   /**
    * On a tablet: an icon button (the default), a labelled button, or a row of the More menu.
@@ -54,7 +57,11 @@ export function ScreenHeader({
     <Row gap="md" style={[styles.header, isPhone && styles.phoneHeader]}>
       {leading}
       <Column isFlexible>
-        <AppText variant="title" role="heading" numberOfLines={1}>
+        <AppText
+          variant={isPhone && title.length > MAX_PHONE_TITLE_LENGTH ? 'heading' : 'title'}
+          role="heading"
+          numberOfLines={1}
+        >
           {title}
         </AppText>
         {Boolean(summary) && (

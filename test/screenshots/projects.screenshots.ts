@@ -18,6 +18,19 @@ test('new project', async ({ page }) => {
   await fillField(page, 'Operator', 'Night shift');
   await pressButton(page, 'Save');
   await captureScreen(page, 'home-empty');
+  await openSection(page, 'Comparison');
+  await captureScreen(page, 'comparison-empty');
+  await pressButton(page, 'Help for this screen');
+  await captureScreen(page, 'help-topic');
+});
+
+test('preferences and help', async ({ page }) => {
+  for (const label of ['Preferences', 'Help']) {
+    if (isPhone(page)) await pressButton(page, 'More actions');
+    await pressButton(page, label);
+    await captureScreen(page, label.toLowerCase());
+    await pressButton(page, 'Back');
+  }
 });
 
 test('sample projects', async ({ page }) => {

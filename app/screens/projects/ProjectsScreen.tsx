@@ -7,6 +7,7 @@ import { AppLogo } from '@/components/ui/AppLogo';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Screen } from '@/components/ui/Screen';
+import { useOpenProjectFile } from '@/hooks/projectFile/useOpenProjectFile';
 import { useAppActions } from '@/hooks/useAppActions';
 import { useServices } from '@/hooks/useServices';
 import { listProjects } from '@/lib/queries/projects';
@@ -16,6 +17,7 @@ import type { Action } from '@/types/ui';
 export function ProjectsScreen({ navigation }: RouteProps<'Projects'>): ReactElement {
   const { database } = useServices();
   const { helpAction, preferencesAction } = useAppActions();
+  const openFileAction = useOpenProjectFile();
   const query = useQuery({
     queryKey: ['projects'],
     queryFn: () => listProjects(database),
@@ -41,7 +43,11 @@ export function ProjectsScreen({ navigation }: RouteProps<'Projects'>): ReactEle
           : 'Patchover'
       }
       leading={<AppLogo />}
-      actions={[helpAction, preferencesAction]}
+      actions={[
+        ...(hasProjects ? [{ ...openFileAction, display: 'pinned' as const }] : []),
+        helpAction,
+        preferencesAction,
+      ]}
       primaryAction={hasProjects ? createAction : null}
     >
       <QueryBoundary query={query}>
@@ -50,10 +56,10 @@ export function ProjectsScreen({ navigation }: RouteProps<'Projects'>): ReactEle
             <ProjectList activeItems={activeItems} archivedItems={archivedItems} />
           ) : (
             <EmptyState
-              icon="ethernet-cable"
+              icon="lan"
               title="No projects yet"
               message="Create a project to plan a switch replacement, move every cable and hand over a signed report."
-              actions={[createAction]}
+              actions={[createAction, openFileAction]}
             />
           )
         }

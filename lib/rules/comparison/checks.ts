@@ -33,14 +33,14 @@ function createSettingCheck(label: string, counts: Comparison['vlanCounts']): Co
 }
 
 export function listComparisonChecks(comparison: Comparison): ComparisonCheck[] {
-  const { unmappedCount, unmappedInUseCount, excludedCount } = comparison.current.totals;
+  const { unmappedCount, unmappedInUseCount } = comparison.current.totals;
   const { freeCount, usedCount } = comparison.target.totals;
   const brokenPathCount = countFindings(comparison, 'broken_path');
   const sharedPortCount = countFindings(comparison, 'shared_panel_port');
   return [
     {
       label: 'Unmapped ports',
-      detail: `${formatNumber(unmappedInUseCount)} in use · ${formatNumber(excludedCount)} more not moving`,
+      detail: `${formatNumber(unmappedInUseCount)} in use · ${formatNumber(unmappedCount - unmappedInUseCount)} spare`,
       ...describeProblemCount(unmappedCount, unmappedInUseCount > 0 ? 'error' : 'note'),
     },
     {
@@ -58,7 +58,7 @@ export function listComparisonChecks(comparison: Comparison): ComparisonCheck[] 
     createSettingCheck('Speed mismatches', comparison.speedCounts),
     {
       label: 'Path problems',
-      detail: `${formatNumber(brokenPathCount)} broken · ${formatCount(sharedPortCount, 'shared panel port')}`,
+      detail: `${formatNumber(brokenPathCount)} broken · ${formatNumber(sharedPortCount)} shared`,
       ...describeProblemCount(brokenPathCount + sharedPortCount, 'warning'),
     },
   ];

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Flex';
+import { ScrollBody } from '@/components/ui/ScreenBody';
+import { SPACING } from '@/constants/dimensions';
+import type { HelpTopic } from '@/types/help';
+
+export function HelpArticle({ topic }: { topic: HelpTopic }): ReactElement {
+  return (
+    <ScrollBody isNarrow>
+      <Card title={topic.summary}>
+        {topic.entries.map(({ heading, text }) => (
+          <Column key={heading} gap="xs" style={styles.entry}>
+            <AppText variant="heading" role="heading" aria-level={3}>
+              {heading}
+            </AppText>
+            <AppText tone="secondaryText" style={styles.text}>
+              {text}
+            </AppText>
+          </Column>
+        ))}
+      </Card>
+    </ScrollBody>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { padding: SPACING.lg },
+  text: { lineHeight: 22 },
+});
