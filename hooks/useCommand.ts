@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import type { ProjectContext } from '@/lib/commands/context';
 
+import { refreshQueries } from './refreshQueries';
 import { useOperatorPrompt } from './useOperatorPrompt';
 import { useProject } from './useProject';
 import { useServices, type AppServices } from './useServices';
@@ -24,7 +25,7 @@ export function useCommand<Input = void, Result = void>(
   const showError = useShowError();
   const { mutateAsync, isPending } = useMutation({
     mutationFn: (input: Input) => command(services, input),
-    onSettled: () => void queryClient.invalidateQueries(),
+    onSettled: () => void refreshQueries(queryClient),
   });
   return {
     run: (input, onSuccess) => void mutateAsync(input).then(onSuccess, showError),
