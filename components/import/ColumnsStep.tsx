@@ -13,6 +13,7 @@ import type { ChoiceEditorProps, CsvRow, ImportChoices } from '@/types/portImpor
 import type { SwitchOutput } from '@/types/switchOutput';
 
 import { ColumnMappingCard } from './ColumnMappingCard';
+import { ColumnMeaningsCard } from './ColumnMeaningsCard';
 import { CsvOptionsCard } from './CsvOptionsCard';
 import { OutputContentsPanel } from './OutputContentsPanel';
 import { StepScreen } from './StepScreen';
@@ -27,26 +28,27 @@ interface StepBodyProps {
 function CsvBody(props: StepBodyProps & { rows: readonly CsvRow[] }): ReactElement {
   const { rows, choices, errors, onChange } = props;
   const { isWide } = useLayout();
+  const table = splitTable(rows, choices.headerRowIndex);
+  const meaningsCard = <ColumnMeaningsCard table={table} choices={choices} onChange={onChange} />;
   return (
     <ScrollBody isNarrow={!isWide}>
       <Grid columnCount={isWide ? 2 : 1}>
         <Column gap="md">
           <CsvOptionsCard {...props} />
+          {isWide && meaningsCard}
+        </Column>
+        <Column gap="md">
           {errors?.columnMapping ? (
             <Notice tone="danger" message={errors.columnMapping} />
           ) : (
-            <Notice
-              tone="info"
-              message="The fields are guessed. Tap a column to change what it holds."
-            />
+            <Notice tone="info" message="These are guesses. Tap a column to change it." />
           )}
-        </Column>
-        <Column>
           <ColumnMappingCard
-            table={splitTable(rows, choices.headerRowIndex)}
+            table={table}
             columnMapping={choices.columnMapping}
             onChange={(columnMapping) => onChange({ columnMapping })}
           />
+          {!isWide && meaningsCard}
         </Column>
       </Grid>
     </ScrollBody>

@@ -53,8 +53,9 @@ export function RowsStep({ request, onChange, onImported }: RowsStepProps): Reac
         <LoadingState />
       );
     }
-    if (report.rows.length === 0)
+    if (report.rows.length === 0) {
       return <NothingToImport message="This output lists no physical port." />;
+    }
     if (isLarge && command.isPending) {
       return (
         <ImportProgress

@@ -8,6 +8,7 @@ import type { ImportReport, ImportRequest } from '@/types/portImport';
 import type { TextSource } from '@/types/textSource';
 
 import type { CommandScope, ProjectContext } from './context';
+import { deleteStepLinks } from './mappings/stepLinks';
 import { runProjectCommand } from './runProjectCommand';
 
 async function writeDevices(
@@ -38,10 +39,8 @@ async function writePorts(
   await insertRows(transaction, 'ports', [...ports.insertedRows]);
 }
 
-async function writeMappings(
-  { transaction, project }: CommandScope,
-  { mappings }: PlanDraft,
-): Promise<void> {
+async function writeMappings(scope: CommandScope, { mappings }: PlanDraft): Promise<void> {
+  const { transaction, project } = scope;
   const updates = Array.from(
     mappings.updatedRows,
     ({ id, destPortId, state, isExcluded, excludedAt }) => ({
@@ -61,6 +60,8 @@ async function writeMappings(
   await updateRows(transaction, 'mappings', project.id, releasedDestinations);
   await updateRows(transaction, 'mappings', project.id, updates);
   await insertRows(transaction, 'mappings', [...mappings.insertedRows]);
+  const excludedIds = updates.filter((update) => update.isExcluded).map((update) => update.id);
+  await deleteStepLinks(scope, excludedIds);
 }
 
 async function writeHops(

@@ -3,6 +3,7 @@
 import { DEVICE_TYPE_ICONS } from '@/constants/appearance';
 import { FIELD_LABELS, NOT_MOVING } from '@/constants/csvFields';
 import { LINK_STATE_LABELS } from '@/constants/labels';
+import { LOGICAL_INTERFACE_REJECTION } from '@/lib/import/rowRejections';
 import { formatSpeed } from '@/lib/rules/speeds';
 import { describeVlan, formatVlan } from '@/lib/rules/vlans';
 import type { DeviceRole, DeviceType } from '@/types/entities';
@@ -30,7 +31,7 @@ export function countImportedRows({ rowCounts }: ImportReport): number {
 }
 
 function formatMacCount(macAddresses: string): string {
-  return formatCount(macAddresses.split(' ').length, 'MAC address', 'MAC addresses');
+  return formatCount(macAddresses.split(' ').length, 'MAC');
 }
 
 export function formatImportValue(field: keyof PortValues, value: string): string {
@@ -58,8 +59,9 @@ function describeValues(values: PortValues): string {
 }
 
 function describeChange({ field, before, after }: ValueChange): string {
-  if (field === 'macAddresses')
+  if (field === 'macAddresses') {
     return `${before ? 'Now shows' : 'Shows'} ${after.includes(' ') ? formatMacCount(after) : after}`;
+  }
   const previousText = before === undefined ? '' : `${formatImportValue(field, before)} → `;
   return `${FIELD_LABELS[field]} ${previousText}${formatImportValue(field, after)}`;
 }
@@ -113,6 +115,7 @@ export function listImportEffects(report: ImportReport): ImportEffect[] {
   if (countImportedRows(report) === 0) {
     return [{ icon: 'equal', title: 'No changes', detail: 'No row adds anything to the project.' }];
   }
+  const logicalRows = report.rows.filter((row) => row.rejection === LOGICAL_INTERFACE_REJECTION);
   return [
     describeDevices(DEVICE_TYPE_ICONS.switch, 'current', [
       'new current switch',
@@ -129,5 +132,9 @@ export function listImportEffects(report: ImportReport): ImportEffect[] {
     describeCount('arrow-right', report.mappedCount, ['port mapped', 'ports mapped']),
     describeCount('cancel', report.excludedCount, ['port not moving', 'ports not moving']),
     describeCount('cable-data', report.cablePathCount, ['cable path']),
+    describeCount('minus', logicalRows.length, [
+      'logical interface skipped',
+      'logical interfaces skipped',
+    ]),
   ].flat();
 }

@@ -42,6 +42,7 @@ test('baseline, then a port list with errors', async ({ page }) => {
   await pressButton(page, 'Check rows');
   await captureScreen(page, 'import-rows');
   await pressButton(page, /^Import \d+ rows/);
+  await page.getByRole('heading', { name: /^Imported / }).waitFor();
   await captureScreen(page, 'import-summary-rejected');
 });
 

@@ -51,8 +51,9 @@ export function getTagMeaning(
 ): TagMeaning {
   const { tag: tagIndex = -1, device: deviceIndex = -1 } = choices.columnMapping;
   if (choices.tagMeaning) return choices.tagMeaning;
-  if (tagIndex < 0 || /cable|drop|jack|outlet/i.test(table.headers[tagIndex] ?? ''))
+  if (tagIndex < 0 || /cable|drop|jack|outlet/i.test(table.headers[tagIndex] ?? '')) {
     return 'cableLabel';
+  }
 
   const tagByDevice = new Map<string, string>();
   for (const { cells } of table.dataRows) {

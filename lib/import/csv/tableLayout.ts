@@ -48,8 +48,9 @@ function readHeaders(rows: readonly CsvRow[], headerRowIndex: number): string[] 
   const headers = rows[headerRowIndex]?.cells ?? [];
   const groupCells = rows[headerRowIndex - 1]?.cells ?? [];
   const namedHeaders = headers.filter(Boolean).map(foldCase);
-  if (new Set(namedHeaders).size === namedHeaders.length || countMatches(groupCells, Boolean) < 2)
+  if (new Set(namedHeaders).size === namedHeaders.length || countMatches(groupCells, Boolean) < 2) {
     return headers;
+  }
   return headers.map((header, index) => {
     const [qualifier] =
       groupCells

@@ -16,8 +16,9 @@ function reversePath(hops: readonly Hop[]): Hop[] {
 }
 
 function listHopsFromSource({ hops, mapping }: DraftLink): Hop[] {
-  if (hops.length === 0)
+  if (hops.length === 0) {
     return [{ portId: mapping.sourcePortId, deviceType: 'switch', cableLabel: null }];
+  }
   return hops[0]?.portId === mapping.sourcePortId
     ? hops.map((hop) => ({ ...hop }))
     : reversePath(hops);

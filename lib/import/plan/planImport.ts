@@ -1,7 +1,7 @@
 /** Decides what each record does to the project. The preview and the import both call this. */
 
 import { FIELD_LABELS, NOT_MOVING } from '@/constants/csvFields';
-import { ValidationError } from '@/lib/errors';
+import { AppError } from '@/lib/errors';
 import { formatImportValue } from '@/lib/format/importText';
 import { traceCablePath } from '@/lib/rules/cableTrace';
 import { STATES_AT_DESTINATION } from '@/lib/rules/mappingTransitions';
@@ -18,9 +18,10 @@ import type {
 
 import { applyRecord } from './applyRecord';
 import { describeKind } from './deviceKinds';
+import { createNamingCheck } from './namingWarnings';
 import { PlanDraft, type DraftLink, type DraftPort, type PlanContext } from './PlanDraft';
 import { findRecordError } from './recordErrors';
-import { resolveRecord } from './resolveRecord';
+import { addWarning, resolveRecord } from './resolveRecord';
 import { CABLING_FIELDS, listValueChanges } from './valueChanges';
 import { quoteValue } from '../quoteValue';
 import { createRowError } from '../rowRejections';
@@ -36,6 +37,7 @@ interface PlanState {
   overwritesValues: boolean;
   switchKeys: ReadonlySet<string>;
   acceptedRecordByPort: Map<DraftPort, PortRecord>;
+  findNamingWarning: (record: PortRecord) => string | null;
 }
 
 function describeConflict({ field, before = '', after }: ValueChange): string {
@@ -85,7 +87,10 @@ function rejectRecord(record: PortRecord, rejection: RowRejection): PlannedRow {
 function planRow(state: PlanState, sourceRecord: PortRecord): PlannedRow {
   if (sourceRecord.rejection) return rejectRecord(sourceRecord, sourceRecord.rejection);
   const { draft, acceptedRecordByPort } = state;
-  const record = resolveRecord(draft, sourceRecord, state.switchKeys);
+  const record = addWarning(
+    resolveRecord(draft, sourceRecord, state.switchKeys),
+    state.findNamingWarning(sourceRecord),
+  );
   const existingPort = draft.findPort(record.device, record.port);
 
   const earlierRecord = existingPort && acceptedRecordByPort.get(existingPort);
@@ -138,8 +143,8 @@ function createReport(rows: PlannedRow[], draft: PlanDraft): ImportReport {
 function requireCurrentSwitch(draft: PlanDraft, deviceName: string): void {
   const device = draft.findDevice(deviceName)?.device;
   if (!device || device.role === 'current') return;
-  throw new ValidationError(
-    'deviceName',
+  throw new AppError(
+    'invalid_input',
     `${device.name} is ${describeKind(device)}, and a baseline comes from a current switch. Check a target’s output on the Cutover screen.`,
   );
 }
@@ -163,6 +168,7 @@ export function planImport(
     overwritesValues: choices.overwritesValues,
     switchKeys: listSwitchKeys(records),
     acceptedRecordByPort: new Map(),
+    findNamingWarning: createNamingCheck(snapshot, draft),
   };
   if (state.isBaseline) requireCurrentSwitch(draft, choices.deviceName);
   const rows = records.map((record) => planRow(state, record));

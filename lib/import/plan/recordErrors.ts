@@ -11,6 +11,7 @@ import type { PortRecord } from '@/types/portImport';
 import { describeKind, isSameKind, type TypeAndRole } from './deviceKinds';
 import type { DraftDevice, PlanDraft } from './PlanDraft';
 import { CABLING_FIELDS } from './valueChanges';
+import { isPossiblePort } from '../csv/cellPatterns';
 import { quoteValue } from '../quoteValue';
 
 const NAME_FIELDS = [
@@ -36,8 +37,9 @@ function formatLengthError(field: keyof typeof FIELD_LABELS, maxLength: number):
 function findLengthError({ device, port, values }: PortRecord): string | null {
   if (device.length > MAX_NAME_LENGTH) return formatLengthError('device', MAX_NAME_LENGTH);
   if (port.length > MAX_NAME_LENGTH) return formatLengthError('port', MAX_NAME_LENGTH);
-  if ((values.description ?? '').length > MAX_NOTE_LENGTH)
+  if ((values.description ?? '').length > MAX_NOTE_LENGTH) {
     return formatLengthError('description', MAX_NOTE_LENGTH);
+  }
   const longField = NAME_FIELDS.find((field) => (values[field] ?? '').length > MAX_NAME_LENGTH);
   return longField ? formatLengthError(longField, MAX_NAME_LENGTH) : null;
 }
@@ -46,8 +48,7 @@ function findMissingValueError({ device, port, values }: PortRecord): string | n
   const { destinationDevice, destinationPort } = values;
   if (port === '') return 'The port is missing. Enter one, or delete the row.';
   if (device === '') return `Port ${quoteValue(port)} has no device. Enter the name of its switch.`;
-  if (device.includes('\n'))
-    return `Device ${quoteValue(device)} spans several lines. Put the name on one.`;
+
   if (destinationDevice && !destinationPort) {
     return `Destination ${quoteValue(destinationDevice)} has no port. Add the port, or clear the device.`;
   }
@@ -55,6 +56,12 @@ function findMissingValueError({ device, port, values }: PortRecord): string | n
     return `Destination port ${quoteValue(destinationPort)} has no device. Add the device, or clear the port.`;
   }
   return null;
+}
+
+function findLineBreakError({ device, port, values }: PortRecord): string | null {
+  const names = [device, port, values.destinationDevice, values.destinationPort];
+  const name = names.find((text) => text?.includes('\n'));
+  return name ? `${quoteValue(name)} spans several lines. Put it on one.` : null;
 }
 
 function listDeviceReferences(
@@ -113,13 +120,19 @@ function findDeviceError(draft: PlanDraft, record: PortRecord): string | null {
   return null;
 }
 
-function findUsedDestinationError(
+function findDestinationError(
   draft: PlanDraft,
   { device, port, values }: PortRecord,
 ): string | null {
-  const link = draft.findPort(values.destinationDevice, values.destinationPort)?.link;
+  const { destinationDevice, destinationPort } = values;
+  if (!destinationDevice || !destinationPort) return null;
+  const destination = draft.findPort(destinationDevice, destinationPort);
+  if (!destination && !/\d/.test(destinationPort) && !isPossiblePort(destinationPort)) {
+    return `Destination ${quoteValue(destinationPort)} is not a port. Enter a port or “${NOT_MOVING}”.`;
+  }
+  const link = destination?.link;
   if (!link || link === draft.findPort(device, port)?.link) return null;
-  return `Port already mapped from ${formatMappingSource(link.ends)}. Choose a destination other than ${values.destinationPort}.`;
+  return `Port already mapped from ${formatMappingSource(link.ends)}. Choose a destination other than ${destinationPort}.`;
 }
 
 /** Returns the first reason why the row cannot be imported, or null. */
@@ -127,7 +140,8 @@ export function findRecordError(draft: PlanDraft, record: PortRecord): string | 
   return (
     findMissingValueError(record) ??
     findLengthError(record) ??
+    findLineBreakError(record) ??
     findDeviceError(draft, record) ??
-    findUsedDestinationError(draft, record)
+    findDestinationError(draft, record)
   );
 }

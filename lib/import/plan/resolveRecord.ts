@@ -7,6 +7,11 @@ import type { PlanDraft } from './PlanDraft';
 import { CABLING_FIELDS } from './valueChanges';
 import { quoteValue } from '../quoteValue';
 
+export function addWarning(record: PortRecord, warning: string | null): PortRecord {
+  if (warning === null) return record;
+  return { ...record, warning: record.warning ? `${record.warning} ${warning}` : warning };
+}
+
 function omitValues(
   record: PortRecord,
   fields: readonly (keyof PortValues)[],
@@ -15,7 +20,7 @@ function omitValues(
   if (fields.every((field) => record.values[field] === undefined)) return record;
   const values = { ...record.values };
   for (const field of fields) values[field] = undefined;
-  return { ...record, values, warning: record.warning ? `${record.warning} ${warning}` : warning };
+  return addWarning({ ...record, values }, warning);
 }
 
 /** A far end is an endpoint unless the project or the source knows it as another kind of device. */

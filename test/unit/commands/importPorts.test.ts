@@ -2,7 +2,7 @@ import { formatMappingEnds } from '@/lib/format/recordLabels';
 import { previewImport } from '@/lib/queries/importPlan';
 import { listMappingRows } from '@/lib/queries/mappingRows';
 import { createRequest, importLines } from '@/test/factories/imports';
-import { insertDevice, insertPlan } from '@/test/factories/records';
+import { insertDevice, insertPlan, insertStep } from '@/test/factories/records';
 import {
   createTestProject,
   readLastAuditEntry,
@@ -113,6 +113,8 @@ describe('an invalid row', () => {
     ['a,Gi0/2,,B,01', 'Port already mapped from a Gi0/1'],
     ['a,Gi0/2,,b,', '“b” has no port'],
     ['a,Gi0/2,,,2', '“2” has no device'],
+    ['a,Gi0/2,,b,spare', '“spare” is not a port'],
+    ['a,"Gi\n0/2",,,', 'spans several lines'],
     ['c,1,,a,2', 'a is a current switch, so it cannot be a target switch'],
     ['c,1,,c,2', 'c is a current switch, so it cannot be a target switch'],
     ['b,2,,c,1', 'b is a target switch, so it cannot be a current switch'],
@@ -197,6 +199,23 @@ describe('importing again', () => {
     await importRows(['old-1,Gi1/0/1,20,new-1,Te1/0/2', 'new-1,Te1/0/1,30,,'], OVERWRITE);
 
     expect(await readMappings()).toEqual(expected);
+  });
+
+  it('warns when a port is named unlike the others on its switch', async () => {
+    await importRows(['a,Gi1/0/5,,,']);
+
+    const report = await importRows(['a,5,,,']);
+
+    expect(report.rows[0].record.warning).toContain('whose ports are named like Gi1/0/5');
+  });
+
+  it('unlinks a mapping from its step when it becomes Not moving', async () => {
+    const { mappings } = await insertPlan(context, ['mapped']);
+    await insertStep(context, { mappingIds: [mappings[0].id] });
+
+    await importRows(['old-1,Gi1/0/1,,skip,'], OVERWRITE);
+
+    expect(await readRows(context, 'stepMappings')).toEqual([]);
   });
 
   it('only sets the attributes of a target port', async () => {
