@@ -7,17 +7,6 @@ import type { Device } from '@/types/entities';
 import { useProjectCommand } from '../useCommand';
 import { useProject } from '../useProject';
 
-const BLANK_DEVICE_FIELDS = {
-  model: null,
-  uplinkModule: null,
-  portPattern: null,
-  uplinkPattern: null,
-  rack: null,
-  uPosition: null,
-  uHeight: null,
-  assetTag: null,
-};
-
 /** Returns a function that picks a device of one kind, or creates it in place. */
 export function usePickDevice(): (deviceKind: DeviceKind) => Promise<Device | null> {
   const dialogs = useDialogs();
@@ -28,13 +17,7 @@ export function usePickDevice(): (deviceKind: DeviceKind) => Promise<Device | nu
     const { type, role, quickPortCounts } = deviceKind;
 
     async function createNamedDevice(name: string, portCount: number): Promise<Device> {
-      const { device } = await createCommand.execute({
-        ...BLANK_DEVICE_FIELDS,
-        type,
-        role,
-        name,
-        portCount,
-      });
+      const { device } = await createCommand.execute({ type, role, name, portCount });
       return device;
     }
 

@@ -1,14 +1,8 @@
-import {
-  DEVICE_ROLE_LABELS,
-  DEVICE_TYPE_LABELS,
-  LINK_STATE_LABELS,
-  MAPPING_STATE_LABELS,
-} from '@/constants/labels';
+import { LINK_STATE_LABELS, MAPPING_STATE_LABELS } from '@/constants/labels';
 import { summarizeCablePath } from '@/lib/rules/cablePathSummary';
 import { formatSpeed } from '@/lib/rules/speeds';
 import { describeVlan } from '@/lib/rules/vlans';
 import type { PathHop } from '@/types/cablePath';
-import type { Device } from '@/types/entities';
 import type { MappingRow } from '@/types/mappingRow';
 import type { PortReference } from '@/types/portReference';
 
@@ -76,9 +70,4 @@ export function formatPickedPort({ deviceName, portLabel }: PortReference): stri
 export function formatMappingTitle(mapping: MappingRow, hops: readonly PathHop[]): string {
   const { endpointName } = summarizeCablePath(hops, mapping.sourcePortId);
   return mapping.description ?? endpointName ?? mapping.sourcePortLabel;
-}
-
-/** "Current switch", "Patch panel" */
-export function describeDeviceKind({ type, role }: Pick<Device, 'type' | 'role'>): string {
-  return role === 'none' ? DEVICE_TYPE_LABELS[type] : `${DEVICE_ROLE_LABELS[role]} switch`;
 }

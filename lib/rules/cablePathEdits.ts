@@ -85,7 +85,8 @@ export function removeHop(
   sourcePortId: string,
 ): PathHop[] {
   const endsAtSource = hops[0]?.portId !== sourcePortId && hops.at(-1)?.portId === sourcePortId;
-  if (!endsAtSource) return hops.filter((_, index) => index !== hopIndex);
+  const isLastHop = hopIndex === hops.length - 1;
+  if (!endsAtSource || isLastHop) return hops.filter((_, index) => index !== hopIndex);
 
   const reversedIndex = hops.length - 1 - hopIndex;
   const hopsFromSource = reverseCablePath(hops).filter((_, index) => index !== reversedIndex);

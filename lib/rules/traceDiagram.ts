@@ -1,6 +1,6 @@
 /** Lays a traced path out from the far end to the destination. Drawing is the component's job. */
 
-import { describeDeviceKind } from '@/lib/format/mappingText';
+import { formatDeviceKind } from '@/lib/format/deviceSummary';
 import { formatMappingSource, joinSummary } from '@/lib/format/recordLabels';
 import type { MappingDetail } from '@/lib/queries/mappingDetail';
 import type { PathHop } from '@/types/cablePath';
@@ -39,7 +39,7 @@ function formatCableText(cableLabel: string | null | undefined): string | null {
 }
 
 function describeDevice(device: Device, portLabel: string | null): string {
-  return joinSummary([describeDeviceKind(device), formatDeviceLocation(device, portLabel)]);
+  return joinSummary([formatDeviceKind(device), formatDeviceLocation(device, portLabel)]);
 }
 
 function createNode(hop: PathHop & { breakMessage?: string }, detail: MappingDetail): TraceNode {

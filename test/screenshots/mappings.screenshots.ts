@@ -24,6 +24,12 @@ async function openSamplePortMap(page, projectName) {
   await loadSampleProjects(page);
   await openProject(page, projectName);
   await openSection(page, 'Port map');
+  await getMappedRows(page).first().waitFor();
+  if (!isPhone(page))
+    await page
+      .getByRole('img', { name: /^Front of/ })
+      .nth(1)
+      .waitFor();
 }
 
 function getMappedRows(page, role = 'button') {
@@ -45,6 +51,7 @@ test('port map in cutover', async ({ page }) => {
   await captureScreen(page, 'port-map-selection');
   await pressButton(page, 'Stop selecting');
   await searchPorts(page, 'no such port');
+  await page.getByText('No matches').waitFor();
   await captureScreen(page, 'port-map-no-results');
   await pressButton(page, 'Close search');
   await getMappedRows(page).nth(1).click();
@@ -78,6 +85,7 @@ test('mapping editor', async ({ page }) => {
   await captureScreen(page, 'mapping-editor-invalid');
   await pressButton(page, 'Save');
   await pressButton(page, 'Swap');
+  await page.getByText('Not connected').waitFor();
   await captureScreen(page, 'mapping-detail-broken');
 });
 

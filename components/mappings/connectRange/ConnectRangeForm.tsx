@@ -146,7 +146,7 @@ export function ConnectRangeForm({ defaults }: { defaults: RangeDefaults }): Rea
           name="firstCableLabel"
           label="First cable label"
           kind="identifier"
-          placeholder="P-0101"
+          placeholder="Such as P-0101"
           hint="Optional. The other patch cables count up from it."
           isReadOnly={isReadOnly}
         />

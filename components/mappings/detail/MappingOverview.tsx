@@ -12,6 +12,7 @@ import { formatDateTime } from '@/lib/format/dates';
 import { describeMissingDestination, formatMappingTitle } from '@/lib/format/mappingText';
 import { formatMappingSource, joinSummary } from '@/lib/format/recordLabels';
 import type { MappingDetail } from '@/lib/queries/mappingDetail';
+import { FAILING_VERDICTS } from '@/types/entities';
 import type { MappingRow } from '@/types/mappingRow';
 
 import { MappingStateBadge } from '../MappingStateBadge';
@@ -77,10 +78,13 @@ function MappingHeading({
 /** A mapping's name, state, steps, verdict, port values, trace and note. */
 export function MappingOverview({ detail }: { detail: MappingDetail }): ReactElement {
   const { mapping } = detail;
+  const evidence = mapping.verdict !== null && <MappingEvidence mappingId={mapping.id} />;
+  // A failing verdict holds the remedy, so it comes first.
+  const isVerdictFailing = mapping.verdict !== null && FAILING_VERDICTS.includes(mapping.verdict);
   return (
     <Column gap="lg">
       <MappingHeading detail={detail} />
-      {mapping.verdict !== null && <MappingEvidence mappingId={mapping.id} />}
+      {isVerdictFailing && evidence}
       <PortValueTable mapping={mapping} />
       <CableTraceView detail={detail} />
       {mapping.note !== null && (
@@ -89,6 +93,7 @@ export function MappingOverview({ detail }: { detail: MappingDetail }): ReactEle
           <AppText selectable>{mapping.note}</AppText>
         </Column>
       )}
+      {!isVerdictFailing && evidence}
     </Column>
   );
 }

@@ -53,7 +53,8 @@ export function MappingSelectionBar({ selection, filter }: MappingSelectionBarPr
           <Button
             key={action.label}
             {...action}
-            variant={index === 0 ? 'filled' : 'outlined'}
+            variant={index === 0 && !action.isDestructive ? 'filled' : 'outlined'}
+            tone={action.isDestructive ? 'danger' : undefined}
             isFlexible={isPhone}
           />
         ))}

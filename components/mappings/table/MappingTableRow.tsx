@@ -71,6 +71,7 @@ export function MappingTableRow({
   ...rowProps
 }: MappingRowProps & { columnStyles: ColumnStyles }): ReactElement {
   const { mapping } = rowProps;
+  const description = mapping.description ?? mapping.endpointName;
   return (
     <MappingRowFrame {...rowProps} stripeTone={rowProps.isActive ? 'accent' : null}>
       <View style={columnStyles.source}>
@@ -80,7 +81,7 @@ export function MappingTableRow({
         <DestinationCell mapping={mapping} />
       </View>
       <View style={columnStyles.description}>
-        <CellText text={mapping.description ?? mapping.endpointName} />
+        {description !== null && <CellText text={description} />}
         <BaselineCell mapping={mapping} />
       </View>
       <View style={columnStyles.vlan}>

@@ -10,7 +10,7 @@ import { DEVICE_TYPE_ICONS, MAPPING_STATE_APPEARANCE } from '@/constants/appeara
 import { MAPPING_STATE_LABELS } from '@/constants/labels';
 import type { Tone } from '@/constants/palette';
 import { useProjectQuery } from '@/hooks/useProjectQuery';
-import { describeDeviceKind } from '@/lib/format/mappingText';
+import { formatDeviceKind } from '@/lib/format/deviceSummary';
 import { formatNumber } from '@/lib/format/numbers';
 import { countUndecidedPorts, listFilterDevices } from '@/lib/queries/portMap';
 import type { MappingFilter, MappingStateFilter } from '@/lib/rules/mappingSearch';
@@ -91,7 +91,7 @@ function DeviceFilterButton({ filter, onChange }: FilterProps): ReactElement {
   function showDeviceMenu(): void {
     const deviceActions = devices.map((device) => ({
       label: device.name,
-      description: describeDeviceKind(device),
+      description: formatDeviceKind(device),
       icon: DEVICE_TYPE_ICONS[device.type],
       ...createChoice(device.id),
     }));

@@ -49,6 +49,10 @@ describe('removeHop', () => {
     expect(removeHop(LABELED_PATH, 1, SOURCE.portId)).toEqual([addLabel(ENDPOINT, 'P-1'), SOURCE]);
   });
 
+  it('keeps every label when the source is removed from the end', () => {
+    expect(removeHop(LABELED_PATH, 2, SOURCE.portId)).toEqual(LABELED_PATH.slice(0, 2));
+  });
+
   it('starts the path at the source once the endpoint is removed', () => {
     expect(removeHop(LABELED_PATH, 0, SOURCE.portId)).toEqual([
       addLabel(SOURCE, 'P-1'),
