@@ -13,7 +13,8 @@ import { ISSUE_TARGETS } from '@/constants/issueTargets';
 import { useOpenLink } from '@/hooks/useAppNavigation';
 import { formatDateTime } from '@/lib/format/dates';
 import { joinSummary } from '@/lib/format/recordLabels';
-import { getIssueTarget, getIssueTargetLink } from '@/lib/rules/issues';
+import { createDetailLink } from '@/lib/rules/detailLinks';
+import { getIssueTarget } from '@/lib/rules/issues';
 import type { Issue } from '@/types/entities';
 
 import { IssueSeverityBadge, IssueStatusBadge } from './IssueBadges';
@@ -32,7 +33,9 @@ function TargetCard({ issue }: { issue: Issue }): ReactElement | null {
         isTitleMonospace={issue.targetType !== 'step'}
         leading={<IconTile icon={icon} />}
         hasChevron={target !== null}
-        onPress={target ? () => openLink(getIssueTargetLink(target)) : undefined}
+        onPress={
+          target ? () => openLink(createDetailLink(target.targetType, target.targetId)) : undefined
+        }
       />
     </Card>
   );

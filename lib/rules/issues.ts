@@ -8,7 +8,6 @@ import {
   type IssueSeverity,
   type IssueTarget,
 } from '@/types/entities';
-import type { ScreenLink } from '@/types/navigation';
 
 import { createNameSchema, optionalNoteSchema } from './inputSchemas';
 
@@ -42,17 +41,6 @@ export function getIssueTarget({
   targetId,
 }: Pick<Issue, 'targetType' | 'targetId'>): IssueTarget | null {
   return targetType === 'none' || targetId === null ? null : { targetType, targetId };
-}
-
-export function getIssueTargetLink({ targetType, targetId }: IssueTarget): ScreenLink {
-  switch (targetType) {
-    case 'mapping':
-      return { screen: 'MappingDetail', params: { mappingId: targetId } };
-    case 'device':
-      return { screen: 'DeviceDetail', params: { deviceId: targetId } };
-    case 'step':
-      return { screen: 'StepDetail', params: { stepId: targetId } };
-  }
 }
 
 /** Returns `downgradedAt` after a save with `severity`. A critical issue is not downgraded. */
