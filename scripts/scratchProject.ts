@@ -1,10 +1,10 @@
-import { createHash, randomUUID } from 'node:crypto';
-
 import { Database } from 'node-sqlite3-wasm';
 
 import type { ProjectContext, StoreContext } from '@/lib/commands/context';
 import { createProject } from '@/lib/commands/projects';
 import { openDatabase } from '@/lib/database/openDatabase';
+
+import { nodeCrypto } from './nodeCrypto';
 
 function rejectFileAccess(): Promise<never> {
   return Promise.reject(new Error('A scratch project has no file store'));
@@ -20,10 +20,7 @@ export async function createScratchProject(): Promise<ProjectContext> {
       close: () => Promise.resolve(connection.close()),
     }),
     clock: { getNow: () => new Date() },
-    crypto: {
-      createId: randomUUID,
-      hashText: (text) => Promise.resolve(createHash('sha256').update(text).digest('hex')),
-    },
+    crypto: nodeCrypto,
     fileStore: {
       writeFile: rejectFileAccess,
       readFile: rejectFileAccess,
