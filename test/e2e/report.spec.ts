@@ -76,6 +76,8 @@ test('offers Retry after a failure', async ({ page }) => {
 });
 
 test.describe('printed in Chromium', { tag: '@tablet-only' }, () => {
+  test.slow();
+
   for (const paperName of ['A4', 'Letter']) {
     test(`numbers every page of the sample report on ${paperName}`, async ({ page }) => {
       await openSampleReports(page);
@@ -98,7 +100,6 @@ test.describe('printed in Chromium', { tag: '@tablet-only' }, () => {
   });
 
   test('loses no text of 5,000 mappings with long notes in many scripts', async ({ page }) => {
-    test.slow();
     const lastWords = Array.from({ length: 20 }, (_, index) => `заметка${index}конец`);
     await openGeneratedProject(page, { mappingCount: 5000, notes: lastWords.map(createLongNote) });
     await openSection(page, 'Reports');

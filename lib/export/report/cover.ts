@@ -21,7 +21,7 @@ import {
 } from '../print/textLines';
 
 const TITLE_PADDING = 32;
-const TITLE_PANEL_MIN_HEIGHT = 360;
+const TITLE_PANEL_MIN_HEIGHT = 340;
 const MAX_TITLE_HEIGHT = 220;
 const TITLE_STYLES = [
   { nameStyle: 'title', siteStyle: 'subtitle' },
@@ -110,7 +110,7 @@ function layOutFigures(overview: ReportOverview): Block {
     {
       label: 'Rollbacks',
       value: formatNumber(overview.rollbackCount),
-      caption: `${formatNumber(mappingCounts.rolled_back)} still rolled back`,
+      caption: `${formatNumber(mappingCounts.rolled_back)} outstanding`,
     },
   ];
   const width = PRINT_WIDTH / figures.length;

@@ -13,7 +13,7 @@ import type { Rollback } from '@/types/entities';
 
 const COLUMNS: TableColumn[] = [
   { title: 'Cable and reason' },
-  { title: 'State before', width: 92 },
+  { title: 'State before', width: 100 },
   { title: 'Operator and time', width: TIME_COLUMN_WIDTH },
 ];
 

@@ -9,7 +9,11 @@ import {
 } from '@/lib/export/print/textBlocks';
 import { styleText } from '@/lib/export/print/textLines';
 import { formatNumber } from '@/lib/format/numbers';
-import { formatMappingDestination, formatMappingSource } from '@/lib/format/recordLabels';
+import {
+  formatMappingDestination,
+  formatMappingSource,
+  joinSummary,
+} from '@/lib/format/recordLabels';
 import type { CheckedMapping } from '@/lib/queries/checkedMappings';
 import { groupBy } from '@/lib/rules/groupBy';
 import { describeEvidence } from '@/lib/rules/verdictEvidence';
@@ -44,6 +48,7 @@ function createTotalRow(group: [CheckedMapping, ...CheckedMapping[]]): TableRow 
 
 function createEvidenceRow(mapping: CheckedMapping): TableRow {
   const { verdict } = mapping;
+  const evidence = verdict && describeEvidence(verdict, mapping.verdictEvidence);
   const isFailing = verdict !== null && FAILING_VERDICTS.includes(verdict);
   return {
     cells: [
@@ -51,10 +56,7 @@ function createEvidenceRow(mapping: CheckedMapping): TableRow {
         styleText('code', formatMappingSource(mapping)),
         styleText('code', `→ ${formatMappingDestination(mapping)}`),
       ],
-      [
-        styleText(isFailing ? 'strong' : 'body', getResultLabel(verdict)),
-        styleText('secondary', verdict && describeEvidence(verdict, mapping.verdictEvidence)),
-      ],
+      [styleText('body', joinSummary([getResultLabel(verdict), evidence]))],
       [styleMappingState(mapping.state), styleTime(mapping.verifiedAt ?? mapping.verdictAt)],
     ],
     isHighlighted: isFailing || mapping.state === 'failed',
