@@ -30,5 +30,5 @@ export const UNDECIDED_VERDICT_ADVICE: Partial<Record<Verdict, string>> = {
   baseline_link_down: 'Pass it if the cable is seated. The device may be switched off.',
   mac_not_learned: 'Wake or ping the device, then check again.',
   link_only: 'Pass it if the cable label matches the plan.',
-  passed: 'It was never marked moved. Passing it does both.',
+  passed: 'Passing it also marks it moved.',
 };

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
+import { VERDICT_LABELS } from '@/constants/labels';
+import { VERDICT_APPEARANCE } from '@/constants/verdicts';
 import { useProjectQuery } from '@/hooks/useProjectQuery';
 import { formatDateTime } from '@/lib/format/dates';
 import { joinSummary } from '@/lib/format/recordLabels';
@@ -29,7 +31,7 @@ export function MappingEvidence({ mappingId }: { mappingId: string }): ReactElem
       )}
       <VerdictSummary
         description={describeEvidence(mapping.verdict, mapping.verdictEvidence)}
-        verdict={mapping.verdict}
+        badge={{ label: VERDICT_LABELS[mapping.verdict], ...VERDICT_APPEARANCE[mapping.verdict] }}
         evidence={parseEvidence(mapping.verdictEvidence)}
       />
     </Card>

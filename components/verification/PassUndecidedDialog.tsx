@@ -5,9 +5,9 @@ import { Card } from '@/components/ui/Card';
 import { DialogCard } from '@/components/ui/dialogs/DialogCard';
 import type { CloseDialog } from '@/components/ui/dialogs/dialogStore';
 import { CheckRow } from '@/components/ui/forms/CheckRow';
-import { VERDICT_LABELS } from '@/constants/labels';
 import { UNDECIDED_VERDICT_ADVICE } from '@/constants/verdicts';
 import { formatCount, formatNumber } from '@/lib/format/numbers';
+import { getResultBadge } from '@/lib/format/verdicts';
 import { groupBy } from '@/lib/rules/groupBy';
 import type { Verdict } from '@/types/entities';
 import type { VerdictResult } from '@/types/verification';
@@ -46,7 +46,7 @@ export function PassUndecidedDialog({ results, close }: PassUndecidedDialogProps
         {[...groupBy(results, (result) => result.verdict)].map(([verdict, group]) => (
           <CheckRow
             key={verdict}
-            label={verdict === 'passed' ? 'Passed, but not marked moved' : VERDICT_LABELS[verdict]}
+            label={getResultBadge(group[0]).label}
             description={UNDECIDED_VERDICT_ADVICE[verdict]}
             trailing={<AppText variant="bodyStrong">{formatNumber(group.length)}</AppText>}
             isChecked={selectedVerdicts.includes(verdict)}

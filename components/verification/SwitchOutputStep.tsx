@@ -15,6 +15,7 @@ import { useSwitchOutputSource } from '@/hooks/verification/useSwitchOutputSourc
 import { getCheckPrerequisites } from '@/lib/queries/verification';
 import type { SwitchCheck } from '@/types/verification';
 
+import { DetectedFaultsCard } from './DetectedFaultsCard';
 import { SwitchCommandsCard } from './SwitchCommandsCard';
 import { TargetSwitchesCard } from './TargetSwitchesCard';
 
@@ -47,8 +48,8 @@ export function SwitchOutputStep({ onCheck }: SwitchOutputStepProps): ReactEleme
       <TextSourcePicker
         title="Output of the target switch"
         description="Run the commands, then paste the output or choose the terminal log. One log can cover several switches. Nothing changes until you apply the verdicts."
-        fieldLabel="Switch output"
-        placeholder="Or paste the output here"
+        fieldLabel="Or enter the output"
+        placeholder="switch#show interfaces status"
         onSource={readSource}
       />
       {overrideHostname && (
@@ -82,8 +83,11 @@ export function SwitchOutputStep({ onCheck }: SwitchOutputStepProps): ReactEleme
               )}
               <Grid columnCount={isWide ? 2 : 1}>
                 {sourceColumn}
-                <SwitchCommandsCard />
-                {!isWide && <TargetSwitchesCard />}
+                <Column gap="md">
+                  <SwitchCommandsCard />
+                  {!isWide && <TargetSwitchesCard />}
+                  <DetectedFaultsCard />
+                </Column>
               </Grid>
             </ScrollBody>
           ) : (

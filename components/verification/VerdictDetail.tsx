@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
-import { describeResult } from '@/lib/format/verdicts';
+import { describeResult, getResultBadge } from '@/lib/format/verdicts';
 import { getVerdictOutcome } from '@/lib/rules/verification/verdictOutcomes';
 import type { VerdictResult } from '@/types/verification';
 
@@ -20,7 +20,11 @@ export type VerdictDetailAction = 'open' | 'pass';
 export function VerdictDetail({ result, canPass, onAction }: VerdictDetailProps): ReactElement {
   return (
     <Column gap="lg">
-      <VerdictSummary {...result} description={describeResult(result)} />
+      <VerdictSummary
+        badge={getResultBadge(result)}
+        evidence={result.evidence}
+        description={describeResult(result)}
+      />
       <Row>
         <Button isFlexible label="Open cable" icon="ethernet" onPress={() => onAction('open')} />
         {canPass && getVerdictOutcome(result) === 'undecided' && (

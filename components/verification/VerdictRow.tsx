@@ -5,12 +5,8 @@ import { AppText } from '@/components/ui/AppText';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { useLayout } from '@/components/ui/useLayout';
-import { MAPPING_STATE_APPEARANCE } from '@/constants/appearance';
-import { VERDICT_LABELS } from '@/constants/labels';
-import { OUTCOME_APPEARANCE, VERDICT_APPEARANCE } from '@/constants/verdicts';
 import { formatMappingDestination } from '@/lib/format/recordLabels';
-import { describeResult } from '@/lib/format/verdicts';
-import { getVerdictOutcome } from '@/lib/rules/verification/verdictOutcomes';
+import { describeResult, getResultBadge } from '@/lib/format/verdicts';
 import type { VerdictResult } from '@/types/verification';
 
 interface VerdictRowProps {
@@ -23,13 +19,9 @@ interface VerdictRowProps {
 
 export function VerdictRow(props: VerdictRowProps): ReactElement {
   const { result } = props;
-  const { mapping, verdict, evidence } = result;
+  const { mapping, evidence } = result;
   const { isPhone } = useLayout();
-  const outcome = getVerdictOutcome(result);
-  const { tone } = OUTCOME_APPEARANCE[outcome];
-  const isMovePending = outcome === 'not_moved';
-  const { icon } = isMovePending ? MAPPING_STATE_APPEARANCE.mapped : VERDICT_APPEARANCE[verdict];
-  const label = isMovePending ? 'Not moved yet' : VERDICT_LABELS[verdict];
+  const { label, tone, icon } = getResultBadge(result);
   const destination = props.hasSwitchName ? formatMappingDestination(mapping) : evidence.portLabel;
   const description = describeResult(result);
 

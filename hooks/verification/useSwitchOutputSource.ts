@@ -36,7 +36,7 @@ export function useSwitchOutputSource(onCheck: (check: SwitchCheck) => void): Sw
     }
     dialogs.showMenu({
       title: 'Which switch is this output from?',
-      message: 'Output of the old switch would pass cables that have not moved, so be sure.',
+      message: 'Make sure it is not the current switch, whose output would pass unmoved cables.',
       actions: plan.switches
         .filter(({ role }) => role === 'target')
         .map(({ id, name }) => ({

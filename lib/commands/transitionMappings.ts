@@ -22,8 +22,8 @@ import type { CommandScope } from './context';
 /** A mapping and the state that the caller last saw, so that a repeated command is rejected. */
 export type ExpectedMapping = Pick<Mapping, 'id' | 'state'>;
 
-export interface MappingTransition {
-  mappings: readonly ExpectedMapping[];
+export interface MappingTransition<Item = ExpectedMapping> {
+  mappings: readonly Item[];
   /** Applied in order to each mapping. */
   actions: readonly MappingAction[];
   /** Required when `actions` includes `roll_back`. */
@@ -92,16 +92,14 @@ async function insertRollbacks(
   await insertRows(scope.transaction, 'rollbacks', rows);
 }
 
-/** Applies the transition to all of its mappings or throws. Returns their audit records. */
-export async function transitionMappings(
+/** `transitionMappings` for mappings whose states the caller has checked in this transaction. */
+export async function writeMappingTransition(
   scope: CommandScope,
-  { mappings: expectedMappings, actions, rollback }: MappingTransition,
+  { mappings, actions, rollback }: MappingTransition<StoredMapping>,
 ): Promise<AuditRecord[]> {
-  if (expectedMappings.length === 0) return [];
   if (actions.includes('mark_moved') && scope.project.status !== 'in_cutover') {
     throw new AppError('invalid_state', 'Start the cutover before moving cables.');
   }
-  const mappings = await loadExpectedMappings(scope, expectedMappings);
 
   const records: AuditRecord[] = [];
   for (const [fromState, group] of groupBy(mappings, (mapping) => mapping.state)) {
@@ -128,4 +126,14 @@ export async function transitionMappings(
   }
   if (actions.includes('roll_back')) await insertRollbacks(scope, mappings, rollback);
   return records;
+}
+
+/** Applies the transition to all of its mappings or throws. Returns their audit records. */
+export async function transitionMappings(
+  scope: CommandScope,
+  transition: MappingTransition,
+): Promise<AuditRecord[]> {
+  if (transition.mappings.length === 0) return [];
+  const mappings = await loadExpectedMappings(scope, transition.mappings);
+  return writeMappingTransition(scope, { ...transition, mappings });
 }

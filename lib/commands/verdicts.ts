@@ -19,23 +19,27 @@ import type { VerdictEffectCounts, VerdictResult } from '@/types/verification';
 
 import type { CommandScope, ProjectContext } from './context';
 import { runProjectCommand } from './runProjectCommand';
-import { transitionMappings, type ExpectedMapping } from './transitionMappings';
+import { writeMappingTransition } from './transitionMappings';
 
 const RETEST_ROLLBACK = { kind: 'correction', reason: 'Retested from switch output' } as const;
 
+/** Counts in SQL, because reading thousands of rows back costs more than updating them. */
 async function requireUnchangedStates(
   { transaction, project }: CommandScope,
-  mappings: readonly ExpectedMapping[],
+  results: readonly VerdictResult[],
 ): Promise<void> {
-  const stateById = new Map(mappings.map(({ id, state }) => [id, state]));
-  const rows = await transaction
-    .selectFrom('mappings')
-    .select(['id', 'state'])
-    .where(belongsToProject('mappings', project.id))
-    .where(isInList('id', [...stateById.keys()]))
-    .execute();
-  if (rows.length < stateById.size || rows.some(({ id, state }) => state !== stateById.get(id))) {
-    throw new AppError('invalid_state', 'A cable changed during the check. Apply it again.');
+  for (const [state, group] of groupBy(results, (result) => result.mapping.state)) {
+    const mappingIds = group.map((result) => result.mapping.id);
+    const { count } = await transaction
+      .selectFrom('mappings')
+      .select(({ fn }) => fn.countAll<number>().as('count'))
+      .where(belongsToProject('mappings', project.id))
+      .where(isInList('id', mappingIds))
+      .where('state', '=', state)
+      .executeTakeFirstOrThrow();
+    if (count < mappingIds.length) {
+      throw new AppError('invalid_state', 'A cable has changed since the check. Try again.');
+    }
   }
 }
 
@@ -57,10 +61,11 @@ async function saveVerdicts(
   results: readonly VerdictResult[],
   getActions: (result: VerdictResult) => readonly MappingAction[] | undefined,
 ): Promise<AuditRecord[]> {
+  await requireUnchangedStates(scope, results);
   for (const [actions, group] of groupBy(results, getActions)) {
+    if (!actions) continue;
     const mappings = group.map((result) => result.mapping);
-    if (actions) await transitionMappings(scope, { mappings, actions, rollback: RETEST_ROLLBACK });
-    else await requireUnchangedStates(scope, mappings);
+    await writeMappingTransition(scope, { mappings, actions, rollback: RETEST_ROLLBACK });
   }
   // After the transitions, because a retest clears the stored verdict.
   const rows = results.map(({ mapping, verdict, evidence }) => ({

@@ -1,4 +1,10 @@
-import { UNDECIDED_VERDICT_ADVICE } from '@/constants/verdicts';
+import { MAPPING_STATE_APPEARANCE, type Appearance } from '@/constants/appearance';
+import { VERDICT_LABELS } from '@/constants/labels';
+import {
+  OUTCOME_APPEARANCE,
+  UNDECIDED_VERDICT_ADVICE,
+  VERDICT_APPEARANCE,
+} from '@/constants/verdicts';
 import { describeVerdict } from '@/lib/rules/verdictEvidence';
 import { getVerdictOutcome } from '@/lib/rules/verification/verdictOutcomes';
 import type { VerdictEffectCounts, VerdictResult } from '@/types/verification';
@@ -23,6 +29,18 @@ export function formatVerdictEffects(counts: VerdictEffectCounts): string {
 export function formatSwitchNames(results: readonly VerdictResult[]): string {
   const names = new Set(results.map((result) => result.mapping.destDeviceName));
   return names.size > 2 ? `${names.size} switches` : [...names].join(' and ');
+}
+
+/** Names a verdict, given the state of its mapping. */
+export function getResultBadge(result: VerdictResult): Appearance & { label: string } {
+  const { verdict } = result;
+  const outcome = getVerdictOutcome(result);
+  const { tone } = OUTCOME_APPEARANCE[outcome];
+  if (outcome === 'not_moved')
+    return { ...MAPPING_STATE_APPEARANCE.mapped, label: 'Not moved yet' };
+  const isUnmarkedPass = outcome === 'undecided' && verdict === 'passed';
+  const label = isUnmarkedPass ? 'In place, not marked moved' : VERDICT_LABELS[verdict];
+  return { label, tone, icon: VERDICT_APPEARANCE[verdict].icon };
 }
 
 /** Describes a verdict and what to do about it, given the state of its mapping. */
