@@ -13,7 +13,12 @@ import { pressDialogButton, startCutover } from './support/cutover';
 import { chooseModel } from './support/devices';
 import { expect, test } from './support/fixtures';
 import { importFile } from './support/importFile';
-import { expectFigures, markEachCableMoved, openSwitchCheck } from './support/switchCheck';
+import {
+  expectFigures,
+  markEachCableMoved,
+  openSwitchCheck,
+  pressGuardedButton,
+} from './support/switchCheck';
 import { createTapCounter } from './support/tapCounter';
 
 const FIXTURE_DIRECTORY = 'test/fixtures/reference-job';
@@ -59,7 +64,7 @@ async function completeStep(page, stepNumber) {
     ? page.getByText(`Step ${stepNumber} of ${STEP_COUNT}`)
     : page.getByLabel(`Steps done: ${stepNumber - 1} of ${STEP_COUNT}`);
   await expect(stepProgress.filter({ visible: true })).toBeVisible();
-  await pressButton(page, 'Done');
+  await pressGuardedButton(page, 'Done');
 }
 
 async function runCutover(page) {
@@ -77,7 +82,7 @@ async function runCutover(page) {
     await openSwitchCheck(page);
     await pickFile(page, 'Choose file', `${FIXTURE_DIRECTORY}/after.txt`);
     await expectFigures(page, { Passed: 57, Undecided: 5, Faults: 6 });
-    await pressButton(page, 'Apply verdicts');
+    await pressGuardedButton(page, 'Apply verdicts');
     await expect(getVisibleText(page, 'Fix 6 faults, then check again.')).toBeVisible();
   });
 
@@ -85,13 +90,13 @@ async function runCutover(page) {
     await pressButton(page, 'Check again');
     await pickFile(page, 'Choose file', `${FIXTURE_DIRECTORY}/after-corrected.txt`);
     await expectFigures(page, { Passed: 64, Undecided: 4, Faults: 0 });
-    await pressButton(page, 'Apply verdicts');
+    await pressGuardedButton(page, 'Apply verdicts');
   });
 
   await test.step('pass the uplinks and the idle desks', async () => {
-    await pressButton(page, 'Pass undecided');
+    await pressGuardedButton(page, 'Pass undecided');
     await pressDialogButton(page, 'Pass 4 cables');
-    await pressButton(page, 'Done');
+    await pressGuardedButton(page, 'Done');
   });
 
   await test.step('sign without an override', async () => {

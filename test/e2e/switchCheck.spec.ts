@@ -8,6 +8,7 @@ import {
   enterSwitchOutput,
   expectFigures,
   openSwitchCheck,
+  pressGuardedButton,
 } from './support/switchCheck';
 
 const CORRECT_PORTS = [{ macs: [1] }, { macs: [2] }];
@@ -16,7 +17,7 @@ const REMEDY = 'Printer is on Gi1/0/3. Move it to Gi1/0/2.';
 
 async function applyOutput(page, ports) {
   await enterSwitchOutput(page, createCiscoLog(ports));
-  await pressButton(page, 'Apply verdicts');
+  await pressGuardedButton(page, 'Apply verdicts');
   await expect(getButton(page, 'Apply verdicts')).toBeHidden();
 }
 
@@ -45,7 +46,7 @@ test('shows the evidence of an applied verdict in History @tablet-only', async (
 
 test('passes a device that was not seen only once its group is selected', async ({ page }) => {
   await applyOutput(page, [{ macs: [1] }, {}]);
-  await pressButton(page, 'Pass undecided');
+  await pressGuardedButton(page, 'Pass undecided');
 
   await page.getByRole('checkbox', { name: 'Link up, device not seen' }).click();
   await pressDialogButton(page, 'Pass 1 cable');

@@ -7,6 +7,7 @@ import {
   createBaselinedCutover,
   enterSwitchOutput,
   openSwitchCheck,
+  pressGuardedButton,
 } from '../e2e/support/switchCheck';
 
 const PORT_BY_ENDPOINT_NAME = {
@@ -31,8 +32,8 @@ test('switch check', async ({ page }) => {
   await captureScreen(page, 'switch-check-wrong-switch');
   await enterSwitchOutput(page, createCiscoLog(ports));
   await captureScreen(page, 'switch-check-verdicts');
-  await pressButton(page, 'Apply verdicts');
-  await pressButton(page, 'Pass undecided');
+  await pressGuardedButton(page, 'Apply verdicts');
+  await pressGuardedButton(page, 'Pass undecided');
   await captureScreen(page, 'switch-check-pass-undecided');
   await pressButton(page, 'Cancel');
   await pressButton(page, /^Desk 3-02, /);

@@ -16,11 +16,18 @@ export async function enterSwitchOutput(page: Page, text) {
   await pressButton(page, 'Use this text');
 }
 
+/** react-native-web accepts presses only after a passive effect that follows enabling the button. */
+export async function pressGuardedButton(page: Page, name) {
+  await expect(getButton(page, name)).toBeEnabled();
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+  await pressButton(page, name);
+}
+
 /** Waits for each cable to leave the screen, so that every tap marks exactly one. */
 export async function markEachCableMoved(page: Page, cableCount) {
   for (let index = 0; index < cableCount; index += 1) {
     const sourceLabel = await page.getByLabel(/^Unplug from /).getAttribute('aria-label');
-    await pressButton(page, 'Mark moved');
+    await pressGuardedButton(page, 'Mark moved');
     await expect(page.getByLabel(sourceLabel, { exact: true })).toBeHidden();
   }
 }
