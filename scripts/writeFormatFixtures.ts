@@ -3,11 +3,10 @@
  * An existing fixture is kept; delete it first to replace that of an unreleased version.
  */
 
-import { createHash, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 
-import { Database as SqliteConnection } from 'node-sqlite3-wasm';
+import { sql } from 'kysely';
 
 import { generateProject } from '@/dev/samples/generateProject';
 import type { StoreContext } from '@/lib/commands/context';
@@ -22,9 +21,10 @@ import { openDatabase } from '@/lib/database/openDatabase';
 import { requireRecord } from '@/lib/errors';
 import { listMappingRows } from '@/lib/queries/mappingRows';
 import { PROJECT_FILE_EXTENSION, PROJECT_FILE_VERSION } from '@/lib/rules/projectFile/format';
-import { createSystemClock } from '@/lib/services/clock';
 import type { FileStore } from '@/lib/services/fileStore';
 import type { ImageEncoder } from '@/lib/services/imageEncoder';
+
+import { createScratchProject } from './scratchProject';
 
 const OUTPUT_DIRECTORY = 'test/fixtures/formats';
 const DATABASE_PATH = `${OUTPUT_DIRECTORY}/database-v${MIGRATIONS.length}.sqlite`;
@@ -37,40 +37,21 @@ const imageEncoder: ImageEncoder = {
   encodeJpeg: async () => ({ base64: JPEG_BASE64, width: 1, height: 1 }),
 };
 
-/** Keeps photos in memory and writes the export to `PROJECT_FILE_PATH`. */
-function createFixtureFileStore(): FileStore {
+/** An empty store that keeps photos in memory and writes its export to `PROJECT_FILE_PATH`. */
+async function createFixtureStore(): Promise<StoreContext> {
+  const store = await createScratchProject();
+  await store.database.deleteFrom('projects').execute();
   const bytesByPath = new Map<string, Uint8Array>();
-  const rejectCall = (): Promise<never> =>
-    Promise.reject(new Error('The fixture file store only writes and reads'));
-  return {
+  const fileStore: FileStore = {
+    ...store.fileStore,
     writeFile: async (path, bytes) => void bytesByPath.set(path, bytes),
     readFile: async (path) => bytesByPath.get(path) ?? null,
     async writeExportFile(fileName, chunks) {
       await writeFile(PROJECT_FILE_PATH, chunks);
       return { uri: PROJECT_FILE_PATH, fileName };
     },
-    getFileUri: rejectCall,
-    listFiles: rejectCall,
-    deleteFile: rejectCall,
-    deleteDirectory: rejectCall,
-    deleteTemporaryFiles: rejectCall,
   };
-}
-
-async function createFixtureStore(connection: SqliteConnection): Promise<StoreContext> {
-  return {
-    database: await openDatabase({
-      executeStatement: async (sql, parameters) => connection.all(sql, parameters),
-      executeScript: async (sql) => connection.exec(sql),
-      close: async () => connection.close(),
-    }),
-    clock: createSystemClock(),
-    crypto: {
-      createId: () => randomUUID(),
-      hashText: async (text) => createHash('sha256').update(text).digest('hex'),
-    },
-    fileStore: createFixtureFileStore(),
-  };
+  return { ...store, fileStore };
 }
 
 /** Returns the id of a signed-off project with one verified, one rolled-back and one mapped cable. */
@@ -112,16 +93,13 @@ async function createFixtureProject(store: StoreContext): Promise<string> {
 }
 
 async function writeMissingFixtures(): Promise<void> {
-  const connection = new SqliteConnection();
-  // Every table and index takes at least one page, so small pages keep the fixture small.
-  connection.exec('PRAGMA page_size = 512');
-  const store = await createFixtureStore(connection);
+  const store = await createFixtureStore();
   const projectId = await createFixtureProject(store);
   await savePreferences(store.database, { theme: 'dark', paperSize: 'letter' });
 
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   if (!existsSync(DATABASE_PATH)) {
-    connection.run('VACUUM INTO ?', [DATABASE_PATH]);
+    await sql`VACUUM INTO ${DATABASE_PATH}`.execute(store.database);
     console.log(`Wrote ${DATABASE_PATH}`);
   }
   if (!existsSync(PROJECT_FILE_PATH)) {

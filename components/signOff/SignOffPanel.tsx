@@ -42,8 +42,8 @@ function describeReadiness(
   return {
     tone: 'danger',
     icon: 'cancel',
-    label: 'Blocked',
-    message: 'Fix the blockers, or give a reason',
+    label: 'Has blockers',
+    message: 'Fix them, or give a reason below',
   };
 }
 

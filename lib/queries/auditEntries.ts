@@ -83,12 +83,3 @@ export async function listAuditRecords(
     .executeTakeFirst();
   return parseAuditRecords(requireRecord(entry, 'entry').after);
 }
-
-export async function countAuditEntries(database: Database, projectId: string): Promise<number> {
-  const { entryCount } = await database
-    .selectFrom('auditEntries')
-    .select(({ fn }) => fn.countAll<number>().as('entryCount'))
-    .where('projectId', '=', projectId)
-    .executeTakeFirstOrThrow();
-  return entryCount;
-}

@@ -58,6 +58,7 @@ test('sign-off of a new project', async ({ page }) => {
   await pressButton(page, 'Reopen project');
   await fillField(page, 'Reason', 'Signed before the work began');
   await pressButton(page, 'Reopen');
+  await getVisibleText(page, 'Earlier signatures').waitFor();
   await captureScreen(page, 'sign-off-reopened');
 });
 

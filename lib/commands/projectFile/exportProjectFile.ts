@@ -57,6 +57,7 @@ async function* generateEntries(
     else manifest.missingPhotoIds.push(photo.id);
   }
   yield createJsonEntry(MANIFEST_PATH, JSON.stringify(manifest, null, 2));
+  onProgress?.(1);
 }
 
 /** Streams the project into a temporary file. Holding the only connection keeps writes out. */
