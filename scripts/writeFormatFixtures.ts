@@ -17,7 +17,6 @@ import { exportProjectFile } from '@/lib/commands/projectFile/exportProjectFile'
 import { signOffProject } from '@/lib/commands/signOff';
 import { createStep } from '@/lib/commands/steps';
 import { MIGRATIONS } from '@/lib/database/migrations';
-import { openDatabase } from '@/lib/database/openDatabase';
 import { requireRecord } from '@/lib/errors';
 import { listMappingRows } from '@/lib/queries/mappingRows';
 import { PROJECT_FILE_EXTENSION, PROJECT_FILE_VERSION } from '@/lib/rules/projectFile/format';

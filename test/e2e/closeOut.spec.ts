@@ -119,6 +119,7 @@ test.describe('History of a project with an issue', () => {
     await pressButton(page, 'Add issue');
     await fillField(page, 'Title', 'Door reader is dark');
     await pressButton(page, 'Save');
+    await expect(getButton(page, 'Save')).toBeHidden();
     await openSection(page, 'History');
   });
 

@@ -30,6 +30,8 @@ it('shares nothing when the user cancels a slow export', async () => {
   await pressButton('Cancel');
   await act(async () => resolveRead(null));
 
-  await waitFor(() => expect(screen.getByRole('button', { name: 'Save project file' })).toBeEnabled());
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Save project file' })).toBeEnabled(),
+  );
   expect(context.shareSheet.shareFile).not.toHaveBeenCalled();
 });

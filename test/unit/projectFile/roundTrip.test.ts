@@ -1,6 +1,7 @@
 import { unzipSync } from 'fflate';
 
 import { generateProject } from '@/dev/samples/generateProject';
+import { createSampleProjects } from '@/dev/samples/sampleProjects';
 import { exportProjectFile } from '@/lib/commands/projectFile/exportProjectFile';
 import { importProjectFile } from '@/lib/commands/projectFile/importProjectFile';
 import { readProjectFile } from '@/lib/import/projectFile/readProjectFile';
@@ -17,6 +18,9 @@ import {
 import { insertPhoto } from '@/test/factories/records';
 import { createTestStore, readLastAuditEntry } from '@/test/factories/store';
 import { createPickedFile } from '@/test/fakes/pickedFile';
+
+// The samples draw their photos on a browser canvas.
+jest.mock('@/dev/samples/samplePhoto', () => ({ drawRackPhoto: () => 'rack.png' }));
 
 const PHOTO_BYTE_COUNT = 100_000;
 
@@ -53,6 +57,19 @@ it('restores tables that span several pages and parts', async () => {
   const copy = await copyToNewStore(context);
 
   expect(await readStoreSnapshot(copy)).toEqual(await readStoreSnapshot(context));
+});
+
+it('restores the sample projects, whose rows come from the real commands', async () => {
+  const source = await createTestStore();
+  await createSampleProjects(source);
+  const snapshot = await readStoreSnapshot(source);
+  const destination = await createTestStore();
+
+  for (const { id } of snapshot.rowsByTable.projects) {
+    await importBytes(destination, await exportBytes({ ...source, projectId: id }));
+  }
+
+  expect(await readStoreSnapshot(destination)).toEqual(snapshot);
 });
 
 it('restores a photo whose bytes contain ZIP signatures', async () => {
