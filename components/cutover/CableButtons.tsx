@@ -12,12 +12,19 @@ import { ActionButtons } from './ActionButtons';
 
 interface CableButtonsProps {
   cable: MappingRow;
+  /** Disables the buttons that change the cable's state. */
+  isDisabled: boolean;
   onChanged: CablesChangedListener;
   onResume: () => void;
 }
 
 /** The actions of the cable that Cutover shows. */
-export function CableButtons({ cable, onChanged, onResume }: CableButtonsProps): ReactElement {
+export function CableButtons({
+  cable,
+  isDisabled,
+  onChanged,
+  onResume,
+}: CableButtonsProps): ReactElement {
   const { isPhone, isShort } = useLayout();
   const openLink = useOpenLink();
   const stateActions = useCableActions([cable], onChanged);
@@ -42,7 +49,9 @@ export function CableButtons({ cable, onChanged, onResume }: CableButtonsProps):
       onPress: () => openLink({ screen: 'IssueEditor', params: { target } }),
     },
     hasRoom ? { ...otherPortAction, label: 'Other port', placement: 'secondary' } : otherPortAction,
-    ...stateActions,
+    ...stateActions.map((action) =>
+      isDisabled && action.placement !== 'menu' ? { ...action, isDisabled } : action,
+    ),
     {
       label: 'Cable details',
       description: 'Its path, photos, issues and history',

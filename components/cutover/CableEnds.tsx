@@ -10,7 +10,12 @@ import type { LocatedCable } from '@/lib/queries/cutoverCables';
 
 /** The characters of the largest type that fit half of the card. */
 const MAX_LINE_LENGTH = { compact: 8, regular: 10 };
-const LONG_PREFIX = /^\D{5,}(?=\d)/;
+const MAX_INLINE_PREFIX_LENGTH = 4;
+
+/** Returns the text before the first digit: `Gi` for `Gi1/0/5`. */
+function getLabelPrefix(portLabel: string): string {
+  return /^\D*(?=\d)/.exec(portLabel)?.[0] ?? '';
+}
 
 interface CableEndProps {
   instruction: string;
@@ -18,18 +23,20 @@ interface CableEndProps {
   portLabel: string;
   location: string | null;
   isCompact: boolean;
+  /** Gives a prefix such as `GigabitEthernet` its own line, so that the numbers stay large. */
+  hasPrefixLine: boolean;
 }
 
-/** A long prefix such as `GigabitEthernet` gets its own line, so that the numbers stay large. */
 function CableEnd({
   instruction,
   deviceName,
   portLabel,
   location,
   isCompact,
+  hasPrefixLine,
 }: CableEndProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const prefix = LONG_PREFIX.exec(portLabel)?.[0] ?? '';
+  const prefix = hasPrefixLine ? getLabelPrefix(portLabel) : '';
   const largeText = portLabel.slice(prefix.length);
   const largestVariant = isCompact ? 'figure' : 'figureLarge';
   const isTooLong =
@@ -79,11 +86,15 @@ export function CableEnds({ cable, isReversed }: CableEndsProps): ReactElement {
     location: cable.destLocation,
   };
   const [fromEnd, toEnd] = isReversed ? [destination, source] : [source, destination];
+  const hasPrefixLine = [source, destination].some(
+    ({ portLabel }) => getLabelPrefix(portLabel).length > MAX_INLINE_PREFIX_LENGTH,
+  );
+  const layout = { isCompact, hasPrefixLine };
   return (
     <Row gap={isCompact ? 'sm' : 'lg'}>
-      <CableEnd instruction="Unplug from" isCompact={isCompact} {...fromEnd} />
+      <CableEnd instruction="Unplug from" {...layout} {...fromEnd} />
       <Icon name="arrow-right" tone="accent" size={isCompact ? 22 : 36} />
-      <CableEnd instruction="Plug into" isCompact={isCompact} {...toEnd} />
+      <CableEnd instruction="Plug into" {...layout} {...toEnd} />
     </Row>
   );
 }

@@ -64,5 +64,5 @@ export function CutoverStatusPanel({ isVertical }: { isVertical?: boolean }): Re
 
 const styles = StyleSheet.create({
   compact: { gap: SPACING.sm, padding: SPACING.md },
-  vertical: { width: 210 },
+  vertical: { minHeight: 232 },
 });

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Column, Row } from '@/components/ui/Flex';
 import { SegmentedControl } from '@/components/ui/forms/ChoiceField';
@@ -51,40 +51,55 @@ function PaneTabs(props: {
 /** One pane at a time, for a phone. */
 function TabbedPanes({ cursor, onCursorChange }: PaneLayoutProps): ReactElement {
   const { isPhone } = useLayout();
-  // A choice of tab lasts until the cursor changes, so that a scanned or tapped cable is shown.
-  const [choice, setChoice] = useState<{ paneName: PaneName; cursor: CableCursor }>();
-  const paneName = choice?.cursor === cursor ? choice.paneName : 'move';
+  const [paneName, setPaneName] = useState<PaneName>('move');
+  const [previousCursor, setPreviousCursor] = useState(cursor);
+  if (cursor !== previousCursor) {
+    setPreviousCursor(cursor);
+    // An exact cursor is a cable that the user scanned or tapped.
+    if (cursor.isExact) setPaneName('move');
+  }
 
+  const paneHeader = (
+    <>
+      <BackOutWarning />
+      <PaneTabs value={paneName} onChange={setPaneName} />
+      {paneName === 'move' && <DueStepCard />}
+    </>
+  );
+  const pane =
+    paneName === 'move' ? (
+      <MovePane cursor={cursor} onCursorChange={onCursorChange} />
+    ) : (
+      <Column isFlexible>
+        {paneName === 'verify' ? (
+          <QueuePane onCablePress={(mappingId) => onCursorChange({ mappingId, isExact: true })} />
+        ) : (
+          <StepsPane />
+        )}
+        <View style={styles.resultSlot}>
+          <InlineResult />
+        </View>
+      </Column>
+    );
+
+  if (isPhone) {
+    return (
+      <Column isFlexible gap="sm">
+        <CutoverStatusPanel />
+        {paneHeader}
+        {pane}
+      </Column>
+    );
+  }
   return (
     <Row isFlexible gap="md" align="stretch">
-      <Column isFlexible gap="sm">
-        {isPhone && <CutoverStatusPanel />}
-        <BackOutWarning />
-        <PaneTabs
-          value={paneName}
-          onChange={(nextName) => setChoice({ paneName: nextName, cursor })}
-        />
-        {paneName === 'move' ? (
-          <>
-            <DueStepCard />
-            <MovePane cursor={cursor} onCursorChange={onCursorChange} />
-          </>
-        ) : (
-          <Column isFlexible>
-            {paneName === 'verify' ? (
-              <QueuePane
-                onCablePress={(mappingId) => onCursorChange({ mappingId, isExact: true })}
-              />
-            ) : (
-              <StepsPane />
-            )}
-            <View style={styles.resultSlot}>
-              <InlineResult />
-            </View>
-          </Column>
-        )}
-      </Column>
-      {!isPhone && <CutoverStatusPanel isVertical />}
+      {pane}
+      <ScrollView style={styles.landscapeColumn}>
+        <Column gap="sm">
+          {paneHeader}
+          <CutoverStatusPanel isVertical />
+        </Column>
+      </ScrollView>
     </Row>
   );
 }
@@ -131,6 +146,7 @@ const styles = StyleSheet.create({
   sideLists: { width: SIDE_PANE_WIDTH, gap: SPACING.md },
   sideSteps: { flex: 1.3 },
   bottomLists: { flexDirection: 'row', height: '37%', gap: SPACING.md },
+  landscapeColumn: { flexGrow: 0, width: 270 },
   bottomSteps: { flex: 1 },
   // Reserved, so that a result does not shift the buttons above it.
   resultSlot: { minHeight: TOUCH_TARGET_SIZE },

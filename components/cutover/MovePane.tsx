@@ -33,10 +33,8 @@ function NoCablePane(): ReactElement {
 /** The next cable and its actions. */
 export function MovePane({ cursor, onCursorChange }: MovePaneProps): ReactElement {
   const { isPhone, isShort } = useLayout();
-  const { query, showAdjacentCable, showNextCableToMove, handleCablesChanged } = useCurrentCable(
-    cursor,
-    onCursorChange,
-  );
+  const { query, isLoadingNextCable, showAdjacentCable, showNextCableToMove, handleCablesChanged } =
+    useCurrentCable(cursor, onCursorChange);
   const isCompact = isPhone || isShort;
 
   const controls = (
@@ -45,6 +43,7 @@ export function MovePane({ cursor, onCursorChange }: MovePaneProps): ReactElemen
       {query.data && (
         <CableButtons
           cable={query.data}
+          isDisabled={isLoadingNextCable}
           onChanged={handleCablesChanged}
           onResume={showNextCableToMove}
         />

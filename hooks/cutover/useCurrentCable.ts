@@ -20,6 +20,8 @@ import type { CablesChangedListener } from './useCableCommands';
 interface CurrentCable {
   /** Its data is null when no cable is left to move. */
   query: QueryState<CutoverCable | null>;
+  /** True until the cable after this one is known. Marking it earlier could not advance. */
+  isLoadingNextCable: boolean;
   showAdjacentCable: (direction: CableSearch['direction']) => void;
   showNextCableToMove: () => void;
   /** Advances after Mark moved. After any other action, shows the cable that it changed. */
@@ -36,7 +38,7 @@ export function useCurrentCable(
   const savePreferences = useSavePreferences();
   const playHaptics = useHaptics();
   const showError = useShowError();
-  const { data, error, refetch } = useProjectQuery(
+  const { data, error, refetch, isPlaceholderData } = useProjectQuery(
     ['cutoverCables', cursor],
     () => getCutoverCables(database, projectId, cursor),
     { keepsPreviousData: true },
@@ -59,11 +61,12 @@ export function useCurrentCable(
   }
 
   function showNextCableToMove(): void {
-    setCursor({ mappingId: nextCableId ?? cableId, isExact: false });
+    setCursor({ mappingId: nextCableId, isExact: false });
   }
 
   return {
     query: { data: cable, error, refetch },
+    isLoadingNextCable: isPlaceholderData,
     showNextCableToMove,
     showAdjacentCable: (direction) => {
       if (cableId === null) return;
