@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Flex';
 import { InversePanel } from '@/components/ui/InversePanel';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
 import { SPACING } from '@/constants/dimensions';
 import type { DeviceSelection } from '@/hooks/devices/useDeviceSelection';
@@ -20,7 +21,7 @@ import {
 import type { DeviceRole } from '@/types/entities';
 
 import { RackDevice } from './RackDevice';
-import { RackSlot, U_NUMBER_WIDTH } from './RackSlot';
+import { RACK_ROW_HEIGHT, RackSlot, U_NUMBER_WIDTH } from './RackSlot';
 
 interface RackCardProps {
   rack: RackDevices;
@@ -41,8 +42,6 @@ export function RackCard({ rack, hiddenRole, selection }: RackCardProps): ReactE
   const devices = rack.devices.filter((device) => device.role !== hiddenRole);
   const elevation = buildRackElevation({ name: rack.name, devices }, ports ?? []);
   const rows = listRackRows(elevation);
-  // The ports name the stack members, so positions are not final until they are loaded.
-  const placements = ports ? elevation.placements : [];
   const overlaps = ports ? listElevationOverlaps(elevation) : [];
 
   return (
@@ -58,9 +57,11 @@ export function RackCard({ rack, hiddenRole, selection }: RackCardProps): ReactE
           >
             {rack.name}
           </AppText>
-          <AppText variant="secondary">
-            {elevation.uCount}U · {elevation.usedUCount} used
-          </AppText>
+          {ports && (
+            <AppText variant="secondary">
+              {elevation.uCount}U · {elevation.usedUCount} used
+            </AppText>
+          )}
         </Row>
         {overlaps.length > 0 && <Notice tone="warning" message={describeRackOverlaps(overlaps)} />}
         {error && (
@@ -71,23 +72,30 @@ export function RackCard({ rack, hiddenRole, selection }: RackCardProps): ReactE
           />
         )}
       </Column>
-      <View>
-        {rows.map((row) => (
-          <RackSlot key={row.topU} row={row} />
-        ))}
-        <View style={styles.devices}>
-          {placements.map((placement) => (
-            <RackDevice
-              key={`${placement.device.id}/${placement.member?.number}`}
-              placement={placement}
-              rowIndex={rows.findIndex((row) => row.topU === getTopU(placement))}
-              isSelected={placement.device.id === selection.selectedDeviceId}
-              isOverlapping={overlaps.some((overlap) => overlap.devices.includes(placement.device))}
-              onPress={() => selection.selectDevice(placement.device.id)}
-            />
+      {/* The ports name the stack members, so positions are not final until they are loaded. */}
+      {ports ? (
+        <View>
+          {rows.map((row) => (
+            <RackSlot key={row.topU} row={row} />
           ))}
+          <View style={styles.devices}>
+            {elevation.placements.map((placement) => (
+              <RackDevice
+                key={`${placement.device.id}/${placement.member?.number}`}
+                placement={placement}
+                rowIndex={rows.findIndex((row) => row.topU === getTopU(placement))}
+                isSelected={placement.device.id === selection.selectedDeviceId}
+                isOverlapping={overlaps.some((overlap) =>
+                  overlap.devices.includes(placement.device),
+                )}
+                onPress={() => selection.selectDevice(placement.device.id)}
+              />
+            ))}
+          </View>
         </View>
-      </View>
+      ) : (
+        <View style={{ height: rows.length * RACK_ROW_HEIGHT }}>{!error && <LoadingState />}</View>
+      )}
     </InversePanel>
   );
 }

@@ -106,6 +106,7 @@ for (const [projectName, suffix] of [
     await loadSampleProjects(page);
     await openProject(page, projectName);
     await openSection(page, 'Racks');
+    await page.getByRole('button', { name: 'Patch panel, U' }).first().waitFor();
     await captureScreen(page, `racks-${suffix}`);
     await openSection(page, 'Devices');
     await captureScreen(page, `devices-${suffix}`);

@@ -15,8 +15,9 @@ import { useDeviceSelection } from '@/hooks/devices/useDeviceSelection';
 import { useOpenLink } from '@/hooks/useAppNavigation';
 import { usePagedProjectQuery, useProjectQuery } from '@/hooks/useProjectQuery';
 import { useSessionFilter } from '@/hooks/useSessionFilter';
+import { formatCount } from '@/lib/format/numbers';
 import { countDevicesByGroup, listDevicePage } from '@/lib/queries/deviceList';
-import { describeDeviceCounts, type DeviceKind } from '@/lib/rules/devices/deviceGroups';
+import { countDevices, type DeviceKind } from '@/lib/rules/devices/deviceGroups';
 
 export function DevicesScreen(): ReactElement {
   const openLink = useOpenLink();
@@ -58,7 +59,7 @@ export function DevicesScreen(): ReactElement {
   return (
     <ProjectScreen
       title="Devices"
-      summary={groupsQuery.data && describeDeviceCounts(groupsQuery.data)}
+      summary={groupsQuery.data && formatCount(countDevices(groupsQuery.data), 'device')}
       helpTopicId="devices"
       actions={addAction ? [importAction] : []}
       primaryAction={addAction}

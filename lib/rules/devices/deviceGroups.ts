@@ -1,7 +1,5 @@
 import { DEVICE_GROUPS, type DeviceGroup } from '@/constants/deviceGroups';
-import { formatCount } from '@/lib/format/numbers';
-import { joinSummary } from '@/lib/format/recordLabels';
-import type { Device, DeviceType } from '@/types/entities';
+import type { Device } from '@/types/entities';
 
 export type DeviceKind = Pick<Device, 'type' | 'role'>;
 
@@ -30,18 +28,6 @@ export function insertGroupTitles(devices: readonly Device[]): (Device | string)
   });
 }
 
-/** Counts the devices of all groups, or of those of one `type`. */
-export function countDevices(groups: readonly CountedDeviceGroup[], type?: DeviceType): number {
-  return groups
-    .filter((group) => type === undefined || group.type === type)
-    .reduce((sum, group) => sum + group.count, 0);
-}
-
-/** "2 switches · 4 panels · 66 endpoints" */
-export function describeDeviceCounts(groups: readonly CountedDeviceGroup[]): string {
-  return joinSummary([
-    formatCount(countDevices(groups, 'switch'), 'switch', 'switches'),
-    formatCount(countDevices(groups, 'patch_panel'), 'panel'),
-    formatCount(countDevices(groups, 'endpoint'), 'endpoint'),
-  ]);
+export function countDevices(groups: readonly CountedDeviceGroup[]): number {
+  return groups.reduce((sum, group) => sum + group.count, 0);
 }
