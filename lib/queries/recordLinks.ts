@@ -1,7 +1,7 @@
 import type { Database } from '@/lib/database/schema';
 import { requireRecord } from '@/lib/errors';
+import { createDetailLink } from '@/lib/rules/detailLinks';
 import type { AuditRecord } from '@/types/audit';
-import type { PhotoOwnerType } from '@/types/entities';
 import type { ScreenLink } from '@/types/navigation';
 
 export type RecordReference = Pick<AuditRecord, 'entity' | 'id'>;
@@ -13,19 +13,6 @@ export const TABLE_BY_RECORD_TYPE = {
   issue: 'issues',
   step: 'checklistSteps',
 } as const;
-
-function createDetailLink(recordType: PhotoOwnerType, id: string): ScreenLink {
-  switch (recordType) {
-    case 'device':
-      return { screen: 'DeviceDetail', params: { deviceId: id } };
-    case 'mapping':
-      return { screen: 'MappingDetail', params: { mappingId: id } };
-    case 'issue':
-      return { screen: 'IssueDetail', params: { issueId: id } };
-    case 'step':
-      return { screen: 'StepDetail', params: { stepId: id } };
-  }
-}
 
 /** A port opens its device and a photo its owner. Throws `not_found` for a deleted record. */
 export async function getRecordLink(
