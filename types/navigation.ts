@@ -1,15 +1,10 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
 
+import type { IssueDraft } from '@/lib/rules/issues';
+
+import type { QueueState } from './cutover';
+import type { Device, IssueTarget, MappingState } from './entities';
 import type { HelpTopicId } from './help';
-import type { CloseOutRoutes } from './routes/closeOut';
-import type { CutoverRoutes } from './routes/cutover';
-import type { DeviceRoutes } from './routes/devices';
-import type { ImportRoutes } from './routes/import';
-import type { IssueRoutes } from './routes/issues';
-import type { MappingRoutes } from './routes/mappings';
-import type { ReportRoutes } from './routes/reports';
-import type { VerificationRoutes } from './routes/verification';
 
 /** The screens outside a project. */
 export type RootRoutes = {
@@ -21,22 +16,67 @@ export type RootRoutes = {
 };
 
 /** The screens of the open project, all in one stack beside the drawer. */
-export type ProjectRoutes = { Home: undefined } & CloseOutRoutes &
-  CutoverRoutes &
-  DeviceRoutes &
-  ImportRoutes &
-  IssueRoutes &
-  MappingRoutes &
-  ReportRoutes &
-  VerificationRoutes;
+export type ProjectRoutes = {
+  Home: undefined;
+
+  Devices: undefined;
+  DeviceDetail: { deviceId: string };
+  /** Without `deviceId`, creates a device that starts from `defaults`. */
+  DeviceEditor: {
+    deviceId?: string;
+    defaults?: Partial<Pick<Device, 'type' | 'role' | 'assetTag'>>;
+  };
+  PortEditor: { deviceId: string; portIds: string[] };
+  Racks: undefined;
+  Comparison: undefined;
+
+  Import: undefined;
+
+  /** The filter `undecided` shows ports in use that are neither mapped nor marked Not moving. */
+  PortMap: { stateFilter?: MappingState | 'undecided'; deviceId?: string } | undefined;
+  MappingDetail: { mappingId: string };
+  MappingEditor: { mappingId: string };
+  AutoMap: { mappingIds: string[] } | undefined;
+  ConnectRange: { panelId: string } | undefined;
+
+  Checklist: undefined;
+  StepDetail: { stepId: string };
+  /** Without `stepId`, appends a step. */
+  StepEditor: { stepId: string } | undefined;
+  StepCables: { stepId: string };
+  GenerateSteps: { mappingIds: string[] } | undefined;
+  /** `mappingId` opens that cable, ready to mark. */
+  Cutover: { mappingId: string } | undefined;
+  VerificationQueue: { state: QueueState } | undefined;
+  BackOut: undefined;
+  Rollbacks: undefined;
+
+  SwitchCheck: undefined;
+
+  Issues: undefined;
+  IssueDetail: { issueId: string };
+  /** Without `issueId`, creates an issue linked to `target`. `draft` restores an unsaved form. */
+  IssueEditor: { issueId?: string; target?: IssueTarget; draft?: IssueDraft };
+  Scan: undefined;
+
+  /** `record` limits the log to the entries that changed one record. */
+  History: { record: { id: string; label: string } } | undefined;
+  HistoryEntry: {
+    seq: number;
+    /** Listed first among the entry's records. */
+    recordId?: string;
+    searchWords?: string[];
+    /** The first entry that fails verification. */
+    isBroken?: boolean;
+  };
+  SignOff: undefined;
+
+  Reports: undefined;
+};
 
 export type AppRoutes = RootRoutes & ProjectRoutes;
 
 export type RouteProps<Name extends keyof AppRoutes> = NativeStackScreenProps<AppRoutes, Name>;
-
-export type ScreenComponents<Routes> = {
-  [Name in keyof Routes & keyof AppRoutes]?: ComponentType<RouteProps<Name>>;
-};
 
 /** A destination as data, which pure code can return. `useOpenLink` navigates to it. */
 export type ScreenLink = {

@@ -11,7 +11,7 @@ import { useKeepAwake } from '@/hooks/cutover/useKeepAwake';
 import { useMappingCounts } from '@/hooks/useMappingCounts';
 import { formatNumber } from '@/lib/format/numbers';
 import type { CableCursor } from '@/lib/queries/cutoverCables';
-import type { CutoverRoutes } from '@/types/routes/cutover';
+import type { ProjectRoutes } from '@/types/navigation';
 
 import { BackOutWarning } from './BackOutWarning';
 import { CutoverStatusPanel } from './CutoverStatusPanel';
@@ -126,7 +126,7 @@ function TiledPanes({ cursor, onCursorChange }: PaneLayoutProps): ReactElement {
 }
 
 /** The cutover in progress. */
-export function CutoverWorkspace({ params }: { params: CutoverRoutes['Cutover'] }): ReactElement {
+export function CutoverWorkspace({ params }: { params: ProjectRoutes['Cutover'] }): ReactElement {
   const { isPhone, isShort } = useLayout();
   const [cursor, setCursor] = useCableCursor(params);
   useKeepAwake();

@@ -11,7 +11,7 @@ import { formatCount } from '@/lib/format/numbers';
 import { listAuditEntries, listAuditRecords } from '@/lib/queries/auditEntries';
 import { sortRecordsByRelevance } from '@/lib/rules/auditSearch';
 import type { AuditEntryRow } from '@/types/audit';
-import type { CloseOutRoutes } from '@/types/routes/closeOut';
+import type { ProjectRoutes } from '@/types/navigation';
 
 import { EntryOverview } from './EntryOverview';
 import { GroupHeading } from './GroupHeading';
@@ -20,7 +20,7 @@ import { RecordRow } from './RecordRow';
 /** The records of a larger entry load after its overview has painted. */
 const MAX_IMMEDIATE_RECORD_COUNT = 100;
 
-type EntryDetailProps = CloseOutRoutes['HistoryEntry'];
+type EntryDetailProps = ProjectRoutes['HistoryEntry'];
 
 function EntryWithRecords(props: EntryDetailProps & { entry: AuditEntryRow }): ReactElement {
   const { entry, recordId, searchWords = [], isBroken = false } = props;

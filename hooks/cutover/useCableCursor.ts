@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { useSessionStore } from '@/hooks/sessionStore';
 import { useProject } from '@/hooks/useProject';
 import type { CableCursor } from '@/lib/queries/cutoverCables';
-import type { CutoverRoutes } from '@/types/routes/cutover';
+import type { ProjectRoutes } from '@/types/navigation';
 
 /**
  * Holds which cable Cutover shows. It starts at the cable last shown, and jumps to the cable of
  * each new `params` object.
  */
 export function useCableCursor(
-  params: CutoverRoutes['Cutover'],
+  params: ProjectRoutes['Cutover'],
 ): [CableCursor, (cursor: CableCursor) => void] {
   const projectId = useProject().id;
   const sessionStore = useSessionStore();

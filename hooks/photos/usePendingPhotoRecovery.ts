@@ -4,7 +4,7 @@ import { use, useEffect, useEffectEvent } from 'react';
 import { useShowToast } from '@/components/ui/toastStore';
 import { addPhoto } from '@/lib/commands/photos';
 import type { PhotoDestination } from '@/lib/rules/preferences';
-import type { IssueRoutes } from '@/types/routes/issues';
+import type { ProjectRoutes } from '@/types/navigation';
 
 import { useProjectCommand } from '../useCommand';
 import { usePreference, useSavePreferences } from '../usePreferences';
@@ -31,7 +31,7 @@ export function usePendingPhotoRecovery(): void {
     if (destination.kind === 'issue_form') {
       const { issueId, draft } = destination;
       const photoUris = uri === null ? draft.photoUris : [...draft.photoUris, uri];
-      const params: IssueRoutes['IssueEditor'] = { issueId, draft: { ...draft, photoUris } };
+      const params: ProjectRoutes['IssueEditor'] = { issueId, draft: { ...draft, photoUris } };
       container?.dispatch(StackActions.push('IssueEditor', params));
     } else if (uri !== null) {
       addCommand.run({ owner: destination.owner, uri }, () =>

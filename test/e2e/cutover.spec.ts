@@ -1,4 +1,5 @@
 import {
+  confirmOperator,
   fillField,
   getButton,
   getVisibleText,
@@ -19,6 +20,7 @@ import {
   startCutover,
 } from './support/cutover';
 import { addDevice } from './support/devices';
+import { addPhoto, scanCode, startIssue } from './support/fieldActions';
 import { expect, test } from './support/fixtures';
 
 /** The sortable list needs a few frames to lift a row, and to reorder under it. */
@@ -192,5 +194,36 @@ test.describe('cutover', () => {
     await page.reload();
 
     await expectCable(page, 'old-1 Gi1/0/4');
+  });
+});
+
+test.describe('field records', () => {
+  test.beforeEach(async ({ page }) => {
+    await openGeneratedProject(page, { mappingCount: 12, hasCablePaths: true, isInCutover: true });
+  });
+
+  test('records an issue with a photo', async ({ page }) => {
+    await openSection(page, 'Issues');
+    await startIssue(page, 'Bent latch', 'High');
+
+    await addPhoto(page);
+    await expect(getButton(page, 'Photo 1 of 1')).toBeVisible();
+    await pressButton(page, 'Save');
+    await confirmOperator(page);
+    await pressButton(page, 'Bent latch, High, Open');
+
+    await expect(getButton(page, 'Photo 1 of 1').locator('img')).toHaveJSProperty(
+      'naturalWidth',
+      1600,
+    );
+  });
+
+  test('opens a scanned cable ready to mark', async ({ page }) => {
+    await openSection(page, 'Cutover');
+
+    await scanCode(page, 'p-7');
+
+    await expect(getVisibleText(page, 'Desk 7').first()).toBeVisible();
+    await expect(getButton(page, 'Mark moved')).toBeEnabled();
   });
 });

@@ -14,8 +14,7 @@ import { useIsReadOnly, useProject } from '@/hooks/useProject';
 import { useStartCutover } from '@/hooks/useStartCutover';
 import { formatTime, formatWindow } from '@/lib/format/dates';
 import { joinSummary } from '@/lib/format/recordLabels';
-import type { RouteProps } from '@/types/navigation';
-import type { CutoverRoutes } from '@/types/routes/cutover';
+import type { RouteProps, ProjectRoutes } from '@/types/navigation';
 
 function PendingCutover(): ReactElement {
   const { windowStart, windowEnd } = useProject();
@@ -41,7 +40,7 @@ function PendingCutover(): ReactElement {
   );
 }
 
-function ActiveCutover({ params }: { params: CutoverRoutes['Cutover'] }): ReactElement {
+function ActiveCutover({ params }: { params: ProjectRoutes['Cutover'] }): ReactElement {
   const { name, cutoverStartedAt } = useProject();
   const { isPhone } = useLayout();
   const { switchCheckAction, rollbacksAction, backOutAction } = useCutoverLinks();

@@ -1,3 +1,0 @@
-export type ReportRoutes = {
-  Reports: undefined;
-};

@@ -1,3 +1,0 @@
-export type VerificationRoutes = {
-  SwitchCheck: undefined;
-};
