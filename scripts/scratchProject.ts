@@ -5,10 +5,7 @@ import { createProject } from '@/lib/commands/projects';
 import { openDatabase } from '@/lib/database/openDatabase';
 
 import { nodeCrypto } from './nodeCrypto';
-
-function rejectFileAccess(): Promise<never> {
-  return Promise.reject(new Error('A scratch project has no file store'));
-}
+import { unavailableFileStore } from './unavailableServices';
 
 /** Creates an empty project in an in-memory database, on which a script can run the app's commands. */
 export async function createScratchProject(): Promise<ProjectContext> {
@@ -21,16 +18,7 @@ export async function createScratchProject(): Promise<ProjectContext> {
     }),
     clock: { getNow: () => new Date() },
     crypto: nodeCrypto,
-    fileStore: {
-      writeFile: rejectFileAccess,
-      readFile: rejectFileAccess,
-      getFileUri: rejectFileAccess,
-      listFiles: rejectFileAccess,
-      deleteFile: rejectFileAccess,
-      deleteDirectory: rejectFileAccess,
-      writeExportFile: rejectFileAccess,
-      deleteTemporaryFiles: rejectFileAccess,
-    },
+    fileStore: unavailableFileStore,
   };
   const project = await createProject(store, {
     name: 'Scratch project',
