@@ -2,6 +2,9 @@ import type { ExportFile } from '@/lib/services/fileStore';
 import type { CameraPermission } from '@/lib/services/scanner';
 import { create } from 'zustand';
 
+/** While `stalled`, statements wait for another condition; while `failing`, they throw. */
+export type DatabaseCondition = 'working' | 'stalled' | 'failing';
+
 interface PreviewState {
   /** Null until the database is open. */
   projectCount: number | null;
@@ -9,6 +12,7 @@ interface PreviewState {
   isWriting: boolean;
   cameraPermission: CameraPermission;
   areFileWritesFailing: boolean;
+  databaseCondition: DatabaseCondition;
   sharedFile: ExportFile | null;
   previewedFile: ExportFile | null;
   isSettingsBarVisible: boolean;
@@ -20,6 +24,7 @@ export const usePreviewStore = create<PreviewState>(() => ({
   isWriting: false,
   cameraPermission: 'granted',
   areFileWritesFailing: false,
+  databaseCondition: 'working',
   sharedFile: null,
   previewedFile: null,
   isSettingsBarVisible: false,
