@@ -1,4 +1,3 @@
-import { updateRows } from '@/lib/database/bulkWrites';
 import { belongsToProject } from '@/lib/database/predicates';
 import { AppError } from '@/lib/errors';
 import { formatCount } from '@/lib/format/numbers';
@@ -10,6 +9,7 @@ import type { MappingRow } from '@/types/mappingRow';
 
 import type { ProjectContext } from './context';
 import { createDeviceRecord } from './devicePorts';
+import { clearDestinations } from './mappings/bulkEdits';
 import { runProjectCommand } from './runProjectCommand';
 
 function createMappingRecord(mapping: MappingRow, deletedDeviceId: string): AuditRecord {
@@ -20,16 +20,15 @@ function createMappingRecord(mapping: MappingRow, deletedDeviceId: string): Audi
 
 /** Unmaps the sources that lead to the device. Its ports and its own mappings go by cascade. */
 export function deleteDevice(context: ProjectContext, deviceId: string): Promise<void> {
-  return runProjectCommand(context, async ({ transaction, project }) => {
+  return runProjectCommand(context, async (scope) => {
+    const { transaction, project } = scope;
     const dependents = await getDeviceDependents(transaction, project.id, deviceId);
     const obstacle = getDeletionObstacle(dependents);
     if (obstacle) throw new AppError('in_use', obstacle);
 
     const { device, mappings } = dependents;
-    const unmappedRows = mappings
-      .filter((mapping) => mapping.destDeviceId === deviceId)
-      .map(({ id }) => ({ id, destPortId: null, state: 'unmapped' as const }));
-    await updateRows(transaction, 'mappings', project.id, unmappedRows);
+    const incomingMappings = mappings.filter((mapping) => mapping.destDeviceId === deviceId);
+    await clearDestinations(scope, incomingMappings);
     await transaction
       .deleteFrom('devices')
       .where(belongsToProject('devices', project.id))

@@ -8,7 +8,7 @@ import { canSetExcluded, canUnmapInBulk, getExclusionColumns } from '@/lib/rules
 import type { AuditChange, AuditRecord } from '@/types/audit';
 import type { MappingRow } from '@/types/mappingRow';
 
-import type { ProjectContext } from '../context';
+import type { CommandScope, ProjectContext } from '../context';
 import { runProjectCommand } from '../runProjectCommand';
 import { deleteStepLinks } from './stepLinks';
 
@@ -41,6 +41,17 @@ function createBulkChange(
   };
 }
 
+/** Unmaps mappings whose cables are in their source ports, and unlinks them from their steps. */
+export async function clearDestinations(
+  scope: CommandScope,
+  mappings: readonly MappingRow[],
+): Promise<void> {
+  const mappingIds = mappings.map(({ id }) => id);
+  const rows = mappingIds.map((id) => ({ id, destPortId: null, state: 'unmapped' as const }));
+  await updateRows(scope.transaction, 'mappings', scope.project.id, rows);
+  await deleteStepLinks(scope, mappingIds);
+}
+
 export function unmapMappings(
   context: ProjectContext,
   mappingIds: readonly string[],
@@ -49,12 +60,7 @@ export function unmapMappings(
     const { transaction, project } = scope;
     const selectedMappings = await listMappingRowsByIds(transaction, project.id, mappingIds);
     const mappings = selectedMappings.filter(canUnmapInBulk);
-    const rows = mappings.map(({ id }) => ({ id, destPortId: null, state: 'unmapped' as const }));
-    await updateRows(transaction, 'mappings', project.id, rows);
-    await deleteStepLinks(
-      scope,
-      rows.map(({ id }) => id),
-    );
+    await clearDestinations(scope, mappings);
 
     const records = mappings.map((mapping) => ({
       ...createSourceRecord(mapping),

@@ -7,6 +7,7 @@ import {
   insertIssue,
   insertPhoto,
   insertPlan,
+  insertStep,
 } from '@/test/factories/records';
 import { createTestProject, readRows } from '@/test/factories/store';
 
@@ -70,6 +71,15 @@ it.each(['mapped', 'rolled_back'])(
     expect(mapping).toMatchObject({ state: 'unmapped', destPortId: null });
   },
 );
+
+it('unlinks a source from its step when its target is deleted', async () => {
+  const { context, mapping, devices } = await createCabledProject();
+  await insertStep(context, { mappingIds: [mapping.id] });
+
+  await deleteDevice(context, devices.target.id);
+
+  expect(await readRows(context, 'stepMappings')).toEqual([]);
+});
 
 it('leaves a hop without a port when its panel is deleted', async () => {
   const { context, devices } = await createCabledProject();
