@@ -60,17 +60,14 @@ const FORMATTER_BY_FIELD = new Map([
   ['vlan', formatVlan],
   ['allowedVlans', formatVlan],
   ['baselineVlan', formatVlan],
+  ['destinationVlan', formatVlan],
   ['speed', formatSpeed],
   ['baselineSpeed', formatSpeed],
+  ['destinationSpeed', formatSpeed],
 ]);
 
 export function getAuditActionAppearance(action: string): AuditActionAppearance {
   return ACTION_APPEARANCES.get(action) ?? UNKNOWN_ACTION_APPEARANCE;
-}
-
-/** "Rolled back" for `roll_back`. */
-export function formatAuditAction(action: string): string {
-  return getAuditActionAppearance(action).label;
 }
 
 export function formatAuditEntity(entity: string): string {

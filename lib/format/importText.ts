@@ -34,11 +34,6 @@ function formatMacCount(macAddresses: string): string {
   return formatCount(macAddresses.split(' ').length, 'MAC');
 }
 
-export function formatImportValue(field: keyof PortValues, value: string): string {
-  if (field === 'destinationVlan') return formatVlan(value);
-  return field === 'destinationSpeed' ? formatSpeed(value) : formatAuditValue(field, value);
-}
-
 function describeValues(values: PortValues): string {
   const { destinationDevice, destinationPort } = values;
   return joinSummary([
@@ -62,8 +57,8 @@ function describeChange({ field, before, after }: ValueChange): string {
   if (field === 'macAddresses') {
     return `${before ? 'Now shows' : 'Shows'} ${after.includes(' ') ? formatMacCount(after) : after}`;
   }
-  const previousText = before === undefined ? '' : `${formatImportValue(field, before)} → `;
-  return `${FIELD_LABELS[field]} ${previousText}${formatImportValue(field, after)}`;
+  const previousText = before === undefined ? '' : `${formatAuditValue(field, before)} → `;
+  return `${FIELD_LABELS[field]} ${previousText}${formatAuditValue(field, after)}`;
 }
 
 /** Returns what a row holds, what it changes, or why it is left out. */

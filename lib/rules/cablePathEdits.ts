@@ -42,7 +42,9 @@ export function createHop(port: PickedPort): PathHop {
  * Reverses the hops and keeps each label between the same two hops. A label on the last hop has no
  * next hop, and stays last.
  */
-export function reverseCablePath<Hop extends PathHop>(hops: readonly Hop[]): Hop[] {
+export function reverseCablePath<Hop extends Pick<PathHop, 'cableLabel'>>(
+  hops: readonly Hop[],
+): Hop[] {
   return hops
     .map((hop, index) => ({ ...hop, cableLabel: hops.at(index - 1)?.cableLabel ?? null }))
     .reverse();

@@ -1,13 +1,6 @@
 import type { MappingState } from '@/types/entities';
 
-export const MAPPING_ACTIONS = [
-  'mark_moved',
-  'verify_pass',
-  'verify_fail',
-  'roll_back',
-  'retry',
-] as const;
-export type MappingAction = (typeof MAPPING_ACTIONS)[number];
+export type MappingAction = 'mark_moved' | 'verify_pass' | 'verify_fail' | 'roll_back' | 'retry';
 
 /** The states in which the cable is in the destination port. */
 export const STATES_AT_DESTINATION: readonly MappingState[] = ['moved', 'verified', 'failed'];
@@ -26,7 +19,7 @@ export const RETEST_ACTIONS: readonly MappingAction[] = ['roll_back', 'retry', '
 /** The legal route from any of `STATES_AT_DESTINATION` back to `mapped`. */
 export const UNDO_MOVE_ACTIONS: readonly MappingAction[] = ['roll_back', 'retry'];
 
-export function canApplyMappingAction(state: MappingState, action: MappingAction): boolean {
+function canApplyMappingAction(state: MappingState, action: MappingAction): boolean {
   return TRANSITIONS[action].from.includes(state);
 }
 

@@ -101,6 +101,25 @@ function isBankStart<Item>(current: ParsedPort<Item>, previous?: ParsedPort<Item
   return current.prefix !== previous.prefix && current.portNumber <= previous.portNumber;
 }
 
+/** An import renames only some placeholders; the others fill the gaps of the first bank. */
+function mergeBareNumbers<Item>(
+  sortedPorts: [ParsedPort<Item>, ...ParsedPort<Item>[]],
+): ParsedPort<Item>[] {
+  const [{ prefix, slotPath, depth }] = sortedPorts;
+  const isBareNumber = (port: ParsedPort<Item>): boolean => port.prefix === '' && port.depth === 0;
+  if (depth === 0 || isJunosPrefix(prefix) || !sortedPorts.some(isBareNumber)) return sortedPorts;
+
+  const isInFirstBank = (port: ParsedPort<Item>): boolean =>
+    isBareNumber(port) ||
+    (port.prefix === prefix && port.slotPath === slotPath && port.depth === depth);
+  const bankPorts = sortedPorts
+    .filter(isInFirstBank)
+    .map((port) => ({ ...port, prefix, slotPath, depth }))
+    .sort((left, right) => left.portNumber - right.portNumber);
+  if (new Set(bankPorts.map((port) => port.portNumber)).size < bankPorts.length) return sortedPorts;
+  return bankPorts.concat(sortedPorts.filter((port) => !isInFirstBank(port)));
+}
+
 function assignPositions<Item>(sortedPorts: readonly ParsedPort<Item>[]): PositionedPort<Item>[] {
   let bank = { index: -1, offset: 0, firstNumber: 1 };
   let position = 0;
@@ -130,7 +149,7 @@ export function groupPortsByMember<Item extends LayoutPort>(
   const groups = groupBy(parsedPorts, ({ member }) => (member ?? firstMember).number);
 
   return Array.from(groups.values(), (group) => {
-    const positionedPorts = assignPositions(group);
+    const positionedPorts = assignPositions(mergeBareNumbers(group));
     return {
       ...(group[0].member ?? firstMember),
       ports: positionedPorts,

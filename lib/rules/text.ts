@@ -11,7 +11,7 @@ export function foldCase(text: string): string {
 }
 
 /** Encodes a run of digits so that encodings compare, as text, in numeric order. */
-export function encodeSortableNumber(digits: string): string {
+function encodeSortableNumber(digits: string): string {
   const significantDigits = digits.replace(/^0+(?=\d)/, '');
   return String(Math.min(significantDigits.length, 9)) + significantDigits;
 }

@@ -7,6 +7,7 @@ import { formatCount } from '@/lib/format/numbers';
 import { LINK_STATES, type Verdict } from '@/types/entities';
 import type { VerdictEvidence } from '@/types/verification';
 
+import { parseJson } from './parseJson';
 import { formatSpeed } from './speeds';
 import { formatVlan } from './vlans';
 
@@ -37,11 +38,7 @@ const evidenceSchema: z.ZodType<VerdictEvidence> = z.object({
 
 /** Returns null for missing or malformed evidence, which a project file can contain. */
 export function parseEvidence(verdictEvidence: string | null): VerdictEvidence | null {
-  try {
-    return evidenceSchema.parse(JSON.parse(verdictEvidence ?? 'null'));
-  } catch {
-    return null;
-  }
+  return parseJson(evidenceSchema, verdictEvidence ?? 'null') ?? null;
 }
 
 function describePortVlan(vlan: string | null): string {

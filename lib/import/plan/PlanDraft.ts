@@ -1,3 +1,4 @@
+import type { DeviceKind } from '@/lib/rules/devices/deviceGroups';
 import { groupBy } from '@/lib/rules/groupBy';
 import { memoize } from '@/lib/rules/memoize';
 import { buildDevice, buildMapping, buildPort } from '@/lib/rules/newRecords';
@@ -8,7 +9,6 @@ import type { CableHop, Device, IsoDateTime, Mapping, Port } from '@/types/entit
 import type { MappingEnds } from '@/types/mappingRow';
 import type { ImportSnapshot } from '@/types/portImport';
 
-import type { TypeAndRole } from './deviceKinds';
 import { RowWrites } from './RowWrites';
 
 export interface PlanContext {
@@ -91,7 +91,7 @@ export class PlanDraft {
       : this.findDevice(deviceName)?.portsByKey.get(this.getLabelKey(label));
   }
 
-  ensureDevice(name: string, { type, role }: TypeAndRole): DraftDevice {
+  ensureDevice(name: string, { type, role }: DeviceKind): DraftDevice {
     const existing = this.findDevice(name);
     if (existing) return existing;
     const { createId, projectId } = this.context;

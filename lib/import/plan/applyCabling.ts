@@ -1,6 +1,7 @@
 /** Merges a row's cabling into a mapping's path, keeping the hops and labels that it does not name. */
 
 import { DEVICE_KINDS } from '@/constants/deviceKinds';
+import { reverseCablePath } from '@/lib/rules/cablePathEdits';
 import type { PathHop } from '@/types/cablePath';
 import type { PortValues } from '@/types/portImport';
 
@@ -8,20 +9,13 @@ import type { DraftDevice, DraftLink, DraftPort, PlanDraft } from './PlanDraft';
 
 type Hop = Pick<PathHop, 'portId' | 'deviceType' | 'cableLabel'>;
 
-/** A hop's label names the cable to the next hop, so reversing a path shifts the labels by one. */
-function reversePath(hops: readonly Hop[]): Hop[] {
-  return hops
-    .map((hop, index) => ({ ...hop, cableLabel: hops[index - 1]?.cableLabel ?? null }))
-    .reverse();
-}
-
 function listHopsFromSource({ hops, mapping }: DraftLink): Hop[] {
   if (hops.length === 0) {
     return [{ portId: mapping.sourcePortId, deviceType: 'switch', cableLabel: null }];
   }
   return hops[0]?.portId === mapping.sourcePortId
     ? hops.map((hop) => ({ ...hop }))
-    : reversePath(hops);
+    : reverseCablePath(hops);
 }
 
 /** Each cable to an endpoint gets its own port when the row does not name one. */
@@ -69,7 +63,7 @@ export function applyCabling(
 
   const { createId, projectId } = draft.context;
   const mappingId = link.mapping.id;
-  const orderedHops = hops.at(-1)?.deviceType === 'endpoint' ? reversePath(hops) : hops;
+  const orderedHops = hops.at(-1)?.deviceType === 'endpoint' ? reverseCablePath(hops) : hops;
   draft.hopsByMappingId.set(
     mappingId,
     orderedHops.map(({ portId, cableLabel }, index) => ({

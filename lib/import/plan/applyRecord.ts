@@ -41,6 +41,11 @@ function applyDestination(draft: PlanDraft, link: DraftLink, values: PortValues)
   });
 }
 
+/** A port list can give a link state too, and Junos output gives nothing else. */
+function isFirstBaselineValue({ field, before }: ValueChange): boolean {
+  return before === undefined && (field === 'linkState' || field === 'baselineSpeed');
+}
+
 /** Writes the `changes` of a valid record to the draft and returns the record's port. */
 export function applyRecord(
   draft: PlanDraft,
@@ -55,7 +60,8 @@ export function applyRecord(
   const { port, link } = source;
 
   // Only the first baseline marks uplinks, so that a later one keeps the user's correction.
-  if (record.isUplink && port.linkState === null) draft.ports.update(port, { isUplink: true });
+  if (record.isUplink && changes.some(isFirstBaselineValue))
+    draft.ports.update(port, { isUplink: true });
   for (const field of PORT_FIELDS.filter(isChanged)) {
     const fields: Partial<Port> = { [field]: values[field] };
     draft.ports.update(port, fields);

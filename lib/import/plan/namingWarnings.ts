@@ -1,14 +1,23 @@
 /** Finds ports that a row adds to a switch only because it names them differently: `5` for `Gi1/0/5`. */
 
 import { groupBy } from '@/lib/rules/groupBy';
+import { parsePortAddress } from '@/lib/rules/portLabels';
 import type { ImportSnapshot, PortRecord } from '@/types/portImport';
 
-import type { PlanDraft } from './PlanDraft';
+import type { DraftDevice, PlanDraft } from './PlanDraft';
 import { quoteValue } from '../quoteValue';
 
 /** `gi#/#/#` for `gi1/0/5` */
 function getNamingStyle(labelKey: string): string {
   return labelKey.replace(/\d+/g, '#');
+}
+
+/** Only an unused placeholder is renamed. */
+function findUsedPlaceholderWarning(owner: DraftDevice, label: string): string | null {
+  const numberedPort = owner.portsByKey.get(String(parsePortAddress(label)?.portNumber));
+  if (!numberedPort?.port.isPlaceholder || owner.placeholders.has(numberedPort)) return null;
+  const { label: number } = numberedPort.port;
+  return `${quoteValue(label)} is added to ${owner.device.name} beside port ${number}, which is in use. If they are one port, rename port ${number} first.`;
 }
 
 /** Returns a function that gives the warning for a record that is not yet applied, or null. */
@@ -17,6 +26,9 @@ export function createNamingCheck(
   draft: PlanDraft,
 ): (record: PortRecord) => string | null {
   const namedPorts = snapshot.ports.filter((port) => !port.isPlaceholder);
+  const placeholderOwnerIds = new Set(
+    snapshot.ports.filter((port) => port.isPlaceholder).map((port) => port.deviceId),
+  );
   const namingByDeviceId = new Map(
     Array.from(
       groupBy(namedPorts, (port) => port.deviceId),
@@ -31,10 +43,15 @@ export function createNamingCheck(
   );
 
   function findWarning(deviceName: string | undefined, label: string | undefined): string | null {
-    const naming = namingByDeviceId.get(draft.findDevice(deviceName)?.device.id ?? '');
-    if (!naming || !label || naming.styles.has(getNamingStyle(draft.getLabelKey(label))))
-      return null;
-    return `${quoteValue(label)} is added as a new port of ${deviceName}, whose ports are named like ${naming.example}.`;
+    const owner = draft.findDevice(deviceName);
+    if (!owner || !label) return null;
+    const naming = namingByDeviceId.get(owner.device.id);
+    if (naming && !naming.styles.has(getNamingStyle(draft.getLabelKey(label)))) {
+      return `${quoteValue(label)} is added as a new port of ${deviceName}, whose ports are named like ${naming.example}.`;
+    }
+    const mayRepeatPlaceholder =
+      placeholderOwnerIds.has(owner.device.id) && !draft.findPort(deviceName, label);
+    return mayRepeatPlaceholder ? findUsedPlaceholderWarning(owner, label) : null;
   }
 
   return ({ device, port, values }) =>

@@ -2,7 +2,7 @@
 
 import { FIELD_LABELS, NOT_MOVING } from '@/constants/csvFields';
 import { AppError } from '@/lib/errors';
-import { formatImportValue } from '@/lib/format/importText';
+import { formatAuditValue } from '@/lib/format/auditText';
 import { traceCablePath } from '@/lib/rules/cableTrace';
 import { STATES_AT_DESTINATION } from '@/lib/rules/mappingTransitions';
 import { foldCase } from '@/lib/rules/text';
@@ -42,7 +42,7 @@ interface PlanState {
 
 function describeConflict({ field, before = '', after }: ValueChange): string {
   const [storedText, rowText] = [before, after].map((value) =>
-    quoteValue(formatImportValue(field, value)),
+    quoteValue(formatAuditValue(field, value)),
   );
   return `${FIELD_LABELS[field]} is ${storedText} in the project and ${rowText} here.`;
 }

@@ -5,10 +5,11 @@ import { DEVICE_KINDS } from '@/constants/deviceKinds';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_PORTS_PER_DEVICE } from '@/constants/limits';
 import { formatNumber } from '@/lib/format/numbers';
 import { formatMappingSource } from '@/lib/format/recordLabels';
+import { isSameKind, type DeviceKind } from '@/lib/rules/devices/deviceGroups';
 import { foldCase } from '@/lib/rules/text';
 import type { PortRecord } from '@/types/portImport';
 
-import { describeKind, isSameKind, type TypeAndRole } from './deviceKinds';
+import { describeKind } from './deviceKinds';
 import type { DraftDevice, PlanDraft } from './PlanDraft';
 import { CABLING_FIELDS } from './valueChanges';
 import { isPossiblePort } from '../csv/cellPatterns';
@@ -25,7 +26,7 @@ const NAME_FIELDS = [
 
 /** A device that a row names, and the port that it uses. */
 interface DeviceReference {
-  kind: TypeAndRole;
+  kind: DeviceKind;
   name: string;
   portLabel: string | undefined;
 }

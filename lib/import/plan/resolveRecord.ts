@@ -49,6 +49,18 @@ function resolveFarEnd(
   return { ...record, values: { ...record.values, ...farEnd } };
 }
 
+/** An endpoint beyond a far-end switch would break the path. */
+function resolveSwitchLink(draft: PlanDraft, record: PortRecord): PortRecord {
+  if (record.values.endpoint === undefined) return record;
+  const source = draft.findPort(record.device, record.port);
+  const switchHop = source?.link?.hops.find(
+    (hop) => hop.deviceType === 'switch' && hop.portId !== source.port.id,
+  );
+  if (!switchHop) return record;
+  const warning = `The endpoint is left out: this cable goes to the switch ${switchHop.deviceName}.`;
+  return omitValues(record, ['endpoint', 'endpointPort'], warning);
+}
+
 function resolvePanel(record: PortRecord): PortRecord {
   const { patchPanel, panelPort } = record.values;
   const loneValue = patchPanel && panelPort ? undefined : (patchPanel ?? panelPort);
@@ -70,7 +82,7 @@ export function resolveRecord(
         CABLING_FIELDS,
         'Cabling is left out: it belongs to a current switch’s port.',
       )
-    : resolvePanel(resolveFarEnd(draft, record, switchKeys));
+    : resolvePanel(resolveSwitchLink(draft, resolveFarEnd(draft, record, switchKeys)));
   if (record.values.destinationDevice !== undefined) return cabledRecord;
   return omitValues(
     cabledRecord,

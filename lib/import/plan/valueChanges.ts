@@ -60,9 +60,14 @@ function readStoredValues(draft: PlanDraft, { device, port, values }: PortRecord
   return Object.assign(otherValues, source.port, source.link && readLinkValues(source.link));
 }
 
+/** Switch output collapses runs of spaces. */
+function getTextKey(text: string): string {
+  return foldCase(text).replace(/ {2,}/g, ' ');
+}
+
 function isSameValue(field: Field, left: string, right: string): boolean {
   if (left === right) return true;
-  const getKey = field.endsWith('Port') ? normalizePortLabel : foldCase;
+  const getKey = field.endsWith('Port') ? normalizePortLabel : getTextKey;
   return getKey(left) === getKey(right);
 }
 
@@ -76,7 +81,7 @@ function isLessPrecise(field: Field, vague: string, precise: string): boolean {
 function isTruncation(field: Field, shortText: string, longText: string): boolean {
   if (field !== 'description') return false;
   const stem = shortText.replace(/\.\.\.$/, '');
-  return stem.length >= MIN_TRUNCATED_LENGTH && foldCase(longText).startsWith(foldCase(stem));
+  return stem.length >= MIN_TRUNCATED_LENGTH && getTextKey(longText).startsWith(getTextKey(stem));
 }
 
 /** Lists the values of `record` that add to or contradict the stored ones. */

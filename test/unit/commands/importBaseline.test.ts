@@ -68,6 +68,24 @@ it('marks transceiver slots as uplinks', async () => {
   ]);
 });
 
+it('marks uplinks whose link state came from a port list', async () => {
+  await importLines(context, ['Port,Status', 'Gi1/0/49,down']);
+
+  await importLines(context, createStatusTable());
+
+  expect((await readFirstPort()).isUplink).toBe(true);
+});
+
+it('keeps an uplink mark that the user cleared after the first baseline', async () => {
+  await insertDevice(context, {
+    ports: [{ label: 'Gi1/0/49', linkState: 'up', baselineSpeed: '1000' }],
+  });
+
+  await importLines(context, createStatusTable());
+
+  expect((await readFirstPort()).isUplink).toBe(false);
+});
+
 it('lists what a newer baseline changes', async () => {
   await importLines(context, createStatusTable());
 
@@ -101,6 +119,15 @@ it('never replaces a description with its truncated form', async () => {
   await importLines(context, createStatusTable({ name: TRUNCATED_DESCRIPTION }));
 
   expect((await readFirstPort()).description).toBe(FULL_DESCRIPTION);
+});
+
+it('recognizes a truncated description whose runs of spaces were collapsed', async () => {
+  const description = FULL_DESCRIPTION.replace(' ', '  ');
+  await insertDevice(context, { ports: [{ label: 'Gi1/0/1', description }] });
+
+  await importLines(context, createStatusTable({ name: description.slice(0, 18) }));
+
+  expect((await readFirstPort()).description).toBe(description);
 });
 
 it('lets a port list complete a truncated description', async () => {

@@ -64,6 +64,32 @@ it('keeps the panels and labels that a row does not name', async () => {
   expect(await readCablePaths(context)).toEqual(['PC → PP 2 → cable T-1 → PP 1 → cable C-1 → a 1']);
 });
 
+it('keeps a label on the last hop', async () => {
+  const source = await insertDevice(context, { name: 'a' });
+  const endpoint = await insertDevice(context, { name: 'PC', type: 'endpoint' });
+  await insertHops(context, source.mappings[0].id, [
+    { portId: endpoint.ports[0].id },
+    { portId: source.ports[0].id, cableLabel: 'X-1' },
+  ]);
+
+  await importRows(['a,1,,PP,05,']);
+
+  expect(await readCablePaths(context)).toEqual(['PC → PP 05 → a 1 → cable X-1']);
+});
+
+it('adds no endpoint to a path that ends at another switch', async () => {
+  const source = await insertDevice(context, { name: 'a' });
+  const core = await insertDevice(context, { name: 'core', role: 'none' });
+  await insertHops(context, source.mappings[0].id, [
+    { portId: source.ports[0].id },
+    { portId: core.ports[0].id },
+  ]);
+
+  await importRows(['a,1,Core switch,,,']);
+
+  expect(await readCablePaths(context)).toEqual(['a 1 → core 1']);
+});
+
 it('refuses to change a broken path', async () => {
   const source = await insertDevice(context, { name: 'a' });
   await insertHops(context, source.mappings[0].id, [{ portId: null }]);

@@ -257,6 +257,14 @@ describe('placeholder ports', () => {
     expect(await readPortLabels()).toEqual(['1', 'Gi1/0/1']);
   });
 
+  it('warns when a port is added beside a used placeholder with its number', async () => {
+    await insertPlaceholders(['1'], { description: 'Printer' });
+
+    const report = await importRows(['a,Gi1/0/1,,,']);
+
+    expect(report.rows[0].record.warning).toContain('beside port 1, which is in use');
+  });
+
   it('lets a row use the label of a placeholder that an earlier row renamed', async () => {
     await insertPlaceholders(['1', '2']);
 

@@ -50,6 +50,8 @@ it.each([
     { 'mge-0/0/0': 1, 'ge-0/0/16': 17 },
   ],
   ['a management port', 'Fa0, Gi1/0/[1-48]', { 'Gi1/0/1': 1, Fa0: 49 }],
+  ['partly renamed placeholders', 'Gi1/0/[2,10], [1,11]', { 1: 1, 'Gi1/0/10': 10, 11: 11 }],
+  ['bare numbers that repeat named ones', 'Gi1/0/[1-2], 1', { 'Gi1/0/2': 2, 1: 3 }],
   ['a lettered module', '1/A1, 1/[1-48]', { '1/1': 1, '1/A1': 49 }],
   ['channelized ports', 'xe-0/0/0:[0-1]', { 'xe-0/0/0:0': 1, 'xe-0/0/0:1': 2 }],
 ])('finds physical positions with %s', (_, pattern, expectedPositions) => {
