@@ -9,6 +9,7 @@ export const FIELD_LABELS: Record<CsvField | keyof PortValues, string> = {
   device: 'Device',
   port: 'Port',
   deviceAndPort: 'Device and port',
+  member: 'Member or slot',
   vlan: 'VLAN',
   voiceVlan: 'Voice VLAN',
   allowedVlans: 'Allowed VLANs',
@@ -21,6 +22,8 @@ export const FIELD_LABELS: Record<CsvField | keyof PortValues, string> = {
   macAddresses: 'MAC addresses',
   destinationDevice: 'Destination device',
   destinationPort: 'Destination port',
+  destinationDeviceAndPort: 'Destination device and port',
+  destinationMember: 'Destination member or slot',
   destinationVlan: 'Destination VLAN',
   destinationSpeed: 'Destination speed',
   patchPanel: 'Patch panel',
@@ -57,6 +60,12 @@ export const CSV_FIELD_OPTIONS: Record<CsvField, { icon: IconName; description: 
   destinationVlan: { icon: 'lan', description: 'The VLAN planned for the target port' },
   destinationSpeed: { icon: 'speedometer', description: 'The speed planned for the target port' },
   deviceAndPort: { icon: 'call-merge', description: 'Both in one cell, as in idf-1 / 5' },
+  destinationDeviceAndPort: {
+    icon: 'call-merge',
+    description: 'Both in one cell, as in new-1 Gi1/0/5',
+  },
+  member: { icon: 'layers-outline', description: 'Makes port 5 of member 2 into 2/5' },
+  destinationMember: { icon: 'layers-outline', description: 'The same on the target switch' },
 };
 
 export const SPEED_UNIT_OPTIONS: readonly { value: SpeedUnit; label: string }[] = [
@@ -69,7 +78,7 @@ export const SPEED_UNIT_OPTIONS: readonly { value: SpeedUnit; label: string }[] 
 /** Case-folded cells that stand for no value. */
 export const BLANK_MARKERS: ReadonlySet<string> = new Set([
   '',
-  ...'- -- --- – — ? n/a na nan none null tba tbc tbd unknown'.split(' '),
+  ...'- -- --- – — ? n/a na nan none null tba tbc tbd unassigned unknown'.split(' '),
 ]);
 
 /** Case-folded destinations that mean Not moving. */
@@ -82,7 +91,7 @@ export const NOT_MOVING_MARKERS: ReadonlySet<string> = new Set([
 
 /** Spellings without case, spaces or punctuation. */
 export const LINK_STATE_SPELLINGS: Record<LinkState, RegExp> = {
-  up: /^(?:up|upup|linkup|connected|online)$/,
-  down: /^(?:down|downdown|updown|linkdown|lowerlayerdown|nolink|notconnec(?:t|ted)?|disconnected|offline|notpresent|(?:sfp|xcvr)absent?)$/,
+  up: /^(?:up|upup|linkup|connected|online|monitoring)$/,
+  down: /^(?:down|downdown|updown|linkdown|lowerlayerdown|nolink|notconnec(?:t|ted)?|disconnected|offline|inactive|suspended|notpresent|(?:sfp|xcvr)absent?)$/,
   disabled: /^(?:disabled|errdisabled?|shut|shutdown|admindown|administrativelydown(?:down)?)$/,
 };

@@ -13,9 +13,10 @@ function qualifyNouns(qualifiers: readonly string[], nouns: readonly string[]): 
   );
 }
 
-const SOURCE = splitWords(`old current source src existing legacy original from local start sidea
-  aside aend enda a`);
-const DESTINATION = splitWords('new target destination dest dst replacement future to');
+const SOURCE = splitWords(`old current source src existing legacy original before alt from local
+  start sidea aside aend enda a`);
+const DESTINATION = splitWords(`new target destination dest dst replacement future proposed planned
+  after neu neuer to`);
 /** The other end of the cable, which is never the destination. */
 const FAR_END = splitWords(`end sideb bside bend endb zside zend remote neighbor neighbour peer
   farend connected b z`);
@@ -23,8 +24,11 @@ const FAR_END = splitWords(`end sideb bside bend endb zside zend remote neighbor
 const SWITCH = splitWords('switch switchname switchhostname sw swname');
 const HOST = splitWords('hostname device devicename devicehostname sysname nodename node host');
 const DEVICE = [...SWITCH, ...HOST];
-const PORT = splitWords(`switchport switchinterface swport interface port interfacename ifname iface
-  intf int portnumber portno portnum portnr interfaces termination portid interfaceid`);
+const SWITCH_PORT = splitWords('switchport switchinterface swport');
+const PLAIN_PORT = splitWords(`interface port interfacename ifname iface intf intrfce int portnumber
+  portno portnum portnr interfaces termination portid interfaceid`);
+const PORT = [...SWITCH_PORT, ...PLAIN_PORT];
+const MEMBER = splitWords('member stackmember stackunit slot module blade linecard');
 const VLAN = splitWords(`vlan vlanid accessvlan accessvlanid acvlan datavlan untaggedvlan portvlan
   vlannumber vlanno vlannum vlantag vid pvid vlans`);
 const SPEED = splitWords(`speed portspeed linkspeed interfacespeed operspeed ifhighspeed ifspeed
@@ -33,12 +37,31 @@ const SPEED = splitWords(`speed portspeed linkspeed interfacespeed operspeed ifh
 /** Headers that say whose port it is, so they outrank a column of interface names. */
 export const SOURCE_PORT_HEADERS: readonly string[] = [
   ...qualifyNouns(SOURCE, PORT),
-  ...splitWords('sideaname switchport switchinterface swport'),
+  'sideaname',
+  ...SWITCH_PORT,
 ];
+
+/** Headers that can only name a switch, unlike "Device". */
+export const SOURCE_SWITCH_HEADERS: readonly string[] = [
+  ...qualifyNouns(SOURCE, SWITCH),
+  ...SWITCH,
+  ...splitWords('connectedswitch accessswitch'),
+];
+
+/** Headers without a qualifier, whose meaning depends on the other columns. */
+export const PLAIN_HEADERS = {
+  switch: SWITCH,
+  host: HOST,
+  port: PLAIN_PORT,
+  setting: [...VLAN, ...SPEED],
+} as const;
 
 /** Headers that name a field whatever the column holds. */
 export const HEADER_ALIASES: Record<CsvField, readonly string[]> = {
   deviceAndPort: ['deviceandport'],
+  destinationDeviceAndPort: ['destinationdeviceandport'],
+  member: ['memberorslot'],
+  destinationMember: ['destinationmemberorslot'],
   device: [...qualifyNouns(SOURCE, DEVICE), ...DEVICE],
   port: [...SOURCE_PORT_HEADERS, ...PORT],
   vlan: [...qualifyNouns(SOURCE, VLAN), ...VLAN],
@@ -68,7 +91,8 @@ export const HEADER_ALIASES: Record<CsvField, readonly string[]> = {
   endpoint: [
     ...splitWords('endpoint endpointname endpointdevice'),
     ...qualifyNouns(FAR_END, DEVICE),
-    ...splitWords('connectedto connectsto attacheddevice farend neighbor server servername'),
+    ...splitWords('connectedto connectsto attacheddevice farend neighbor neighborname'),
+    ...splitWords('server servername'),
   ],
   endpointPort: [
     ...splitWords('endpointport sidebname deviceport serverport servernic hostport nic'),
@@ -80,22 +104,25 @@ export const HEADER_ALIASES: Record<CsvField, readonly string[]> = {
 
 /** Headers that name a field only when the column's values fit it. They rank below the above. */
 export const AMBIGUOUS_HEADER_ALIASES: Partial<Record<CsvField, readonly string[]>> = {
-  deviceAndPort: splitWords('switchport deviceport'),
+  deviceAndPort: ['deviceport', ...SOURCE_PORT_HEADERS, ...SOURCE],
+  destinationDeviceAndPort: [...qualifyNouns(DESTINATION, PORT), ...DESTINATION],
+  member: [...qualifyNouns(SOURCE, MEMBER), ...MEMBER],
+  destinationMember: qualifyNouns(DESTINATION, MEMBER),
   device: splitWords(`connectedswitch accessswitch switchid stack deviceid switchip deviceip serial
     switchserial serialnumber equipment mgmtip gerat equipo dispositivo`),
   port: [
     ...splitWords('portidx portindex ports name portname ifdescr caption number'),
-    ...splitWords('schnittstelle puerto porta interfaz'),
+    ...splitWords('schnittstelle anschluss puerto porta interfaz'),
     ...SOURCE,
   ],
-  vlan: splitWords('untagged nativevlan vlanname'),
+  vlan: splitWords('untagged nativevlan nativevlannetwork vlanmembers vlanname'),
   voiceVlan: ['voice'],
   allowedVlans: splitWords('tagged allowed'),
   mode: splitWords('mode vlanmode switchportmode 8021qmode porttype linktype type'),
   speed: splitWords('type interfacetype porttype link'),
   description: splitWords(`name portname title label comment comments purpose usage notes note
     remarks`),
-  linkState: splitWords(`operstatus ifoperstatus operationalstatus operstate statecurrent
+  linkState: splitWords(`operstatus ifoperstatus operationalstatus operstate oper statecurrent
     currentstate currentstatus portstatus interfacestatus link status state`),
   destinationPort: DESTINATION,
   endpoint: HOST,

@@ -27,6 +27,9 @@ export const CSV_FIELDS = [
   'destinationVlan',
   'destinationSpeed',
   'deviceAndPort',
+  'destinationDeviceAndPort',
+  'member',
+  'destinationMember',
 ] as const;
 export type CsvField = (typeof CSV_FIELDS)[number];
 

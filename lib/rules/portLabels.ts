@@ -14,6 +14,8 @@ const PREFIX_KEY_BY_SPELLING = new Map(
 const PREFIX_RANK_BY_KEY = new Map(
   PORT_PREFIXES.map(({ key }, index) => [key, String(index).padStart(2, '0')]),
 );
+/** `Ap1/0/1` is a Catalyst 9000's internal link to its application container. */
+const APP_HOSTING_PREFIXES = ['ap', 'appgigabitethernet'];
 const NUMBERED_LABEL = /^(\D*)((?:\d+\/)*)(\d+)(.*)$/;
 
 /** The parts of a normalized label: `gi` `1/0/` `5` and an empty suffix for `gi1/0/5`. */
@@ -33,6 +35,7 @@ function splitLabel(label: string): LabelParts {
   const compactLabel = label
     .toLowerCase()
     .replace(/\s+/g, '')
+    .replace(/[\u2010-\u2013]/g, '-')
     .replace(/(^|\D)0+(?=\d)/g, '$1');
   const match = NUMBERED_LABEL.exec(compactLabel);
   if (!match) return { prefix: compactLabel, path: '', portNumber: '', suffix: '' };
@@ -87,7 +90,8 @@ export function parsePortAddress(label: string): PortAddress | null {
 
 /** Returns whether the label names a VLAN interface, aggregate, loopback or subinterface. */
 export function isLogicalInterface(label: string): boolean {
-  const { prefix, suffix } = splitLabel(label);
+  const { prefix, path, suffix } = splitLabel(label);
+  if (path !== '' && APP_HOSTING_PREFIXES.includes(prefix)) return true;
   const isSubinterface = prefix !== '' && PREFIX_RANK_BY_KEY.has(prefix) && /^\.\d+$/.test(suffix);
   return isSubinterface || LOGICAL_INTERFACE_PREFIXES.has(prefix.replace(/[-_.]/g, ''));
 }

@@ -12,7 +12,12 @@ const GROUPED_INTEGER = /^[1-9]\d{0,2}(?:[,.']\d00){1,4}(?![\deg])/;
 const BARE_NUMBER = /^\d{1,15}(?:\.\d+)?(?:e\+?[01]?\d)?$/;
 /** `a-1000`, `1G`, `2.5 Gb/s`, `1000FDx`, `100-full`, `10gbase-x-sfpp` */
 const NUMBER_WITH_QUALIFIERS =
-  /^(?:a-)?(\d{1,12}(?:\.\d+)?)(?:([kmg])(?:b(?:its?)?(?:ps|\/s|s|e)?|ig(?:e|abit)?|e)?|(b)(?:ps|it\/s))?(?:base.*|[-/,]?(?:f(?:dx?|ull)?|h(?:dx?|alf)?)(?:-?duplex)?)?$/;
+  /^(?:(?:a|auto|full|half)[-/])?(\d{1,12}(?:\.\d+)?)(?:([kmg])(?:b(?:its?)?(?:ps|\/s|s|e)?|ig(?:e|abit)?|e)?|(b)(?:ps|it\/s))?(?:base.*|[-/,]?(?:a-)?(?:f(?:dx?|ull)?|h(?:dx?|alf)?)(?:-?duplex)?)?$/;
+/** UniFi's names of link speeds */
+const SPEED_BY_NAME = new Map([
+  ['fe', '100'],
+  ['gbe', '1000'],
+]);
 /** NetBox's `SFP+ (10GE)` and Meraki's `Auto negotiate (1 Gbps)` */
 const PARENTHESIZED_SPEED = /^[a-z][^(]*\((\d[^()]*)\)$/;
 
@@ -34,7 +39,7 @@ export function normalizeSpeed(cellText: string, bareUnit: SpeedUnit = 'mbps'): 
   if (BARE_NUMBER.test(text)) return convertToMbps(text, bareUnit);
 
   const match = NUMBER_WITH_QUALIFIERS.exec(text);
-  if (!match) return cellText.trim();
+  if (!match) return SPEED_BY_NAME.get(text) ?? cellText.trim();
   const [, amount = '', multiplier, bitLetter = 'm'] = match;
   return convertToMbps(amount, UNIT_BY_LETTER[multiplier ?? bitLetter] ?? 'mbps');
 }

@@ -37,6 +37,18 @@ export function splitPortAndRemark(text: string): { port: string; remark?: strin
   return hasRemark ? { port, remark } : { port: cleanPort(text) };
 }
 
+/** Text without a number, such as "Not moving", or that is a port by itself has no device. */
+export function splitDeviceAndPort(text: string): [device: string | undefined, port: string] {
+  if (!/\d/.test(text) || isPossiblePort(text)) return [undefined, text];
+  const [device, port = text] = DEVICE_AND_PORT.exec(text)?.slice(1).filter(Boolean) ?? [];
+  return [device, port];
+}
+
+/** A port that is more than a number names its member itself. */
+function joinMemberAndPort(member: string | undefined, port: string): string {
+  return member && /^\d+$/.test(port) ? `${member}/${port}` : port;
+}
+
 export function createCellReader(
   columnMapping: ColumnMapping,
 ): (cells: readonly string[]) => FieldTexts {
@@ -50,16 +62,21 @@ export function createCellReader(
     const texts: FieldTexts = {};
     for (const { field, index } of mappedColumns) texts[field] = cleanCell(cells[index], field);
 
-    if (texts.deviceAndPort) {
-      const parts = DEVICE_AND_PORT.exec(texts.deviceAndPort)?.slice(1).filter(Boolean);
-      [texts.device, texts.port] = parts ?? [undefined, texts.deviceAndPort];
+    if (texts.deviceAndPort) [texts.device, texts.port] = splitDeviceAndPort(texts.deviceAndPort);
+    if (texts.destinationDeviceAndPort) {
+      [texts.destinationDevice, texts.destinationPort] = splitDeviceAndPort(
+        texts.destinationDeviceAndPort,
+      );
     }
     if (texts.port) {
       const { port, remark } = readPort(texts.port);
-      texts.port = port;
+      texts.port = joinMemberAndPort(texts.member, port);
       texts.description ??= remark;
     }
-    if (texts.destinationPort) texts.destinationPort = readPort(texts.destinationPort).port;
+    if (texts.destinationPort) {
+      const { port } = readPort(texts.destinationPort);
+      texts.destinationPort = joinMemberAndPort(texts.destinationMember, port);
+    }
     if (texts.panelPort) texts.panelPort = cleanPort(texts.panelPort);
     const vlanMatch = texts.vlan && VLAN_AND_VOICE.exec(texts.vlan);
     if (vlanMatch) [, texts.vlan, texts.voiceVlan] = vlanMatch;

@@ -12,8 +12,11 @@ import {
   parseLinkStateCell,
   parseModeCell,
 } from './cellPatterns';
-import { splitPortAndRemark } from './cellReader';
+import { splitDeviceAndPort, splitPortAndRemark } from './cellReader';
 import type { CsvColumn } from './tableLayout';
+
+/** Fewer rows cannot show whether a column repeats its values. */
+export const MIN_REPETITION_ROW_COUNT = 4;
 
 export type ColumnTest = (column: CsvColumn) => boolean;
 
@@ -50,9 +53,12 @@ export const hasWords = createMajorityTest((value) => /[^\da-f.:/\s-]/i.test(val
 export const hasVlans = createMajorityTest((value) => parseVlanCell(value).status === 'valid');
 export const hasLinkStates = createMajorityTest(parseLinkStateCell);
 export const hasModes = createMajorityTest(parseModeCell);
-export const hasDevicesWithPorts = createMajorityTest(
-  (value) => /\S \/ \S*\d/.test(value) && !isNamedPort(value),
-);
+export const hasDevicesWithPorts = createMajorityTest((value) => {
+  const [device, port] = splitDeviceAndPort(value);
+  return (
+    device && (value.includes(' / ') ? /\d/.test(port) : /^[a-z]/i.test(port) && isNamedPort(port))
+  );
+});
 export const hasSpeedsWithUnits = createMajorityTest(
   (value) => /[a-z]/i.test(value) && isSpeed(value),
 );
@@ -70,6 +76,17 @@ export function hasSpeeds({ sampleValues }: CsvColumn): boolean {
 export function hasDistinctValues(column: CsvColumn): boolean {
   const values = listRealValues(column);
   return new Set(values).size * 2 > values.length;
+}
+
+export function hasUniqueValues(column: CsvColumn): boolean {
+  const values = listRealValues(column);
+  return values.length >= MIN_REPETITION_ROW_COUNT && new Set(values).size === values.length;
+}
+
+/** A single member number tells no ports apart. */
+export function hasMemberNumbers(column: CsvColumn): boolean {
+  const values = listRealValues(column);
+  return new Set(values).size > 1 && values.every((value) => /^\d\d?$/.test(value));
 }
 
 /** Port numbers mostly count up from row to row, unlike VLANs. */

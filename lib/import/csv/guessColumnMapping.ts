@@ -8,11 +8,12 @@ import {
 import { groupBy } from '@/lib/rules/groupBy';
 import type { ColumnMapping, CsvField } from '@/types/portImport';
 
-import { isKnownHeader, normalizeHeader } from './cellPatterns';
+import { isKnownHeader } from './cellPatterns';
 import {
   hasDevicesWithPorts,
   hasDistinctValues,
   hasLinkStates,
+  hasMemberNumbers,
   hasModes,
   hasNamedPorts,
   hasPossiblePorts,
@@ -24,6 +25,7 @@ import {
 } from './columnContents';
 import { findMappedField, hasPortColumn } from './columnMapping';
 import { guessFromValues } from './guessFromValues';
+import { qualifyHeaders } from './qualifyHeaders';
 import { listCsvColumns, type CsvColumn, type CsvTable } from './tableLayout';
 
 function isSourcePortColumn(column: CsvColumn): boolean {
@@ -33,10 +35,13 @@ function isSourcePortColumn(column: CsvColumn): boolean {
 /** Fields claim columns in this order. Each takes a column that passes its earliest test. */
 const FIELD_TESTS: readonly [CsvField, ColumnTest, ...ColumnTest[]][] = [
   ['deviceAndPort', hasDevicesWithPorts],
+  ['destinationDeviceAndPort', hasDevicesWithPorts],
   ['port', isSourcePortColumn, hasNamedPorts, hasPossiblePorts],
   ['device', hasText],
   ['destinationDevice', hasValues],
   ['destinationPort', hasPossiblePorts],
+  ['member', hasMemberNumbers],
+  ['destinationMember', hasMemberNumbers],
   ['voiceVlan', hasVlans],
   ['allowedVlans', hasVlans],
   ['destinationVlan', hasVlans],
@@ -54,26 +59,19 @@ const FIELD_TESTS: readonly [CsvField, ColumnTest, ...ColumnTest[]][] = [
   ['tag', hasDistinctValues],
 ];
 
-const PORT_FIELD_BY_OWNER = [
-  ['destinationDevice', 'destinationPort'],
-  ['patchPanel', 'panelPort'],
-  ['endpoint', 'endpointPort'],
-] as const;
+/** A column that holds both a device and its port stands for the two separate fields. */
+const COMBINED_FIELDS: Partial<Record<CsvField, CsvField>> = {
+  device: 'deviceAndPort',
+  port: 'deviceAndPort',
+  destinationDevice: 'destinationDeviceAndPort',
+  destinationPort: 'destinationDeviceAndPort',
+};
 
-/** Normalizes the headers. A plain "Port" after "New switch" or "Patch panel" is that device's port. */
-function normalizeColumns(columns: readonly CsvColumn[]): CsvColumn[] {
-  const headers = columns.map((column) => normalizeHeader(column.header));
-  const hasSeveralPorts =
-    headers.filter((header) => HEADER_ALIASES.port.includes(header)).length > 1;
-  return columns.map((column, index) => {
-    const [header = '', previousHeader = ''] = [headers[index], headers[index - 1]];
-    const isPlainPort = hasSeveralPorts && (header === 'port' || header === 'interface');
-    const pair =
-      isPlainPort &&
-      PORT_FIELD_BY_OWNER.find(([owner]) => HEADER_ALIASES[owner].includes(previousHeader));
-    return { ...column, header: pair ? normalizeHeader(pair[1]) : header };
-  });
-}
+/** A member column counts only directly before its port: a "Slot" elsewhere can be a panel's. */
+const FOLLOWING_FIELDS: Partial<Record<CsvField, CsvField>> = {
+  member: 'port',
+  destinationMember: 'destinationPort',
+};
 
 /** Matches a header that no alias lists, such as "VLANs on port", by the field's keyword. */
 function hasKeyword({ header }: CsvColumn, field: CsvField): boolean {
@@ -92,7 +90,8 @@ function guessFromHeaders(columns: readonly CsvColumn[]): ColumnMapping {
   }
 
   for (const [field, ...tests] of FIELD_TESTS) {
-    if (mapping.deviceAndPort !== undefined && (field === 'device' || field === 'port')) continue;
+    const [combinedField, followingField] = [COMBINED_FIELDS[field], FOLLOWING_FIELDS[field]];
+    if (combinedField && mapping[combinedField] !== undefined) continue;
     const certainColumns = listCandidates(HEADER_ALIASES[field]);
     const candidates = [...certainColumns, ...listCandidates(AMBIGUOUS_HEADER_ALIASES[field])];
     const keywordColumns = columns.filter(
@@ -102,7 +101,8 @@ function guessFromHeaders(columns: readonly CsvColumn[]): ColumnMapping {
       [...candidates, ...keywordColumns].find(tests[0]) ??
       tests.map((test) => candidates.find(test)).find(Boolean) ??
       certainColumns[0];
-    if (column) mapping[field] = column.index;
+    if (!column || (followingField && mapping[followingField] !== column.index + 1)) continue;
+    mapping[field] = column.index;
   }
   if (hasPortColumn(mapping)) return mapping;
   // An unfamiliar header can mean anything, so only unmistakable ports are taken from under one.
@@ -115,5 +115,5 @@ export function guessColumnMapping(table: CsvTable): ColumnMapping {
   const columns = listCsvColumns(table);
   return table.headers.length === 0
     ? guessFromValues(columns)
-    : guessFromHeaders(normalizeColumns(columns));
+    : guessFromHeaders(qualifyHeaders(columns));
 }

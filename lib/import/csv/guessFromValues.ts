@@ -11,13 +11,11 @@ import {
   hasText,
   hasVlans,
   hasWords,
+  MIN_REPETITION_ROW_COUNT,
   type ColumnTest,
 } from './columnContents';
 import { findMappedField } from './columnMapping';
 import type { CsvColumn } from './tableLayout';
-
-/** Fewer rows cannot show whether a column repeats its names. */
-const MIN_REPETITION_ROW_COUNT = 4;
 
 function hasDeviceNames(column: CsvColumn): boolean {
   return hasText(column) && !hasDistinctValues(column);

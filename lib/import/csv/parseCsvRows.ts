@@ -15,6 +15,8 @@ const MAX_COLUMN_COUNT = 250;
 /** A comma comes last because it also separates VLANs, so it must not win a tie. */
 const DELIMITERS = ['\t', ';', ','];
 const DELIMITER_SAMPLE_LENGTH = 20_000;
+/** A BOM, and the zero-width spaces that text copied from a web page carries. */
+const INVISIBLE_CHARACTER = /[\uFEFF\u200B\u2060]/g;
 const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t ]*(?=\n|$)/i;
 /** The wrapper with which exporters stop Excel from converting a value: `="1/1/5"`. */
 const TEXT_FORMULA = /^="([^"]*)"$/;
@@ -86,9 +88,7 @@ function splitRows(text: string, delimiter: string): { rows: CsvRow[]; hasPadded
 
 /** Splits delimited text into its non-blank rows. Throws an `AppError` for an unclosed quote. */
 export function parseCsvRows(rawText: string): CsvRow[] {
-  const fullText = sanitizeText(rawText)
-    .replace(/^\uFEFF+/, '')
-    .replace(/\r\n?/g, '\n');
+  const fullText = sanitizeText(rawText).replace(INVISIBLE_CHARACTER, '').replace(/\r\n?/g, '\n');
   // Papaparse accepts spaces after a closing quote only before a delimiter or a line end.
   const text = `${fullText.replace(SEPARATOR_LINE, '')}\n`;
   const declaredDelimiter = SEPARATOR_LINE.exec(fullText)?.[1];

@@ -12,7 +12,7 @@ import { parseLinkStateCell, parseModeCell } from './cellPatterns';
 import { createCellReader, type FieldTexts } from './cellReader';
 import { hasDeviceColumn, lacksDestinationDeviceColumn } from './columnMapping';
 import { getSpeedUnit, getTagMeaning } from './columnMeanings';
-import { createRowChecker } from './rowChecks';
+import { createRowChecker, createSecondListCheck } from './rowChecks';
 import type { CsvTable } from './tableLayout';
 import { quoteValue } from '../quoteValue';
 
@@ -75,7 +75,7 @@ function inferVlan(texts: FieldTexts, { columnMapping }: ImportChoices): string 
 function readLinkState(text: string, record: PortRecord): void {
   record.values.linkState = parseLinkStateCell(text);
   if (!record.values.linkState) {
-    record.warning = `Link state ${quoteValue(text)} is left out. Use up, down or disabled.`;
+    record.warning ??= `Link state ${quoteValue(text)} is left out. Use up, down or disabled.`;
   }
 }
 
@@ -94,6 +94,7 @@ export function readCsvRecords(table: CsvTable, choices: ImportChoices): PortRec
   const tagMeaning = getTagMeaning(table, choices);
   const readCells = createCellReader(choices.columnMapping);
   const checkRow = createRowChecker(table, choices.columnMapping);
+  const findSecondListWarning = createSecondListCheck(table, choices.columnMapping);
   const parseVlan = createVlanParser(choices);
   const parseSpeed = createSpeedParser(getSpeedUnit(table, choices, 'speed'));
   const parseDestinationSpeed = createSpeedParser(getSpeedUnit(table, choices, 'destinationSpeed'));
@@ -112,7 +113,7 @@ export function readCsvRecords(table: CsvTable, choices: ImportChoices): PortRec
       values,
       isUplink: false,
       rejection: null,
-      warning: null,
+      warning: findSecondListWarning(cells),
     };
 
     values[tagMeaning] = texts.tag;

@@ -8,22 +8,26 @@ import { foldCase } from '@/lib/rules/text';
 import {
   CSV_FIELDS,
   type ColumnMapping,
+  type CsvField,
   type PortRecord,
   type RowRejection,
 } from '@/types/portImport';
 
-import { countMatches, isPossiblePort } from './cellPatterns';
+import { countMatches, isNamedPort, isPossiblePort } from './cellPatterns';
+import { findMappedField } from './columnMapping';
 import type { CsvTable } from './tableLayout';
 import { quoteValue } from '../quoteValue';
 import { createRowError, LOGICAL_INTERFACE_REJECTION } from '../rowRejections';
 
 const FORMULA_ERROR = /^#(?:N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!)$/;
+const DITTO_MARK = /^(?:["”〃^]|''|ditto|same as above)$/i;
 const COMMENT = /^(?:#(?!\d)|\/\/)/;
 const TOTAL = /^(?:grand |sub)?totals?(?:$|[\s:])|^summe?$/i;
 /** Dates from 1982 to 2064 in a column that was set to General after the conversion. */
 const DATE_SERIAL = /^[3-5]\d{4}$/;
 const PORT_LIST = /\d ?[,;&\n]|\d (?:to|and) |\/\d+ ?[-–] ?[a-z]*\d+\//i;
 const PORT_RANGE = /(?:^|\D)(\d+) ?[-–] ?(\d+)$/;
+const DEVICE_FIELDS: ReadonlySet<CsvField> = new Set(['device', 'destinationDevice', 'patchPanel']);
 
 function isSeveralPorts(port: string): boolean {
   const range = PORT_RANGE.exec(port);
@@ -34,8 +38,12 @@ function findPortError(port: string): string | null {
   if (isSpreadsheetDate(port) || DATE_SERIAL.test(port)) {
     return `Port ${quoteValue(port)} was turned into a date by a spreadsheet. Format the column as Text and enter the port again.`;
   }
-  return isSeveralPorts(port)
-    ? `${quoteValue(port)} is more than one port. Give each port its own row.`
+  if (isSeveralPorts(port)) {
+    return `${quoteValue(port)} is more than one port. Give each port its own row.`;
+  }
+  const [firstWord = ''] = port.split(/[ ?*]/, 1);
+  return firstWord !== port && isNamedPort(firstWord) && !isNamedPort(port)
+    ? `${quoteValue(port)} has text after the port. Leave only the port in the cell.`
     : null;
 }
 
@@ -74,6 +82,9 @@ export function createRowChecker(
       if (cell?.startsWith('#') && FORMULA_ERROR.test(cell)) {
         return `${FIELD_LABELS[field]} is the formula error ${cell}. Correct or clear the cell.`;
       }
+      if (cell && DEVICE_FIELDS.has(field) && DITTO_MARK.test(cell)) {
+        return `${FIELD_LABELS[field]} is the ditto mark ${quoteValue(cell)}. Enter the name on each row.`;
+      }
     }
     return null;
   }
@@ -92,5 +103,23 @@ export function createRowChecker(
     const message =
       findCellError(cells) ?? getPortError(port) ?? findDestinationError(values.destinationPort);
     return message === null ? null : createRowError(message);
+  };
+}
+
+/** Returns a function that gives the warning for a row that continues in a second port list. */
+export function createSecondListCheck(
+  { headers }: CsvTable,
+  columnMapping: ColumnMapping,
+): (cells: readonly string[]) => string | null {
+  const portHeader = headers[columnMapping.port ?? -1];
+  const columnIndex = headers.findIndex(
+    (header, index) => header === portHeader && !findMappedField(columnMapping, index),
+  );
+  if (!portHeader || columnIndex < 0) return () => null;
+  return (cells) => {
+    const port = cells[columnIndex];
+    return port
+      ? `${quoteValue(port)} in a second ${quoteValue(portHeader)} column is left out. Choose a field for that column, or give each port its own row.`
+      : null;
   };
 }

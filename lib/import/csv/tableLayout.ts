@@ -52,13 +52,10 @@ function readHeaders(rows: readonly CsvRow[], headerRowIndex: number): string[] 
     return headers;
   }
   return headers.map((header, index) => {
-    const [qualifier] =
-      groupCells
-        .slice(0, index + 1)
-        .findLast(Boolean)
-        ?.split(' ') ?? [];
-    const qualifiedHeader = `${qualifier} ${header}`;
-    return header && qualifier && isKnownHeader(qualifiedHeader) ? qualifiedHeader : header;
+    const group = groupCells.slice(0, index + 1).findLast(Boolean);
+    if (!header || !group) return header;
+    const [firstWord] = group.split(' ');
+    return [`${firstWord} ${header}`, `${group} ${header}`].find(isKnownHeader) ?? header;
   });
 }
 

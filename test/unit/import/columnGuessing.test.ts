@@ -72,7 +72,22 @@ describe('exports of other tools', () => {
     [
       'a patch schedule',
       ['Device,Interface,Switch,Switch Port', 'PC-1,eth0,a,5'],
-      { port: '5', endpoint: 'PC-1' },
+      { port: '5', endpoint: 'PC-1', endpointPort: 'eth0' },
+    ],
+    [
+      'a server list',
+      ['Hostname,Interface,Switch,Port', 'db-1,eth0,a,11'],
+      { port: '11', endpoint: 'db-1', endpointPort: 'eth0' },
+    ],
+    [
+      'CDP neighbors',
+      ['Hostname,Device ID,Local Intrfce,Port ID', 'a,AP-1,Gig 1/0/1,Gig 0'],
+      { port: 'Gig 1/0/1', endpoint: 'AP-1', endpointPort: 'Gig 0' },
+    ],
+    [
+      'a numbered panel port',
+      ['Panel,Port No,Switch,Interface', 'PP-A,7,a,5'],
+      { port: '5', patchPanel: 'PP-A', panelPort: '7' },
     ],
     [
       'wordy headers',
@@ -95,16 +110,65 @@ describe('cut sheets', () => {
     ['qualifiers in parentheses', ['Switch (current),Port (current),Switch (new),Port (new)']],
     ['plain Port headers', ['Source device,Port,Target device,Port']],
     ['merged cells above the header', ['Current switch,,New switch,', 'Switch,Port,Switch,Port']],
+    ['names under merged cells', ['Old switch,,New switch,', 'Name,Port,Name,Port']],
+    ['a repeated Switch header', ['Switch,Port,Switch,Port']],
+    ['existing and proposed', ['Existing switch,Existing port,Proposed switch,Proposed port']],
+    ['before and after', ['Switch before,Port before,Switch after,Port after']],
     ['no header', []],
     ['a title and no header', ['Floor 3 moves,,,']],
   ])('finds both ends with %s', (_name, headerLines) => {
     expect(readLines([...headerLines, 'a,Gi0/1,b,Gi1/0/1'])).toEqual([MOVE]);
   });
 
+  it.each([
+    ['Old,New', 'a Gi0/1,b Gi1/0/1'],
+    ['Source port,Destination port', 'a:Gi0/1,b:Gi1/0/1'],
+    ['Old switch / port,New switch / port', 'a / Gi0/1,b / Gi1/0/1'],
+  ])('splits the switch from the port under %s', (header, line) => {
+    expect(readLines([header, line])).toEqual([MOVE]);
+  });
+
+  it('reads Not moving in a column of switches with ports', () => {
+    const rows = readLines(['Old,New', 'a Gi0/1,b Gi1/0/1', 'a Gi0/2,Not moving']);
+
+    expect(rows[1]).toEqual({ device: 'a', port: 'Gi0/2', destinationPort: 'Not moving' });
+  });
+
+  it('gives a repeated VLAN header to the destination', () => {
+    const [row] = readLines(['Switch,Port,VLAN,New switch,Port,VLAN', 'a,Gi0/1,10,b,Gi1/0/1,110']);
+
+    expect(row).toEqual({ ...MOVE, vlan: '10', destinationVlan: '110' });
+  });
+
+  it('joins a member column to bare port numbers', () => {
+    const rows = readLines([
+      'Switch,Member,Port,New switch,New member,New port',
+      'a,1,5,b,1,7',
+      'a,2,6,b,3,8',
+    ]);
+
+    expect(rows[1]).toMatchObject({ port: '2/6', destinationPort: '3/8' });
+  });
+
   it('uses the chosen switches when the file has only ports', () => {
     const choices = { deviceName: 'a', destinationDeviceName: 'b' };
 
     expect(readLines(['Old port,New port', 'Gi0/1,Gi1/0/1'], choices)).toEqual([MOVE]);
+  });
+});
+
+describe('a Device column after the port', () => {
+  it('is the endpoint when each port has its own device', () => {
+    const [row] = readLines(['Port,Device', '1,PC-1', '2,Printer', '3,AP-1', '4,PC-2']);
+
+    expect(row).toEqual({ device: 'old-1', port: '1', endpoint: 'PC-1' });
+  });
+
+  it.each([
+    ['its names repeat', ['1,a', '2,a', '3,b', '4,b']],
+    ['the ports repeat', ['1,a', '1,b', '1,c', '2,d']],
+  ])('is the switch when %s', (_name, lines) => {
+    expect(readLines(['Port,Device', ...lines])[0]).toEqual({ device: 'a', port: '1' });
   });
 });
 

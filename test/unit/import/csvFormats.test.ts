@@ -19,6 +19,7 @@ describe('the form of a file', () => {
     ['semicolons', 'Switch;Port;VLAN;Description\nsw;Gi0/1;10;Café\nsw;Gi0/2;10,20,30;Uplink'],
     ['tabs', 'Switch\tPort\tVLAN\tDescription\nsw\tGi0/1\t10\tCafé\nsw\tGi0/2\t10,20,30\tUplink'],
     ['a BOM', `\uFEFF${CLEAN_TEXT}`],
+    ['zero-width characters', CLEAN_TEXT.replace('sw,Gi0/1', 'sw\u200B,\uFEFFGi0/1\u200B')],
     ['CRLF', CLEAN_TEXT.replaceAll('\n', '\r\n')],
     ['CR', CLEAN_TEXT.replaceAll('\n', '\r')],
     ['mixed line ends', CLEAN_TEXT.replace('\n', '\r\n')],

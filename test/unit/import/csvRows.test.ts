@@ -1,4 +1,5 @@
-import { readLines } from '@/test/factories/imports';
+import { readPortRecords } from '@/lib/import/importRequest';
+import { createRequest, readLines } from '@/test/factories/imports';
 
 function readRow(line, choices = {}) {
   return readLines(['Switch,Port,VLAN,New switch,New port', 'a,Gi0/9,1,b,9', line], choices)[1];
@@ -47,6 +48,9 @@ it.each([
   ['a,1,10,20,b,1', 'more cells than the header'],
   ['a,1,10,#N/A,#N/A', 'Destination device is the formula error #N/A'],
   ['a,1,10,b,Po1', '“Po1” is a logical interface'],
+  ['a,1,10,b,Gi1/0/7?', '“Gi1/0/7?” has text after the port'],
+  ['a,1,10,b,Gi1/0/8 or 9', '“Gi1/0/8 or 9” has text after the port'],
+  ['〃,1,10,b,1', 'Device is the ditto mark “〃”'],
   ['a,1,Voice,,', 'VLAN “Voice” has no number'],
 ])('rejects %s and names the cause', (line, message) => {
   expect(readRow(line)).toMatchObject({
@@ -63,4 +67,14 @@ it('uses the number that the user gave to a VLAN name, in any case', () => {
 
 it('reads a port that has only tagged VLANs as a trunk', () => {
   expect(readLines(['Port,VLAN,Tagged VLANs', '1,,10:20'])[0].vlan).toBe('trunk');
+});
+
+it('reads the VLAN of an unassigned port as blank', () => {
+  expect(readRow('a,1,unassigned,,')).toEqual({ device: 'a', port: '1' });
+});
+
+it('warns of a second port list beside the first', () => {
+  const [record] = readPortRecords(createRequest(['Port,VLAN,,Port,VLAN', '1,10,,25,20']));
+
+  expect(record.warning).toContain('“25” in a second “Port” column is left out');
 });

@@ -21,6 +21,7 @@ describe('normalizePortLabel', () => {
     ['Et1', 'Ethernet1'],
     ['1', '01'],
     ['5', 'Port 5'],
+    ['ge-0/0/1', 'ge\u20110/0/1'],
     ['ge-0/0/1', 'ge-0/0/1.0'],
   ])('treats %s and %s as one port', (left, right) => {
     expect(normalizePortLabel(left)).toBe(normalizePortLabel(right));
@@ -87,14 +88,19 @@ it.each([
   'Trk1',
   'Loopback0',
   'irb.10',
+  'Ap1/0/1',
+  'AppGigabitEthernet1/0/1',
   'Gi0/1.100',
 ])('recognizes %s as logical', (label) => {
   expect(isLogicalInterface(label)).toBe(true);
 });
 
-it.each(['Port 1', 'ge-0/0/1.0', 'mgmt0', 'A1', '1.1'])('recognizes %s as physical', (label) => {
-  expect(isLogicalInterface(label)).toBe(false);
-});
+it.each(['Port 1', 'ge-0/0/1.0', 'mgmt0', 'A1', '1.1', 'AP1'])(
+  'recognizes %s as physical',
+  (label) => {
+    expect(isLogicalInterface(label)).toBe(false);
+  },
+);
 
 it.each([
   ['Gi 0/1', true],

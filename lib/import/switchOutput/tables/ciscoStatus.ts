@@ -11,12 +11,11 @@ import {
 import type { TableParser, TableRow } from './tableParser';
 
 // The name can contain any word, so the columns are located from the last duplex and speed.
+// The lookbehind keeps NX-OS's `auto auto 10g`, whose type is `10g`, from shifting by one column.
 const ROW =
-  /^(\S+) (.+) (?:(?:a-)?(?:full|half|auto)|unconf) ((?:a-)?(?:[\d.]+[mg]?|auto)|unconf)(?: (.*))?$/i;
+  /^(\S+) (.+)(?<! auto| full| half) (?:(?:a-)?(?:full|half|auto)|unconf) ((?:a-)?(?:[\d.]+[mg]?|auto)|unconf)(?: (.*))?$/i;
 /** A cable test appends `: TDR` to the status. Two VLAN values have a space in them. */
 const STATUS_AND_VLAN = /(?:^| )([\w-]+)(?::(?: T\w*)?)? (in \S+|pvlan \S+|\S+)$/;
-/** The Catalyst 9000's internal link to its application container. */
-const APP_HOSTING_PORT = /^Ap\d/;
 
 const LINK_STATE_PATTERNS: readonly [LinkState, RegExp][] = [
   ['up', /^(?:connected|up|monitor(?:ing?)?)$/i],
@@ -32,7 +31,6 @@ function parseRow(line: string): TableRow | null {
   const [statusAndVlan = '', status = '', vlanText = ''] = STATUS_AND_VLAN.exec(nameToVlan) ?? [];
   const [linkState] = LINK_STATE_PATTERNS.find(([, pattern]) => pattern.test(status)) ?? [];
   if (!label || !linkState) return null;
-  if (APP_HOSTING_PORT.test(label)) return { kind: 'logical_interface', label };
 
   const vlan = parseVlanColumn(vlanText);
   return {

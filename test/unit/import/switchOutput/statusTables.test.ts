@@ -64,6 +64,13 @@ describe('Cisco and Arista interface status', () => {
     expect(parsePort(`Et49 core connected ${vlanText} full 10G 10GBASE-SR`).vlan).toBe(vlan);
   });
 
+  it('does not take the NX-OS type 10g for the speed', () => {
+    expect(parsePort('Eth1/3  --  notconnec  20  auto  auto  10g')).toMatchObject({
+      vlan: '20',
+      speed: 'auto',
+    });
+  });
+
   it('lists logical interfaces apart from the ports', () => {
     const output = parseTable(
       CISCO_STATUS_HEADER,
