@@ -92,6 +92,6 @@ export const NOT_MOVING_MARKERS: ReadonlySet<string> = new Set([
 /** Spellings without case, spaces or punctuation. */
 export const LINK_STATE_SPELLINGS: Record<LinkState, RegExp> = {
   up: /^(?:up|upup|linkup|connected|online|monitoring)$/,
-  down: /^(?:down|downdown|updown|linkdown|lowerlayerdown|nolink|notconnec(?:t|ted)?|disconnected|offline|inactive|suspended|notpresent|(?:sfp|xcvr)absent?)$/,
+  down: /^(?:down|downdown|updown|linkdown|lowerlayerdown|nolink|notconnec(?:t|ted)?|disconnected|offline|suspended|notpresent|(?:sfp|xcvr)absent?)$/,
   disabled: /^(?:disabled|errdisabled?|shut|shutdown|admindown|administrativelydown(?:down)?)$/,
 };

@@ -48,10 +48,17 @@ function findPortError(port: string): string | null {
 }
 
 /** Returns why a row is not data, or null if it is. */
-function findSkipReason(cells: readonly string[], port: string, portHeader: string): string | null {
+function findSkipReason(
+  cells: readonly string[],
+  { port, values }: PortRecord,
+  portHeader: string,
+): string | null {
   const firstCell = cells.find(Boolean) ?? '';
-  if (COMMENT.test(firstCell) && !FORMULA_ERROR.test(firstCell)) return 'A comment, not a port.';
-  if (TOTAL.test(firstCell)) return 'A total, not a port.';
+  // A description in the first column can look like a comment or a total: `### UPLINK ###`.
+  const isFreeText = firstCell === values.description || firstCell === values.endpoint;
+  const isComment = COMMENT.test(firstCell) && !FORMULA_ERROR.test(firstCell);
+  if (isComment && !(isFreeText && isPossiblePort(port))) return 'A comment, not a port.';
+  if (TOTAL.test(firstCell) && !(isFreeText && isNamedPort(port))) return 'A total, not a port.';
   if (port !== '' && foldCase(port) === portHeader) return 'Repeats the header.';
   const isLoneText =
     port === firstCell && countMatches(cells, Boolean) === 1 && !isPossiblePort(port);
@@ -96,8 +103,9 @@ export function createRowChecker(
       : getPortError(port);
   }
 
-  return (cells, { port, values }) => {
-    const skipReason = findSkipReason(cells, port, portHeader);
+  return (cells, record) => {
+    const { port, values } = record;
+    const skipReason = findSkipReason(cells, record, portHeader);
     if (skipReason) return { outcome: 'skipped', message: skipReason };
     if (isLogical(port)) return LOGICAL_INTERFACE_REJECTION;
     const message =

@@ -1,8 +1,10 @@
 import type { AutoMapSource, AutoMapTarget } from '@/types/autoMap';
 
-import { groupPortsByMember, type StackMember } from '../portLayout';
+import { groupPortsByMember, type PositionedPort, type StackMember } from '../portLayout';
 import { listPortRun } from '../portRuns';
 import type { AutoMapOptions } from './autoMapOptions';
+
+const MAX_ACCESS_PORT_COUNT = 48;
 
 export interface PositionedSource {
   port: AutoMapSource;
@@ -22,13 +24,21 @@ function createFreePortQueue(ports: readonly AutoMapTarget[]): TargetQueue {
   return ports.filter((port) => port.mappedFrom === null && !port.isFaulty).values();
 }
 
+/**
+ * A port list marks no uplinks, so an unmarked source may take the uplink that has its label,
+ * unless a larger switch has an access port with that label: `Gi1/0/25`.
+ */
+function canMatchByLabel({ port, bankIndex, position }: PositionedPort<AutoMapTarget>): boolean {
+  return !port.isUplink || bankIndex > 0 || position > MAX_ACCESS_PORT_COUNT;
+}
+
 function createMemberLookup({
   ports,
   accessPorts,
   uplinks,
 }: StackMember<AutoMapTarget>): MemberLookup {
   return {
-    portByLabelKey: new Map(ports.map(({ port }) => [port.labelKey, port])),
+    portByLabelKey: new Map(ports.filter(canMatchByLabel).map(({ port }) => [port.labelKey, port])),
     accessPortByPosition: new Map(accessPorts.map(({ port, position }) => [position, port])),
     freeUplinks: createFreePortQueue(uplinks.map(({ port }) => port)),
   };

@@ -78,3 +78,16 @@ it('warns of a second port list beside the first', () => {
 
   expect(record.warning).toContain('“25” in a second “Port” column is left out');
 });
+
+it.each(['### UPLINK ###,5', 'Total Security NVR,Gi0/1'])(
+  'reads %j as a port when the description is the first column',
+  (line) => {
+    const [description, port] = line.split(',');
+
+    expect(readLines(['Description,Port', line])).toEqual([{ device: 'old-1', port, description }]);
+  },
+);
+
+it('skips a total when the description is the first column', () => {
+  expect(readLines(['Description,Port', 'Desk,1', 'Total,48'])[1].outcome).toBe('skipped');
+});

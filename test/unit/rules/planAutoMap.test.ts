@@ -78,6 +78,18 @@ describe('same position', () => {
 
     expect(plan).toMatchObject({ assignments: [], problems: [{ kind: 'shortfall' }] });
   });
+
+  it('does not map access port 25 to the uplink of a 24-port switch with that label', () => {
+    const plan = createPlan(['Gi1/0/25'], ['Gi1/0/24', ...createUplinks('Gi1/0/25')]);
+
+    expect(plan).toMatchObject({ assignments: [], problems: [{ kind: 'shortfall' }] });
+  });
+
+  it.each(['Gi1/0/49', 'Te1/1/1'])('maps the unmarked uplink %s to the same label', (label) => {
+    const plan = createPlan([label], ['Gi1/0/48', ...createUplinks(label)]);
+
+    expect(listPairs(plan)).toEqual([[label, label]]);
+  });
 });
 
 describe('consecutive', () => {

@@ -15,6 +15,15 @@ const PROCURVE_PORT = /^(?:\| )?((?:\d+\/)?[a-z]*\d+)\b/i;
 const INTERNAL_ENTRY =
   /\b(?:static|system|self|cpu|router|switch|drop|peer-link|vtep|esi|nve\d+|vxlan\d+)\b/i;
 
+/** Lines below a MAC table that are no evidence of where an address is now. */
+const IGNORED_LINE_PATTERNS = [
+  // A log message, such as `%SW_MATM-4-MACFLAP_NOTIF:`
+  /%[\w-]+-\d-\w+:/,
+  // An ARP entry or a DHCP binding, recognized by its IP address
+  /(?:^| )(?:\d{1,3}\.){3}\d{1,3}(?: |$)/,
+];
+const JUNOS_FLOOD_ENTRY = / \* Flood /;
+
 function formatMacAddress(addressText: string): string {
   const digits = addressText.replace(/[.:-]/g, '').toLowerCase();
   return digits.replace(/..(?!$)/g, '$&:');
@@ -27,7 +36,8 @@ function isGroupAddress(addressText: string): boolean {
 
 function parseMacRow(line: string, portPattern: RegExp): TableRow | null {
   const [, addressText, rest = ''] = ADDRESS_AND_REST.exec(line) ?? [];
-  if (!addressText) return null;
+  if (!addressText) return JUNOS_FLOOD_ENTRY.test(line) ? { kind: 'ignored' } : null;
+  if (IGNORED_LINE_PATTERNS.some((pattern) => pattern.test(line))) return { kind: 'ignored' };
   if (isGroupAddress(addressText)) return { kind: 'ignored' };
 
   const [, portLabel] = portPattern.exec(rest) ?? [];

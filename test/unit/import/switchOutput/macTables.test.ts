@@ -69,6 +69,18 @@ describe('MAC address tables', () => {
     });
   });
 
+  it.each([
+    ['a log message', '22:01:02: %SW_MATM-4-MACFLAP_NOTIF: Host 02aa.bb00.0001 on port Gi1/0/2'],
+    ['an ARP entry', 'Internet 10.0.0.1 5 02aa.bb00.0001 ARPA GigabitEthernet0/0'],
+    ['a DHCP binding', '02:AA:BB:00:00:01 10.0.0.5 1000 dhcp-snooping 10 GigabitEthernet1/0/9'],
+    ['a Junos flood entry', 'v10 * Flood - All-members'],
+  ])('ignores %s below the table', (_name, line) => {
+    expect(parseSwitchOutput(`${CISCO_MAC_HEADER}\n${line}`)).toMatchObject({
+      macEntries: [],
+      unreadLines: [],
+    });
+  });
+
   it('lists an address once when a port has it in two VLANs', () => {
     const rows = [10, 20].map((vlan) => `${vlan} 02aa.bb00.0001 DYNAMIC Gi1/0/5`);
 
