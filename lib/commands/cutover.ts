@@ -1,11 +1,11 @@
 /** The technician's actions on cables. Each applies to all of its mappings or to none. */
 
-import { formatCount } from '@/lib/format/numbers';
 import { parseInput, reasonSchema } from '@/lib/rules/inputSchemas';
 import { RETEST_ACTIONS, UNDO_MOVE_ACTIONS } from '@/lib/rules/mappingTransitions';
 import type { AuditAction, AuditChange, AuditRecord } from '@/types/audit';
 
 import type { CommandScope, ProjectContext } from './context';
+import { createSelectionChange } from './mappings/selectionChange';
 import { runProjectCommand } from './runProjectCommand';
 import { transitionMappings, type ExpectedMapping } from './transitionMappings';
 import { startStepsOfMappings } from './transitionSteps';
@@ -30,17 +30,10 @@ function buildAuditChange(
   action: keyof typeof SUMMARY_FORMATTERS,
   records: AuditRecord[],
 ): AuditChange | null {
-  const [firstRecord] = records;
-  if (!firstRecord) return null;
-  const isSingle = records.length === 1;
-  const subject = isSingle ? firstRecord.label : formatCount(records.length, 'cable');
-  return {
-    entity: 'mapping',
-    entityId: isSingle ? firstRecord.id : scope.project.id,
+  return createSelectionChange(scope.project.id, records, 'cable', (subject) => ({
     action,
     summary: SUMMARY_FORMATTERS[action](subject),
-    records,
-  };
+  }));
 }
 
 /** Also starts the steps that hold the mappings. */

@@ -29,6 +29,15 @@ export const IS_SOURCE_PORT_IN_USE = sql<boolean>`(
   OR EXISTS (SELECT 1 FROM cableHops WHERE cableHops.mappingId = mappings.id)
 )`;
 
+/** The name of the endpoint in the mapping's cable path. CROSS JOIN fixes the join order. */
+export const ENDPOINT_NAME = sql<string | null>`(
+  SELECT hopDevice.name FROM cableHops AS hop
+  CROSS JOIN ports AS hopPort ON hopPort.id = hop.portId
+  CROSS JOIN devices AS hopDevice ON hopDevice.id = hopPort.deviceId
+  WHERE hop.mappingId = mappings.id AND hopDevice.type = 'endpoint'
+  ORDER BY hop.seq
+)`;
+
 /** Selects `MappingEnds`. */
 export const MAPPING_END_COLUMNS = [
   'sourceDevice.name as sourceDeviceName',

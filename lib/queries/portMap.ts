@@ -1,15 +1,13 @@
-import { sql } from 'kysely';
-
 import { belongsToProject, isInList } from '@/lib/database/predicates';
 import type { Database } from '@/lib/database/schema';
 import { requireRecord } from '@/lib/errors';
-import { EMPTY_MAPPING_FILTER, type MappingFilter } from '@/lib/rules/mappingSearch';
+import type { MappingFilter } from '@/lib/rules/mappingSearch';
 import type { Device, Mapping } from '@/types/entities';
 import type { MappingRow } from '@/types/mappingRow';
 import type { Page } from '@/types/page';
 
-import { queryFilteredMappings } from './mappingFilter';
-import { MAPPING_ROW_COLUMNS, queryMappings } from './mappingRows';
+import { matchesStateFilter, queryFilteredMappings } from './mappingFilter';
+import { ENDPOINT_NAME, MAPPING_ROW_COLUMNS, queryMappings } from './mappingRows';
 
 /** A current switch with counts over all of its ports, whatever the filter. */
 export interface SwitchGroup {
@@ -23,14 +21,6 @@ export interface PortMapRow extends MappingRow {
   endpointName: string | null;
   group: SwitchGroup;
 }
-
-const ENDPOINT_NAME = sql<string | null>`(
-  SELECT hopDevice.name FROM cableHops AS hop
-  JOIN ports AS hopPort ON hopPort.id = hop.portId
-  JOIN devices AS hopDevice ON hopDevice.id = hopPort.deviceId
-  WHERE hop.mappingId = mappings.id AND hopDevice.type = 'endpoint'
-  ORDER BY hop.seq
-)`;
 
 function listSwitchGroups(
   database: Database,
@@ -82,9 +72,12 @@ export async function listFilteredMappingIds(
 
 /** Counts the ports in use that are neither mapped nor marked Not moving. */
 export async function countUndecidedPorts(database: Database, projectId: string): Promise<number> {
-  const filter: MappingFilter = { ...EMPTY_MAPPING_FILTER, state: 'undecided' };
-  const { count } = await queryFilteredMappings(database, projectId, filter)
+  const { count } = await database
+    .selectFrom('mappings')
+    .innerJoin('ports as sourcePort', 'sourcePort.id', 'mappings.sourcePortId')
     .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('mappings.projectId', '=', projectId)
+    .where(matchesStateFilter('undecided'))
     .executeTakeFirstOrThrow();
   return count;
 }

@@ -15,8 +15,9 @@ import { FAILING_VERDICTS, type Project } from '@/types/entities';
 
 import { verifyAuditChain } from './auditChainStatus';
 import { getComparison } from './comparison';
+import { getIssueCounts } from './issues';
 import { getMappingCounts } from './mappingCounts';
-import { IS_SOURCE_PORT_IN_USE } from './mappingRows';
+import { countUndecidedPorts } from './portMap';
 import { getProject } from './projects';
 
 export interface SignOffReview {
@@ -41,30 +42,15 @@ export async function getSignOffBlockers(
   projectId: string,
 ): Promise<SignOffBlockers> {
   const mappingCounts = await getMappingCounts(database, projectId);
-  const undecidedPorts = await database
-    .selectFrom('mappings')
-    .innerJoin('ports as sourcePort', 'sourcePort.id', 'mappings.sourcePortId')
-    .select(ROW_COUNT)
-    .where('mappings.projectId', '=', projectId)
-    .where('mappings.state', '=', 'unmapped')
-    .where('mappings.isExcluded', '=', false)
-    .where(IS_SOURCE_PORT_IN_USE)
-    .executeTakeFirstOrThrow();
-  const criticalIssues = await database
-    .selectFrom('issues')
-    .select(ROW_COUNT)
-    .where('projectId', '=', projectId)
-    .where('status', '=', 'open')
-    .where('severity', '=', 'critical')
-    .executeTakeFirstOrThrow();
-
+  const undecidedPortCount = await countUndecidedPorts(database, projectId);
+  const openCriticalIssueCount = (await getIssueCounts(database, projectId)).openCritical;
   const unverifiedMappingCount = mappingCounts.withDestination - mappingCounts.verified;
   return {
     mappingCounts,
     unverifiedMappingCount,
-    undecidedPortCount: undecidedPorts.rowCount,
-    openCriticalIssueCount: criticalIssues.rowCount,
-    totalCount: unverifiedMappingCount + undecidedPorts.rowCount + criticalIssues.rowCount,
+    undecidedPortCount,
+    openCriticalIssueCount,
+    totalCount: unverifiedMappingCount + undecidedPortCount + openCriticalIssueCount,
   };
 }
 

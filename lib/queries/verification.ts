@@ -1,5 +1,3 @@
-import { sql } from 'kysely';
-
 import { belongsToProject } from '@/lib/database/predicates';
 import type { Database } from '@/lib/database/schema';
 import { groupBy } from '@/lib/rules/groupBy';
@@ -7,14 +5,7 @@ import { sumMappingCounts, type MappingCounts } from '@/lib/rules/progress';
 import type { Mapping } from '@/types/entities';
 import type { PlannedMapping, VerificationPlan } from '@/types/verification';
 
-import { MAPPING_END_COLUMNS, queryMappingsInOrder } from './mappingRows';
-
-const ENDPOINT_NAME = sql<string | null>`coalesce((
-  SELECT devices.name FROM cableHops
-  CROSS JOIN ports ON ports.id = cableHops.portId
-  CROSS JOIN devices ON devices.id = ports.deviceId
-  WHERE cableHops.mappingId = mappings.id AND devices.type = 'endpoint'
-), sourcePort.description)`;
+import { ENDPOINT_NAME, MAPPING_END_COLUMNS, queryMappingsInOrder } from './mappingRows';
 
 async function listPlannedMappings(
   database: Database,
@@ -33,7 +24,7 @@ async function listPlannedMappings(
       'sourcePort.macAddresses',
       'destPort.deviceId as destDeviceId',
       'destPort.labelKey as destPortKey',
-      ENDPOINT_NAME.as('endpointName'),
+      fn.coalesce(ENDPOINT_NAME, 'sourcePort.description').as('endpointName'),
       fn.coalesce('destPort.vlan', 'sourcePort.baselineVlan', 'sourcePort.vlan').as('expectedVlan'),
       fn.coalesce('sourcePort.baselineSpeed', 'sourcePort.speed').as('baselineSpeed'),
     ])

@@ -1,18 +1,16 @@
 /** Each command skips the mappings to which it does not apply, and returns how many it changed. */
 
 import { updateRows } from '@/lib/database/bulkWrites';
-import { formatCount } from '@/lib/format/numbers';
 import { formatMappingDestination, formatMappingSource } from '@/lib/format/recordLabels';
 import { listMappingRowsByIds } from '@/lib/queries/mappingRows';
 import { canSetExcluded, canUnmapInBulk, getExclusionColumns } from '@/lib/rules/mappingEdits';
-import type { AuditChange, AuditRecord } from '@/types/audit';
+import type { AuditRecord } from '@/types/audit';
 import type { MappingRow } from '@/types/mappingRow';
 
 import type { CommandScope, ProjectContext } from '../context';
 import { runProjectCommand } from '../runProjectCommand';
+import { createSelectionChange, type AuditDescription } from './selectionChange';
 import { deleteStepLinks } from './stepLinks';
-
-type AuditDescription = Pick<AuditChange, 'action' | 'summary'>;
 
 /** `subject` is a port's label or a count of ports. */
 export function describeExclusion(subject: string, isExcluded: boolean): AuditDescription {
@@ -23,22 +21,6 @@ export function describeExclusion(subject: string, isExcluded: boolean): AuditDe
 
 function createSourceRecord(mapping: MappingRow): AuditRecord {
   return { entity: 'mapping', id: mapping.id, label: formatMappingSource(mapping) };
-}
-
-function createBulkChange(
-  projectId: string,
-  records: AuditRecord[],
-  describeChange: (subject: string) => AuditDescription,
-): AuditChange | null {
-  const [firstRecord] = records;
-  if (!firstRecord) return null;
-  const isSingle = records.length === 1;
-  return {
-    entity: 'mapping',
-    entityId: isSingle ? firstRecord.id : projectId,
-    records,
-    ...describeChange(isSingle ? firstRecord.label : formatCount(records.length, 'port')),
-  };
 }
 
 /** Unmaps mappings whose cables are in their source ports, and unlinks them from their steps. */
@@ -67,7 +49,7 @@ export function unmapMappings(
       before: { destination: formatMappingDestination(mapping), state: mapping.state },
       after: { destination: null, state: 'unmapped' },
     }));
-    const audit = createBulkChange(project.id, records, (subject) => ({
+    const audit = createSelectionChange(project.id, records, 'port', (subject) => ({
       action: 'unmap',
       summary: `Unmapped ${subject}`,
     }));
@@ -86,7 +68,8 @@ export function setMappingsExcluded(
     const rows = mappings.map(({ id }) => ({ id, ...getExclusionColumns(isExcluded, now) }));
     await updateRows(transaction, 'mappings', project.id, rows);
 
-    const audit = createBulkChange(project.id, mappings.map(createSourceRecord), (subject) =>
+    const records = mappings.map(createSourceRecord);
+    const audit = createSelectionChange(project.id, records, 'port', (subject) =>
       describeExclusion(subject, isExcluded),
     );
     return { result: mappings.length, audit };
