@@ -35,7 +35,7 @@ it('hashes prevHash, seq, at, action and after, starting from 64 zeros', async (
 });
 
 it('stays intact for text that JSON escapes', async () => {
-  const context = await createTestProject({ operatorName: 'Zoë "Z" \\ 東京 🔌' });
+  const context = await createTestProject({ operatorName: 'Équipe "Z" \\ 東京 🔌' });
 
   await appendEntry(context, { before: { note: 'Line 1\nLine 2\u2028' } });
 

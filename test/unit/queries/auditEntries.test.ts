@@ -90,7 +90,7 @@ describe('search', () => {
   async function searchLog(query) {
     const context = await createTestProject({ name: 'X', operatorName: 'Y' });
     await appendEntry(
-      { ...context, operator: 'Émile' },
+      { ...context, operator: 'Électricien' },
       {
         summary: 'Edited the printer cable',
         before: { note: 'Was SW-0042', vlan: null },
@@ -110,11 +110,11 @@ describe('search', () => {
 
   it.each([
     ['the summary', 'PRINTER'],
-    ['the operator, ignoring non-ASCII case', 'éMILE'],
+    ['the operator, ignoring non-ASCII case', 'éLECTRICIEN'],
     ['a record label', 'шкаф gi1/0/7'],
     ['part of an earlier value', '042'],
     ['the label of an enum value', 'rolled back'],
-    ['words from different fields, in any order', 'rack émile printer'],
+    ['words from different fields, in any order', 'rack électricien printer'],
     ['a quote', '19"'],
     ['a percent sign', '100%'],
     ['a backslash', 'c:\\temp'],

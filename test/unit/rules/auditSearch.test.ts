@@ -7,8 +7,8 @@ const RECORDS = [
 ];
 
 it('stores each word of an entry once', () => {
-  expect(buildSearchText('Sam', { summary: 'Imported', records: RECORDS })).toBe(
-    'imported sam old-1 gi1/0/1 old-2 gi1/0/2 printer',
+  expect(buildSearchText('Planner', { summary: 'Imported', records: RECORDS })).toBe(
+    'imported planner old-1 gi1/0/1 old-2 gi1/0/2 printer',
   );
 });
 
