@@ -1,6 +1,4 @@
-import { MAX_IMPORT_ROW_COUNT } from '@/constants/limits';
 import { AppError } from '@/lib/errors';
-import { formatNumber } from '@/lib/format/numbers';
 import { groupBy } from '@/lib/rules/groupBy';
 import { sanitizeText } from '@/lib/rules/text';
 import type { SwitchOutput } from '@/types/switchOutput';
@@ -14,19 +12,10 @@ export function parseTerminalLog(text: string): SwitchOutput[] {
   requireImportSize(text.length);
   const allCommands = [...scanCommands(sanitizeText(text))];
   const firstHostname = allCommands.find(({ hostname }) => hostname)?.hostname ?? null;
-  const outputs = Array.from(
+  return Array.from(
     groupBy(allCommands, ({ hostname }) => hostname ?? firstHostname),
     ([hostname, commands]) => mergeCommandOutputs(hostname, commands),
   );
-
-  const portCount = outputs.reduce((sum, output) => sum + output.ports.length, 0);
-  if (portCount > MAX_IMPORT_ROW_COUNT) {
-    throw new AppError(
-      'limit_exceeded',
-      `This output lists ${formatNumber(portCount)} ports. The limit is ${formatNumber(MAX_IMPORT_ROW_COUNT)} at a time.`,
-    );
-  }
-  return outputs;
 }
 
 /**

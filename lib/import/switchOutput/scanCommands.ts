@@ -4,6 +4,7 @@ import { isLogicalInterface } from '@/lib/rules/portLabels';
 import type { UnreadLine } from '@/types/switchOutput';
 
 import { parsePrompt } from './prompts';
+import { createRowCounter } from './rowLimits';
 import { aosCxBriefParser } from './tables/aosCxBrief';
 import { ciscoStatusParser } from './tables/ciscoStatus';
 import { junosTerseParser } from './tables/junosTerse';
@@ -62,6 +63,7 @@ export function* scanCommands(text: string): Generator<CommandOutput> {
   let output = createCommandOutput(null, '');
   let parser: TableParser | undefined;
   let lineNumber = 0;
+  const { countRow, countUnreadLine } = createRowCounter();
 
   for (const fullLine of generateTerminalLines(text)) {
     lineNumber += 1;
@@ -70,6 +72,7 @@ export function* scanCommands(text: string): Generator<CommandOutput> {
 
     const row = parser && line === fullLine ? parseTableLine(parser, line) : null;
     if (row) {
+      countRow(output.hostname, row);
       output.rows.push({ row, lineNumber });
       continue;
     }
@@ -84,6 +87,7 @@ export function* scanCommands(text: string): Generator<CommandOutput> {
       output = createCommandOutput(prompt.hostname ?? output.hostname, prompt.command);
       parser = undefined;
     } else if (parser && ROW_FRAGMENT.test(line)) {
+      countUnreadLine();
       output.unreadLines.push({ lineNumber, text: line });
     }
   }

@@ -1,6 +1,11 @@
 import { MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_ROW_COUNT } from '@/constants/limits';
 import { parseSwitchOutput, parseTerminalLog } from '@/lib/import/switchOutput/parseSwitchOutput';
-import { CISCO_MAC_HEADER, createCiscoLog, createMacAddress } from '@/test/factories/switchOutput';
+import {
+  CISCO_MAC_HEADER,
+  CISCO_STATUS_HEADER,
+  createCiscoLog,
+  createMacAddress,
+} from '@/test/factories/switchOutput';
 
 const LOG = createCiscoLog([{ macs: [1] }, { macs: [2] }]);
 const BACKSPACES = '\b'.repeat(9);
@@ -112,6 +117,26 @@ describe('limits', () => {
     const log = createCiscoLog(Array(MAX_IMPORT_ROW_COUNT + 1).fill({}));
 
     expect(() => parseSwitchOutput(log)).toThrow('The limit is 5,000');
+  });
+
+  it.each([
+    ['unreadable lines', CISCO_STATUS_HEADER, (index) => `Gi1/0/${index} conn`],
+    ['logical interfaces', CISCO_STATUS_HEADER, (index) => `Vlan${index}`],
+    [
+      'ports in a MAC table',
+      CISCO_MAC_HEADER,
+      (index) => `1 ${createMacAddress(index)} DYNAMIC Gi1/0/${index}`,
+    ],
+  ])('refuses more than 5,000 %s', (_case, header, formatLine) => {
+    const lines = Array.from({ length: MAX_IMPORT_ROW_COUNT + 1 }, (_, index) => formatLine(index));
+
+    expect(() => parseSwitchOutput([header, ...lines].join('\n'))).toThrow('The limit is 5,000');
+  });
+
+  it('accepts 5,000 ports that a log lists twice', () => {
+    const log = createCiscoLog(Array(MAX_IMPORT_ROW_COUNT).fill({ macs: [1] }));
+
+    expect(parseSwitchOutput(log + log).ports).toHaveLength(MAX_IMPORT_ROW_COUNT);
   });
 
   it('refuses more than 10 MB', () => {
