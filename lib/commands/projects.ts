@@ -58,10 +58,11 @@ export async function duplicateProjectAsEmpty(
   return createProject(context, { name: createCopyName(name), site, operatorName });
 }
 
-/** Deletes the rows, then the photos. Startup removes the photos if the app stops in between. */
+/** Deletes the rows, then the photos. Startup removes photos that are left behind. */
 export async function deleteProject(context: StoreContext, projectId: string): Promise<void> {
   await context.database.deleteFrom('projects').where('id', '=', projectId).execute();
-  await context.fileStore.deleteDirectory(getProjectPhotoDirectory(projectId));
+  const photoDirectory = getProjectPhotoDirectory(projectId);
+  await Promise.allSettled([context.fileStore.deleteDirectory(photoDirectory)]);
 }
 
 export function updateProject(context: ProjectContext, input: ProjectInput): Promise<void> {
