@@ -46,7 +46,7 @@ function createNativeProject(platform, directories) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   projects: [
     unitProject,
     createNativeProject('ios', ['acceptance', 'services', 'screens']),

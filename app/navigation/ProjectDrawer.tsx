@@ -1,5 +1,9 @@
 import { createDrawerNavigator, type DrawerNavigationOptions } from '@react-navigation/drawer';
-import { useNavigationState } from '@react-navigation/native';
+import {
+  getFocusedRouteNameFromRoute,
+  useNavigationState,
+  type Route,
+} from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,7 +12,7 @@ import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { usePalette } from '@/components/ui/styling';
 import { useLayout } from '@/components/ui/useLayout';
 import { BORDER_WIDTH, EXPANDED_DRAWER_WIDTH, RAIL_WIDTH } from '@/constants/dimensions';
-import { SECTIONS } from '@/constants/sections';
+import { isSectionName, SECTIONS } from '@/constants/sections';
 import { useSession } from '@/hooks/sessionStore';
 import { OpenProjectContext } from '@/hooks/useProject';
 import { useProjectDetails } from '@/hooks/useProjectDetails';
@@ -21,6 +25,13 @@ const PHONE_DRAWER_WIDTH = 288;
 
 // The drawer wraps one stack, so that it stays visible beside detail screens and forms.
 const Drawer = createDrawerNavigator<{ ProjectStack: undefined }>();
+
+/** On a pushed screen the edge swipe goes back instead of opening the drawer. */
+function getSwipeOptions({ route }: { route: Route<string> }): DrawerNavigationOptions {
+  return isSectionName(getFocusedRouteNameFromRoute(route) ?? 'Home')
+    ? {}
+    : { swipeEnabled: false };
+}
 
 export function ProjectDrawer({ route }: RouteProps<'Project'>): ReactElement {
   const palette = usePalette();
@@ -63,7 +74,7 @@ export function ProjectDrawer({ route }: RouteProps<'Project'>): ReactElement {
               />
             )}
           >
-            <Drawer.Screen name="ProjectStack" component={ProjectStack} />
+            <Drawer.Screen name="ProjectStack" component={ProjectStack} options={getSwipeOptions} />
           </Drawer.Navigator>
         </OpenProjectContext>
       )}

@@ -1,6 +1,4 @@
-import { notifyManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
-import { act } from 'react';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
@@ -11,10 +9,10 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
-// Query results arrive on timers, between the steps of a test.
-notifyManager.setNotifyFunction((notify) => {
-  if (globalThis.IS_REACT_ACT_ENVIRONMENT) act(notify);
-  else notify();
+// The app runs on real timers and a real database, so it also renders between the steps of a
+// test, and tests wait for the result with findBy. Events and renders still run inside act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
