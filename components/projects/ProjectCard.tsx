@@ -5,16 +5,19 @@ import { MappingProgressBar } from '@/components/mappings/MappingProgressBar';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Flex';
+import { Column, Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { usePalette } from '@/components/ui/styling';
 import { Touchable } from '@/components/ui/Touchable';
+import { useLayout } from '@/components/ui/useLayout';
 import { PROJECT_STATUS_APPEARANCE } from '@/constants/appearance';
 import { SPACING, STRIPE_WIDTH } from '@/constants/dimensions';
 import { PROJECT_STATUS_LABELS } from '@/constants/labels';
 import { formatDateTime } from '@/lib/format/dates';
 import type { ProjectListItem } from '@/lib/queries/projects';
 import { calculateProgressPercent } from '@/lib/rules/progress';
+
+import { ProjectFigures } from './ProjectFigures';
 
 interface ProjectCardProps extends ProjectListItem {
   onOpen: () => void;
@@ -28,9 +31,12 @@ export function ProjectCard({
   onShowMenu,
 }: ProjectCardProps): ReactElement {
   const palette = usePalette();
+  const { isPhone, isShort } = useLayout();
+  const isCompact = isPhone || isShort;
   const { tone } = PROJECT_STATUS_APPEARANCE[project.status];
   const statusLabel = PROJECT_STATUS_LABELS[project.status];
   const progressText = `${calculateProgressPercent(counts)}%`;
+  const badge = <Badge label={statusLabel} tone={tone} />;
 
   return (
     <Card style={{ borderLeftWidth: STRIPE_WIDTH, borderLeftColor: palette[tone] }}>
@@ -40,24 +46,31 @@ export function ProjectCard({
           onPress={onOpen}
           style={styles.content}
         >
-          <View style={styles.heading}>
-            <AppText variant="heading" numberOfLines={1}>
-              {project.name}
-            </AppText>
-            <AppText variant="secondary" numberOfLines={1}>
-              {project.site ?? 'No site'}
-            </AppText>
-          </View>
-          <Row>
-            <Badge label={statusLabel} tone={tone} />
-            <AppText variant="secondary" numberOfLines={1} style={styles.window}>
-              {project.windowStart ? formatDateTime(project.windowStart) : 'No window set'}
-            </AppText>
-            <AppText variant="heading">{progressText}</AppText>
+          <Row style={styles.heading}>
+            <Column isFlexible>
+              <AppText variant={isCompact ? 'heading' : 'title'} numberOfLines={1}>
+                {project.name}
+              </AppText>
+              <AppText variant="secondary" numberOfLines={1}>
+                {project.site ?? 'No site'}
+              </AppText>
+            </Column>
+            {!isCompact && badge}
           </Row>
-          <MappingProgressBar counts={counts} />
+          {isCompact ? (
+            <Row>
+              {badge}
+              <AppText variant="secondary" numberOfLines={1} style={styles.window}>
+                {project.windowStart ? formatDateTime(project.windowStart) : 'No window set'}
+              </AppText>
+              <AppText variant="heading">{progressText}</AppText>
+            </Row>
+          ) : (
+            <ProjectFigures project={project} counts={counts} />
+          )}
+          <MappingProgressBar counts={counts} hasLegend={!isCompact} />
         </Touchable>
-        <View style={styles.menuButton}>
+        <View style={[styles.menuButton, isCompact && styles.compactMenuButton]}>
           <IconButton
             isBorderless
             label={`Actions for ${project.name}`}
@@ -75,5 +88,6 @@ const styles = StyleSheet.create({
   content: { gap: SPACING.md, padding: SPACING.lg },
   heading: { paddingRight: SPACING.xxl },
   window: { flex: 1 },
-  menuButton: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
+  menuButton: { position: 'absolute', top: SPACING.lg, right: SPACING.xs },
+  compactMenuButton: { top: SPACING.xs },
 });

@@ -1,10 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FixedBody } from '@/components/ui/ScreenBody';
+import { useLayout } from '@/components/ui/useLayout';
 import { SPACING } from '@/constants/dimensions';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useProjectMenu } from '@/hooks/useProjectMenu';
@@ -12,7 +13,8 @@ import type { ProjectListItem } from '@/lib/queries/projects';
 
 import { ProjectCard } from './ProjectCard';
 
-const MIN_CARD_WIDTH = 380;
+/** Up to this many full-width cards fit the height of a tablet in landscape. */
+const MAX_SINGLE_COLUMN_CARD_COUNT = 3;
 const CELL_PADDING = SPACING.md / 2;
 
 interface ProjectListProps {
@@ -23,9 +25,10 @@ interface ProjectListProps {
 export function ProjectList({ activeItems, archivedItems }: ProjectListProps): ReactElement {
   const navigation = useAppNavigation();
   const showProjectMenu = useProjectMenu();
-  const { width } = useWindowDimensions();
+  const { isWide, isShort } = useLayout();
   const [isShowingArchived, setIsShowingArchived] = useState(false);
   const items = isShowingArchived ? archivedItems : activeItems;
+  const hasTwoColumns = isShort || (isWide && items.length > MAX_SINGLE_COLUMN_CARD_COUNT);
 
   return (
     <FixedBody>
@@ -55,7 +58,7 @@ export function ProjectList({ activeItems, archivedItems }: ProjectListProps): R
         <View style={styles.grid}>
           <FlashList
             data={items}
-            numColumns={Math.max(1, Math.floor(width / MIN_CARD_WIDTH))}
+            numColumns={hasTwoColumns ? 2 : 1}
             keyExtractor={({ project }) => project.id}
             maintainVisibleContentPosition={{ disabled: true }}
             renderItem={({ item }) => (
