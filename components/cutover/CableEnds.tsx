@@ -5,11 +5,15 @@ import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { useLayout } from '@/components/ui/useLayout';
-import { joinSummary } from '@/lib/format/recordLabels';
+import { useMeasuredWidth } from '@/components/ui/useMeasuredWidth';
+import { TEXT_VARIANTS } from '@/constants/typography';
+import { formatStandalonePort, joinSummary } from '@/lib/format/recordLabels';
 import type { LocatedCable } from '@/lib/queries/cutoverCables';
 
-/** The characters of the largest type that fit half of the card. */
-const MAX_LINE_LENGTH = { compact: 8, regular: 10 };
+/** The width of a monospace character, as a fraction of the font size. */
+const CHARACTER_WIDTH_RATIO = 0.61;
+/** A label that would need a smaller size to fit on one line wraps instead. */
+const MIN_PORT_FONT_SIZE = 15;
 const MAX_INLINE_PREFIX_LENGTH = 4;
 
 /** Returns the text before the first digit: `Gi` for `Gi1/0/5`. */
@@ -36,16 +40,22 @@ function CableEnd({
   hasPrefixLine,
 }: CableEndProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const [width, measureWidth] = useMeasuredWidth();
   const prefix = hasPrefixLine ? getLabelPrefix(portLabel) : '';
-  const largeText = portLabel.slice(prefix.length);
-  const largestVariant = isCompact ? 'figure' : 'figureLarge';
-  const isTooLong =
-    largeText.length * fontScale > MAX_LINE_LENGTH[isCompact ? 'compact' : 'regular'];
+  const largeText = formatStandalonePort(portLabel).slice(prefix.length);
+  const variant = isCompact ? 'figure' : 'figureLarge';
+  const fittingFontSize =
+    (width ?? Infinity) / (largeText.length * CHARACTER_WIDTH_RATIO * fontScale);
+  const fontSize = Math.min(
+    Math.max(fittingFontSize, MIN_PORT_FONT_SIZE),
+    TEXT_VARIANTS[variant].fontSize,
+  );
   return (
     <Column
       isFlexible
       accessible
       aria-label={joinSummary([`${instruction} ${deviceName} ${portLabel}`, location])}
+      onLayout={measureWidth}
       style={styles.end}
     >
       <AppText variant="label">{instruction}</AppText>
@@ -57,7 +67,7 @@ function CableEnd({
           {prefix}
         </AppText>
       )}
-      <AppText isMonospace variant={isTooLong ? 'figureSmall' : largestVariant}>
+      <AppText isMonospace variant={variant} style={{ fontSize }}>
         {largeText}
       </AppText>
       {location !== null && <AppText variant="secondary">{location}</AppText>}

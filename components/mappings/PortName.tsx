@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Flex';
+import { formatStandalonePort } from '@/lib/format/recordLabels';
 
 export interface PortNameProps {
   /** Omit where a heading already names the device. */
@@ -20,7 +21,7 @@ export function PortName({ deviceName, portLabel }: PortNameProps): ReactElement
         </AppText>
       )}
       <AppText variant="secondaryStrong" isMonospace numberOfLines={1} style={styles.portLabel}>
-        {portLabel}
+        {deviceName ? portLabel : formatStandalonePort(portLabel)}
       </AppText>
     </Row>
   );

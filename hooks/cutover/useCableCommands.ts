@@ -9,6 +9,7 @@ import {
   verifyMappings,
 } from '@/lib/commands/cutover';
 import { formatCount } from '@/lib/format/numbers';
+import { formatStandalonePort } from '@/lib/format/recordLabels';
 import { reasonSchema } from '@/lib/rules/inputSchemas';
 import type { CableReference } from '@/types/cutover';
 import type { MappingState } from '@/types/entities';
@@ -41,7 +42,7 @@ export type CablesChangedListener = (cables: Cables) => void;
 function formatSubject(cables: Cables): string {
   const [firstCable] = cables;
   return firstCable && cables.length === 1
-    ? firstCable.sourcePortLabel
+    ? formatStandalonePort(firstCable.sourcePortLabel)
     : formatCount(cables.length, 'cable');
 }
 

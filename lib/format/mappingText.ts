@@ -10,6 +10,7 @@ import {
   formatMappingDestination,
   formatMappingSource,
   formatPortReference,
+  formatStandalonePort,
   joinSummary,
 } from './recordLabels';
 
@@ -69,5 +70,5 @@ export function formatPickedPort({ deviceName, portLabel }: PortReference): stri
 /** Names a mapping by what is on its cable, or else by its source port. */
 export function formatMappingTitle(mapping: MappingRow, hops: readonly PathHop[]): string {
   const { endpointName } = summarizeCablePath(hops, mapping.sourcePortId);
-  return mapping.description ?? endpointName ?? mapping.sourcePortLabel;
+  return mapping.description ?? endpointName ?? formatStandalonePort(mapping.sourcePortLabel);
 }

@@ -10,6 +10,15 @@ export function formatPortReference(deviceName: string, portLabel: string): stri
   return `${deviceName} ${portLabel}`;
 }
 
+export function isNumericPortLabel(portLabel: string): boolean {
+  return /^\d+$/.test(portLabel);
+}
+
+/** "Gi1/0/2" or "Port 2": without its device's name, a bare number reads as a count. */
+export function formatStandalonePort(portLabel: string): string {
+  return isNumericPortLabel(portLabel) ? `Port ${portLabel}` : portLabel;
+}
+
 /** The label by which a mapping is known: its source port. */
 export function formatMappingSource(
   ends: Pick<MappingEnds, 'sourceDeviceName' | 'sourcePortLabel'>,

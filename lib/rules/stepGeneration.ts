@@ -1,7 +1,11 @@
 /** Groups cables into checklist steps. */
 
 import { MAX_NAME_LENGTH } from '@/constants/limits';
-import { formatMappingEnds, formatMappingSource } from '@/lib/format/recordLabels';
+import {
+  formatMappingEnds,
+  formatMappingSource,
+  isNumericPortLabel,
+} from '@/lib/format/recordLabels';
 import type { StepDraft } from '@/types/checklist';
 import type { MappingEnds, MappingRow } from '@/types/mappingRow';
 
@@ -30,6 +34,15 @@ function createSwitchDrafts(cables: Cables, noun: string): StepDraft[] {
   return Array.from(cablesBySwitch, ([name, group]) => createDraft(`${name} ${noun}`, group));
 }
 
+/** "old-1 Gi1/0/1 to 12" or "old-1 ports 1 to 12" */
+function formatSourceRange(first: PlannedCable, last: PlannedCable | undefined): string {
+  if (!last) return formatMappingSource(first);
+  const rangeStart = isNumericPortLabel(first.sourcePortLabel)
+    ? `${first.sourceDeviceName} ports ${first.sourcePortLabel}`
+    : formatMappingSource(first);
+  return `${rangeStart} to ${getShortPortLabel(last.sourcePortLabel)}`;
+}
+
 /** `cables` are those of one switch. */
 function createBlockDrafts(cables: Cables): StepDraft[] {
   const ports = cables.map((cable) => ({ ...cable, label: cable.sourcePortLabel }));
@@ -40,10 +53,8 @@ function createBlockDrafts(cables: Cables): StepDraft[] {
     );
     return Array.from(blocks.values(), (block) => {
       const [first, ...others] = block;
-      const last = others.at(-1);
-      const rangeEnd = last ? ` to ${getShortPortLabel(last.port.label)}` : '';
       const blockCables = block.map(({ port }) => port);
-      return createDraft(formatMappingSource(first.port) + rangeEnd, blockCables);
+      return createDraft(formatSourceRange(first.port, others.at(-1)?.port), blockCables);
     });
   });
 }

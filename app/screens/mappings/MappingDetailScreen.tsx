@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { ScrollBody } from '@/components/ui/ScreenBody';
 import { useMappingDetail } from '@/hooks/mappings/useMappingDetail';
+import { formatStandalonePort } from '@/lib/format/recordLabels';
 import type { RouteProps } from '@/types/navigation';
 
 export function MappingDetailScreen({ route }: RouteProps<'MappingDetail'>): ReactElement {
@@ -16,7 +17,7 @@ export function MappingDetailScreen({ route }: RouteProps<'MappingDetail'>): Rea
   const mapping = query.error ? undefined : query.data?.mapping;
   return (
     <ProjectScreen
-      title={mapping?.sourcePortLabel ?? 'Mapping'}
+      title={mapping ? formatStandalonePort(mapping.sourcePortLabel) : 'Mapping'}
       summary={mapping?.sourceDeviceName}
       helpTopicId="cablePaths"
       footer={mapping && <MappingDetailActions mapping={mapping} />}

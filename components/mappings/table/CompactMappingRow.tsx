@@ -30,7 +30,7 @@ export function CompactMappingRow(props: MappingRowProps): ReactElement {
         <Row>
           <Column isFlexible>
             <AppText variant="secondary" numberOfLines={1}>
-              {formatMappingSummary(mapping) || 'No details'}
+              {formatMappingSummary(mapping) || 'No description'}
             </AppText>
             <BaselineCell mapping={mapping} />
           </Column>

@@ -36,6 +36,15 @@ it.each(['block', 'panel', 'mapping'])('puts uplinks first when grouping by %s',
   expect(createStepDrafts(cables, grouping)[0].mappingIds).toEqual(['49']);
 });
 
+it.each([
+  [['Gi1/0/1', 'Gi1/0/6'], 'Move old Gi1/0/1 to 6'],
+  [['1', '6'], 'Move old ports 1 to 6'],
+])('titles the block %j as a range of ports', (labels, expectedTitle) => {
+  const cables = labels.map((label) => buildCable(label));
+
+  expect(listTitles(cables, 'block')).toEqual([expectedTitle]);
+});
+
 it('orders panels naturally, before the cables without a panel', () => {
   const cables = [
     buildCable('1'),
