@@ -9,7 +9,7 @@ import { useDevicePlanAction } from '@/hooks/devices/useDevicePlanAction';
 import { useDevicePorts, type DevicePorts } from '@/hooks/devices/useDevicePorts';
 import { useOpenPort } from '@/hooks/devices/useOpenPort';
 import { useOpenLink } from '@/hooks/useAppNavigation';
-import { formatDeviceSummary } from '@/lib/format/deviceSummary';
+import { listDeviceSummaryLines } from '@/lib/format/deviceSummary';
 
 import { DeviceBadge } from './DeviceBadge';
 import { PortGrid } from './PortGrid';
@@ -30,8 +30,8 @@ function DevicePaneContent({ device, ports }: DevicePorts): ReactElement {
           </Column>
           <DeviceBadge device={device} />
         </Row>
-        <AppText variant="secondary" numberOfLines={2}>
-          {formatDeviceSummary(device)}
+        <AppText variant="secondary" numberOfLines={3}>
+          {listDeviceSummaryLines(device).join('\n')}
         </AppText>
       </Column>
       <PortStateSummary ports={ports} />

@@ -5,14 +5,16 @@ import type { Device } from '@/types/entities';
 import { formatCount } from './numbers';
 import { joinSummary } from './recordLabels';
 
-/** "C9300-48P · 112 ports · Rack A, U38 · SW-0042" */
+/** ["C9300-48P · 112 ports", "Rack A, U38 · SW-0042"], without an empty line. */
+export function listDeviceSummaryLines(device: Device): string[] {
+  return [
+    joinSummary([device.model, formatCount(device.portCount, 'port')]),
+    joinSummary([formatDeviceLocation(device), device.assetTag]),
+  ].filter(Boolean);
+}
+
 export function formatDeviceSummary(device: Device): string {
-  return joinSummary([
-    device.model,
-    formatCount(device.portCount, 'port'),
-    formatDeviceLocation(device),
-    device.assetTag,
-  ]);
+  return joinSummary(listDeviceSummaryLines(device));
 }
 
 /** "Current switch", "Switch" or "Patch panel" */

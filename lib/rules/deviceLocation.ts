@@ -29,11 +29,19 @@ export function getMemberUHeight(deviceUHeight: number, memberCount: number): nu
   return Math.max(Math.floor(deviceUHeight / Math.max(memberCount, 1)), 1);
 }
 
-/** "Rack A, U35", or null. With `portLabel`, the U is that of the port's stack member. */
+function listUPositions(device: DeviceLocation, member: MemberAddress | null): number[] {
+  const uPosition = getMemberUPosition(device, member);
+  if (uPosition === null) return [];
+  const memberPositions = Object.values(parseMemberUPositions(device.memberUPositions));
+  return member === null && memberPositions.length > 0 ? memberPositions : [uPosition];
+}
+
+/** "Rack A, U41, U35", or null. With `portLabel`, the only U is that of the port's stack member. */
 export function formatDeviceLocation(
   device: DeviceLocation,
   portLabel?: string | null,
 ): string | null {
-  const uPosition = getMemberUPosition(device, portLabel ? parseStackMember(portLabel) : null);
-  return [device.rack, uPosition !== null && `U${uPosition}`].filter(Boolean).join(', ') || null;
+  const uPositions = listUPositions(device, portLabel ? parseStackMember(portLabel) : null);
+  const uLabels = uPositions.map((uPosition) => `U${uPosition}`);
+  return [device.rack, ...uLabels].filter(Boolean).join(', ') || null;
 }

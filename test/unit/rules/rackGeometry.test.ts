@@ -99,6 +99,7 @@ describe('formatDeviceLocation', () => {
     [{ uHeight: 2 }, 'Gi1/0/5', 'Rack A, U36'],
     [{ uHeight: 2 }, 'ge-1/0/5', 'Rack A, U35'],
     [{ memberUPositions: '{"1":35,"2":41}' }, 'Gi2/0/5', 'Rack A, U41'],
+    [{ memberUPositions: '{"1":41,"2":35}' }, undefined, 'Rack A, U41, U35'],
     [{ uPosition: null }, 'Gi1/0/5', 'Rack A'],
     [{ rack: null, uPosition: null }, undefined, null],
   ])('formats %j with port %s as %s', (fields, portLabel, expectedText) => {
