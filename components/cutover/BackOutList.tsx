@@ -61,6 +61,8 @@ export function BackOutList({
     { keepsPreviousData: true },
   );
   const nextCable = cableQuery.data;
+  const isLoadingNextCable =
+    cableQuery.isFetching || !nextCable || nextCable.state === 'rolled_back';
 
   async function promptForReason(cables: CableReference[]): Promise<void> {
     const enteredReason = await commands.promptRollBack(cables, reason);
@@ -119,7 +121,7 @@ export function BackOutList({
             variant="filled"
             label="Moved back"
             icon="undo"
-            isDisabled={commands.isGuarded || !nextCable || nextCable.state === 'rolled_back'}
+            isDisabled={commands.isGuarded || isLoadingNextCable}
             onPress={rollBackNextCable}
           />
         </Row>
