@@ -27,7 +27,7 @@ interface CableFactsProps {
 /** What identifies the cable in the bundle. */
 export function CableFacts({ cable, isEndpointHidden }: CableFactsProps): ReactElement {
   const styles = useStyles();
-  const { isPhone } = useLayout();
+  const { isPhone, isShort } = useLayout();
   const { cableLabel, panelName, vlan, speed } = cable;
   const facts: CableFact[] = [
     {
@@ -52,7 +52,7 @@ export function CableFacts({ cable, isEndpointHidden }: CableFactsProps): ReactE
       text: cable.linkState && cable.linkState !== 'up' ? 'No link before' : null,
     },
   ];
-  if (isPhone) {
+  if (isPhone || isShort) {
     return <AppText variant="secondary">{joinSummary(facts.map((fact) => fact.text))}</AppText>;
   }
 

@@ -68,7 +68,7 @@ export function CutoverBriefing({ cableCount }: { cableCount: number }): ReactEl
           <Figure
             label="Window"
             value={windowStart === null ? '–' : formatTime(windowStart)}
-            caption={windowEnd === null ? 'no end set' : `to ${formatTime(windowEnd)}`}
+            caption={windowEnd === null ? undefined : `to ${formatTime(windowEnd)}`}
           />
         </Row>
       </InversePanel>

@@ -22,7 +22,7 @@ export function Faceplate({ deviceId, ...options }: FaceplateProps): ReactElemen
     const retryAction = { label: 'Retry', onPress: () => void refetch() };
     return <Notice tone="danger" message={getUserMessage(error)} action={retryAction} />;
   }
-  if (!data) return <InversePanel style={styles.placeholder} />;
+  if (!data) return <InversePanel aria-busy style={styles.placeholder} />;
 
   const members = groupPortsByMember(data.ports);
   const member =

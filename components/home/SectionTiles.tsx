@@ -62,7 +62,8 @@ export function SectionTiles({ overview }: { overview: ProjectOverview }): React
   }).data;
   const readySectionCount =
     reportCounts && Object.values(reportCounts).filter((count) => count > 0).length;
-  const { mappingCounts, deviceCount, auditEntryCount, openCriticalIssueCount } = overview;
+  const { mappingCounts, deviceCount, stepCount, auditEntryCount, openCriticalIssueCount } =
+    overview;
   const cablesToMoveCount = mappingCounts.mapped;
 
   return (
@@ -85,7 +86,7 @@ export function SectionTiles({ overview }: { overview: ProjectOverview }): React
       <SectionTile
         sectionName="Checklist"
         count={overview.doneStepCount}
-        caption={`of ${formatCount(overview.stepCount, 'step')} done`}
+        caption={stepCount === 0 ? 'steps' : `of ${formatCount(stepCount, 'step')} done`}
       />
       <SectionTile
         sectionName="Cutover"

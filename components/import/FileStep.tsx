@@ -11,6 +11,7 @@ import { ScrollBody } from '@/components/ui/ScreenBody';
 import { useLayout } from '@/components/ui/useLayout';
 import { SwitchCommandsCard } from '@/components/verification/SwitchCommandsCard';
 import { MAX_IMPORT_ROW_COUNT } from '@/constants/limits';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIsReadOnly } from '@/hooks/useProject';
 import { TEMPLATE_CSV } from '@/lib/export/csv/templateCsv';
 import { formatNumber } from '@/lib/format/numbers';
@@ -40,6 +41,12 @@ const SOURCE_KINDS = [
 export function FileStep({ onSource }: { onSource: (source: TextSource) => void }): ReactElement {
   const { isWide } = useLayout();
   const isReadOnly = useIsReadOnly();
+  const navigation = useAppNavigation();
+
+  function openDeviceEditor(): void {
+    navigation.replace('DeviceEditor', { defaults: { type: 'switch', role: 'current' } });
+  }
+
   return (
     <ProjectScreen title="Import" summary="Choose a file · step 1 of 3" helpTopicId="import">
       {isReadOnly ? (
@@ -66,6 +73,14 @@ export function FileStep({ onSource }: { onSource: (source: TextSource) => void 
                   description="A CSV file with the usual columns, to fill in"
                   icon="file-table-outline"
                   loadDocument={() => TEMPLATE_CSV}
+                />
+                <ListRow
+                  isMultiline
+                  hasChevron
+                  title="No file? Add the switch by hand"
+                  subtitle="Choose its model, or give a port count"
+                  leading={<IconTile icon="dns-outline" />}
+                  onPress={openDeviceEditor}
                 />
               </Card>
             </Column>

@@ -1,5 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  ScrollView,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type ScrollViewInstance,
+} from 'react-native';
 
 import { BORDER_WIDTH, CORNER_RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/dimensions';
 import type { Tone } from '@/constants/palette';
@@ -7,9 +13,12 @@ import type { IconName } from '@/types/ui';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { createStyleHook } from './styling';
 import { Swatch } from './Swatch';
 import { Touchable } from './Touchable';
+import { useLayout } from './useLayout';
+import { useMeasuredWidth } from './useMeasuredWidth';
 
 interface ChipProps {
   label: string;
@@ -46,19 +55,57 @@ export function Chip(props: ChipProps): ReactElement {
   );
 }
 
-/** A single line of chips that scrolls sideways when they do not fit. */
+/** Absorbs the rounding of layout and scroll positions. */
+const SCROLL_TOLERANCE = 2;
+
+/**
+ * A single line of chips that scrolls sideways when they do not fit. On a tablet, where the row
+ * can end between two chips, a button shows that there are more.
+ */
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
+  const { isPhone } = useLayout();
+  const scrollRef = useRef<ScrollViewInstance>(null);
+  const [rowWidth, measureRowWidth] = useMeasuredWidth();
+  const [contentWidth, setContentWidth] = useState(0);
+  const [isAtEnd, setIsAtEnd] = useState(false);
+  const isOverflowing = rowWidth !== null && contentWidth > rowWidth + SCROLL_TOLERANCE;
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    setIsAtEnd(contentOffset.x + layoutMeasurement.width + SCROLL_TOLERANCE >= contentSize.width);
+  }
+
+  function scrollToOtherEnd(): void {
+    if (isAtEnd) scrollRef.current?.scrollTo({ x: 0 });
+    else scrollRef.current?.scrollToEnd();
+  }
+
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.row}
-      contentContainerStyle={styles.rowContent}
-    >
-      {children}
-    </ScrollView>
+    <View onLayout={measureRowWidth} style={styles.row}>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.rowContent}
+        onContentSizeChange={(width) => setContentWidth(width)}
+        onScroll={handleScroll}
+      >
+        {children}
+      </ScrollView>
+      {isOverflowing && !isPhone && (
+        <View style={styles.scrollButton}>
+          <IconButton
+            isBorderless
+            label={isAtEnd ? 'Show the first options' : 'Show further options'}
+            icon={isAtEnd ? 'chevron-double-left' : 'chevron-double-right'}
+            tone="secondaryText"
+            onPress={scrollToOtherEnd}
+          />
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -80,6 +127,7 @@ const useStyles = createStyleHook((palette) => ({
   selected: { borderColor: palette.text, backgroundColor: palette.text },
   flexible: { flex: 1, maxWidth: '100%', paddingHorizontal: SPACING.xs },
   label: { flexShrink: 1, fontWeight: '500' },
-  row: { flexGrow: 0, minHeight: TOUCH_TARGET_SIZE },
+  row: { flexDirection: 'row', minHeight: TOUCH_TARGET_SIZE },
   rowContent: { gap: SPACING.sm },
+  scrollButton: { borderLeftWidth: BORDER_WIDTH, borderLeftColor: palette.separator },
 }));

@@ -7,8 +7,9 @@ import type { Action, IconName } from '@/types/ui';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { Row } from './Flex';
+import { Column, Row } from './Flex';
 import { IconTile } from './IconTile';
+import { useLayout } from './useLayout';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -27,6 +28,10 @@ export function EmptyState({
   actions = [],
   tone = 'accent',
 }: EmptyStateProps): ReactElement {
+  const { isPhone } = useLayout();
+  const buttons = actions.map((action, index) => (
+    <Button key={action.label} {...action} variant={index === 0 ? 'filled' : 'outlined'} />
+  ));
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
       <IconTile icon={icon} tone={tone} size={64} />
@@ -36,11 +41,15 @@ export function EmptyState({
       <AppText tone="secondaryText" style={styles.message}>
         {message}
       </AppText>
-      <Row isWrapping justify="center" style={styles.actions}>
-        {actions.map((action, index) => (
-          <Button key={action.label} {...action} variant={index === 0 ? 'filled' : 'outlined'} />
-        ))}
-      </Row>
+      {isPhone ? (
+        <Column gap="sm" style={styles.actions}>
+          {buttons}
+        </Column>
+      ) : (
+        <Row isWrapping justify="center" style={styles.actions}>
+          {buttons}
+        </Row>
+      )}
     </ScrollView>
   );
 }
@@ -79,5 +88,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xl },
   title: { marginTop: SPACING.lg, textAlign: 'center' },
   message: { maxWidth: 380, marginTop: SPACING.xs, textAlign: 'center' },
-  actions: { marginTop: SPACING.xl },
+  actions: { minWidth: 220, maxWidth: '100%', marginTop: SPACING.xl },
 });

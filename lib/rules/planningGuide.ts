@@ -15,7 +15,7 @@ export function listPlanningTasks(overview: ProjectOverview): PlanningTask[] {
   return [
     {
       title: 'Bring in the current switch',
-      description: 'Import a cut sheet or the switch’s own output, or add it under Devices.',
+      description: 'Import a cut sheet or the switch’s own output, or add it by hand.',
       actionLabel: 'Import',
       link: { screen: 'Import' },
       isDone: overview.currentSwitchCount > 0,

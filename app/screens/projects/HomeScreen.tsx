@@ -8,6 +8,7 @@ import { StatusPanel } from '@/components/home/StatusPanel';
 import { ProjectScreen } from '@/components/navigation/ProjectScreen';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { ScrollBody } from '@/components/ui/ScreenBody';
+import { useLayout } from '@/components/ui/useLayout';
 import { useNextAction } from '@/hooks/home/useNextAction';
 import { useProjectOverview } from '@/hooks/home/useProjectOverview';
 import { useIsReadOnly, useProject } from '@/hooks/useProject';
@@ -19,6 +20,7 @@ import type { Action } from '@/types/ui';
 export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactElement {
   const project = useProject();
   const isReadOnly = useIsReadOnly();
+  const { isPhone } = useLayout();
   const overviewQuery = useProjectOverview();
   const nextAction = useNextAction(overviewQuery.data);
   const editAction: Action = {
@@ -40,12 +42,13 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactElement {
           <ScrollBody>
             <StatusPanel counts={overview.mappingCounts} />
             {project.status === 'planning' && !isReadOnly && <PlanningGuide overview={overview} />}
-            <SectionTiles overview={overview} />
+            {!isPhone && <SectionTiles overview={overview} />}
             {project.status === 'signed_off' ? (
               <HandoverCard />
             ) : (
               <AttentionCard overview={overview} />
             )}
+            {isPhone && <SectionTiles overview={overview} />}
           </ScrollBody>
         )}
       </QueryBoundary>
