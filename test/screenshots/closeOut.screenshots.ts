@@ -39,7 +39,7 @@ test('sign-off with blockers', async ({ page }) => {
   await openSection(page, 'Sign-off');
   await page.getByRole('heading', { name: 'Warnings' }).waitFor();
   await captureScreen(page, 'sign-off-blocked');
-  await fillField(page, 'Signer name', 'Dana Okafor');
+  await fillField(page, 'Signer name', 'Site manager');
   await fillField(page, 'Override reason', 'The remaining desks move in next Saturday’s window.');
   await pressButton(page, 'Sign');
   await confirmOperator(page);
@@ -53,7 +53,7 @@ test('sign-off of a new project', async ({ page }) => {
   await openSection(page, 'Sign-off');
   await pressButton(page, 'Sign');
   await captureScreen(page, 'sign-off-invalid');
-  await fillField(page, 'Signer name', 'Dana Okafor');
+  await fillField(page, 'Signer name', 'Site manager');
   await pressButton(page, 'Sign');
   await pressButton(page, 'Reopen project');
   await fillField(page, 'Reason', 'Signed before the work began');

@@ -20,16 +20,13 @@ import {
   startSelecting,
 } from '../e2e/support/portMap';
 
+const SIXTH_SOCKET_POSITION = { x: 77, y: 70 };
+
 async function openSamplePortMap(page, projectName) {
   await loadSampleProjects(page);
   await openProject(page, projectName);
   await openSection(page, 'Port map');
   await getMappedRows(page).first().waitFor();
-  if (!isPhone(page))
-    await page
-      .getByRole('img', { name: /^Front of/ })
-      .nth(1)
-      .waitFor();
 }
 
 function getMappedRows(page, role = 'button') {
@@ -42,9 +39,22 @@ test('empty port map', async ({ page }) => {
   await captureScreen(page, 'port-map-empty');
 });
 
+test('port map of 200 devices', async ({ page }) => {
+  await openPortMap(page, { mappingCount: 4800 });
+  await captureScreen(page, 'port-map-200-devices');
+  await pressButton(page, 'All devices');
+  await captureScreen(page, 'port-map-device-filter');
+});
+
 test('port map in cutover', async ({ page }) => {
   await openSamplePortMap(page, 'Floor 3 access refresh');
   await captureScreen(page, 'port-map');
+  if (!isPhone(page)) {
+    const sourceFaceplate = page.getByRole('img', { name: /^Front of idf3-old/ });
+    await sourceFaceplate.click({ position: SIXTH_SOCKET_POSITION });
+    await page.getByRole('img', { name: /^Front of idf3-new.*Gi1\/0\/6 marked/ }).waitFor();
+    await captureScreen(page, 'port-map-faceplate-tap');
+  }
   await startSelecting(page);
   await getMappedRows(page, 'checkbox').nth(0).click();
   await getMappedRows(page, 'checkbox').nth(1).click();

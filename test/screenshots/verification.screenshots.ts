@@ -1,7 +1,14 @@
+import { formatTerminalLog, listAccessPorts, listUplinkPorts } from '@/dev/samples/sampleCabling';
 import { createCiscoLog } from '@/test/factories/switchOutput';
 
 import { captureScreen } from './captureScreen';
-import { openGeneratedProject, openSection, pressButton } from '../e2e/support/actions';
+import {
+  loadSampleProjects,
+  openGeneratedProject,
+  openProject,
+  openSection,
+  pressButton,
+} from '../e2e/support/actions';
 import { test } from '../e2e/support/fixtures';
 import {
   createBaselinedCutover,
@@ -38,6 +45,29 @@ test('switch check', async ({ page }) => {
   await pressButton(page, 'Cancel');
   await pressButton(page, /^Desk 3-02, /);
   await captureScreen(page, 'switch-check-evidence');
+});
+
+/** The moved cables of the floor refresh sample, with two desks swapped and a door reader down. */
+function createSampleTargetLog() {
+  const swappedLabels = { 'Gi2/0/2': 'Gi2/0/3', 'Gi2/0/3': 'Gi2/0/2' };
+  const accessPorts = listAccessPorts(3, [
+    'DDD.CAD.DDD.D.D.DAD.DD..DDD.CAD.DDD.DDD.DAC.DDD.',
+    'DDD.C'.padEnd(48, '.'),
+  ]).map((port) => ({ ...port, label: swappedLabels[port.label] ?? port.label }));
+  const uplinkPorts = [1, 2].map((memberNumber) => ({
+    ...listUplinkPorts(memberNumber)[0],
+    label: `Te${memberNumber}/1/1`,
+  }));
+  return formatTerminalLog('idf3-new', [...accessPorts, ...uplinkPorts]);
+}
+
+test('switch check of a sample project', async ({ page }) => {
+  await loadSampleProjects(page);
+  await openProject(page, 'Floor 3 access refresh');
+  await openSection(page, 'Cutover');
+  await openSwitchCheck(page);
+  await enterSwitchOutput(page, createSampleTargetLog());
+  await captureScreen(page, 'switch-check-sample');
 });
 
 test('switch check of an incomplete log', async ({ page }) => {
