@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { addHours, startOfHour } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { startOfHour } from 'date-fns/startOfHour';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 

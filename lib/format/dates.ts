@@ -1,6 +1,8 @@
 /** Formats stored UTC instants in the device's time zone. */
 
-import { differenceInHours, format, millisecondsToMinutes } from 'date-fns';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { format } from 'date-fns/format';
+import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes';
 
 import type { IsoDateTime } from '@/types/entities';
 

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 // 48 code points are at most 192 bytes, which leaves the suffix room in a 255-byte file name.
 const MAX_PROJECT_NAME_CODE_POINTS = 48;

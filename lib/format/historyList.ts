@@ -1,6 +1,6 @@
 /** Arranges audit entries and search matches as the rows of History. */
 
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import { matchesSearchWords } from '@/lib/rules/text';
 import type { AuditEntryRow } from '@/types/audit';

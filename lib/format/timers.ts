@@ -1,4 +1,6 @@
-import { hoursToMilliseconds, millisecondsToSeconds, minutesToMilliseconds } from 'date-fns';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
+import { millisecondsToSeconds } from 'date-fns/millisecondsToSeconds';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
 import type { MoveEstimate } from '@/lib/rules/cutoverPace';
 

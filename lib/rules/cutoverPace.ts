@@ -1,6 +1,6 @@
 /** Estimates from the measured time per cable. */
 
-import { minutesToMilliseconds } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
 import type { MoveBatch } from '@/types/cutover';
 import type { IsoDateTime } from '@/types/entities';
