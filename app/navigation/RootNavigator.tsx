@@ -50,10 +50,9 @@ export function RootNavigator(): ReactElement {
   function saveLocation(state: NavigationState | undefined): void {
     const { lastLocation } = sessionStore.getState().preferences;
     const location = getLocation(state);
-    const isUnchanged =
-      location?.projectId === lastLocation?.projectId &&
-      location?.section === lastLocation?.section;
-    if (!isUnchanged) savePreferences({ lastLocation: location });
+    const isSameProject = location?.projectId === lastLocation?.projectId;
+    const isSameSection = location?.section === lastLocation?.section;
+    if (!isSameProject || !isSameSection) savePreferences({ lastLocation: location });
   }
 
   return (

@@ -31,6 +31,12 @@ export function PortLayoutPreview({ state }: { state: DeviceFormState }): ReactE
   const uplinks = plan.ports.filter((port) => port.isUplink);
   const changes = state.isNew ? '' : describePortPlan(plan);
   const drawnMembers = type === 'endpoint' ? [] : members.slice(0, MAX_DRAWN_MEMBER_COUNT);
+  const summary = joinSummary([
+    members.length > 1 && formatCount(members.length, 'member'),
+    accessPorts.length > 0 &&
+      `${formatCount(accessPorts.length, 'port')}: ${formatPortRange(accessPorts)}`,
+    uplinks.length > 0 && `${formatCount(uplinks.length, 'uplink')}: ${formatPortRange(uplinks)}`,
+  ]);
 
   return (
     <Column gap="sm">
@@ -43,15 +49,7 @@ export function PortLayoutPreview({ state }: { state: DeviceFormState }): ReactE
           isStackMember={members.length > 1}
         />
       ))}
-      <AppText variant="secondary">
-        {joinSummary([
-          members.length > 1 && formatCount(members.length, 'member'),
-          accessPorts.length > 0 &&
-            `${formatCount(accessPorts.length, 'port')}: ${formatPortRange(accessPorts)}`,
-          uplinks.length > 0 &&
-            `${formatCount(uplinks.length, 'uplink')}: ${formatPortRange(uplinks)}`,
-        ]) || 'No ports'}
-      </AppText>
+      <AppText variant="secondary">{summary || 'No ports'}</AppText>
       {changes !== '' && (
         <Notice tone={plan.removedPorts.length > 0 ? 'warning' : 'info'} message={changes} />
       )}
