@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 
 import { createDevControls } from './devControls';
 import { Preview } from './Preview';
+import { trackSqlActivity } from './sqlActivity';
 import { BrowserDateTimePicker } from './standIns/BrowserDateTimePicker';
 import { openObservedDatabase } from './standIns/database';
 import { createBrowserFilePicker } from './standIns/filePicker';
@@ -22,7 +23,7 @@ let databasePromise: Promise<Database> | undefined;
 
 const services: Services = {
   // The app and the dev controls share one connection.
-  openDatabase: () => (databasePromise ??= openObservedDatabase()),
+  openDatabase: () => (databasePromise ??= openObservedDatabase().then(trackSqlActivity)),
   clock: createSystemClock(),
   crypto: createExpoCrypto(),
   DateTimePicker: BrowserDateTimePicker,
