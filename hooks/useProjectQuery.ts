@@ -8,19 +8,18 @@ import {
 
 import type { QueryState } from '@/components/ui/QueryBoundary';
 import type { Database } from '@/lib/database/schema';
-import { delay } from '@/lib/delay';
 import type { Page } from '@/types/page';
 
+import { waitUntilIdle, withCancellation, withLowPriority } from './readScheduling';
 import { useProject } from './useProject';
 import { useServices } from './useServices';
 
-const DEFERRED_QUERY_DELAY_MS = 250;
 const PAGE_SIZE = 100;
 
 interface ProjectQueryOptions {
   /** Shows the previous key's data while the new key loads: for filters and selections. */
   keepsPreviousData?: boolean;
-  /** Waits for the screen to paint first: for whole-project figures that may follow. */
+  /** Follows the first paint and yields to other work: for whole-project figures. */
   isDeferred?: boolean;
   isEnabled?: boolean;
 }
@@ -39,10 +38,12 @@ export function useProjectQuery<Data>(
   const isFocused = useIsFocused();
   return useQuery({
     queryKey: [projectId, ...key],
-    async queryFn({ signal }) {
-      if (isDeferred) await delay(DEFERRED_QUERY_DELAY_MS, signal);
-      return readData(database, projectId);
+    async queryFn({ client, signal }) {
+      if (!isDeferred) return readData(withCancellation(database, signal), projectId);
+      await waitUntilIdle(client, signal);
+      return readData(withLowPriority(database, client, signal), projectId);
     },
+    meta: { isDeferred },
     enabled: isFocused && isEnabled,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
@@ -60,20 +61,24 @@ export function usePagedProjectQuery<Item>(
 ): PagedQuery<Item> {
   const { database } = useServices();
   const projectId = useProject().id;
+  const isFocused = useIsFocused();
   const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: [projectId, ...key],
-    queryFn: ({ pageParam }) =>
-      readPage(database, projectId, { offset: pageParam, limit: PAGE_SIZE }),
+    queryFn: ({ pageParam, signal }) =>
+      readPage(withCancellation(database, signal), projectId, {
+        offset: pageParam,
+        limit: PAGE_SIZE,
+      }),
     initialPageParam: 0,
     getNextPageParam: (lastPage, _pages, offset) =>
       lastPage.length < PAGE_SIZE ? undefined : offset + PAGE_SIZE,
-    enabled: useIsFocused(),
+    enabled: isFocused,
     placeholderData: keepPreviousData,
   });
 
   function loadNextPage(): void {
     // Canceling a refetch here would leave the loaded pages stale after a write.
-    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+    if (hasNextPage && isFocused) void fetchNextPage({ cancelRefetch: false });
   }
 
   return { data: data?.pages.flat(), error, refetch, loadNextPage };

@@ -9,3 +9,8 @@ import { useProjectQuery } from '../useProjectQuery';
 export function useComparison(isEnabled = true): UseQueryResult<Comparison> {
   return useProjectQuery(['comparison'], getComparison, { isDeferred: true, isEnabled });
 }
+
+/** Shares the result of `useComparison`, but reads at once: for the screen that shows nothing else. */
+export function useImmediateComparison(): UseQueryResult<Comparison> {
+  return useProjectQuery(['comparison'], getComparison);
+}

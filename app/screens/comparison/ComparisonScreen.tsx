@@ -4,7 +4,7 @@ import { FindingList } from '@/components/comparison/FindingList';
 import { ProjectScreen } from '@/components/navigation/ProjectScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
-import { useComparison } from '@/hooks/comparison/useComparison';
+import { useImmediateComparison } from '@/hooks/comparison/useComparison';
 import { useIsReadOnly } from '@/hooks/useProject';
 import { describeReviewCount } from '@/lib/format/sectionSummaries';
 import { countFindingsToReview } from '@/lib/rules/comparison';
@@ -12,7 +12,7 @@ import type { RouteProps } from '@/types/navigation';
 import type { Action } from '@/types/ui';
 
 export function ComparisonScreen({ navigation }: RouteProps<'Comparison'>): ReactElement {
-  const query = useComparison();
+  const query = useImmediateComparison();
   const isReadOnly = useIsReadOnly();
   const startActions: Action[] = [
     { label: 'Import', icon: 'tray-arrow-down', onPress: () => navigation.navigate('Import') },
