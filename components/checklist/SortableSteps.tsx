@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
@@ -14,8 +14,11 @@ import { useShowError } from '@/hooks/useShowError';
 import { moveStep } from '@/lib/commands/steps';
 import type { StepRow } from '@/types/checklist';
 
+/** Enough to fill the tallest screen. */
+const FIRST_PAINT_STEP_COUNT = 20;
+
 interface SortableStepsProps {
-  /** The whole checklist. Every row is mounted. */
+  /** The whole checklist. Every row is mounted, most of them after the first paint. */
   steps: StepRow[];
   /** The row must contain a `DragHandle`. */
   renderRow: (step: StepRow) => ReactElement;
@@ -39,6 +42,7 @@ export function SortableSteps({ steps, renderRow }: SortableStepsProps): ReactEl
   const showError = useShowError();
   const command = useProjectCommand(moveStep);
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  const mountedSteps = useDeferredValue(steps, steps.slice(0, FIRST_PAINT_STEP_COUNT));
   // The grid keeps a dropped order, so it is remounted when that order could not be stored.
   const [failureCount, setFailureCount] = useState(0);
 
@@ -56,7 +60,7 @@ export function SortableSteps({ steps, renderRow }: SortableStepsProps): ReactEl
         <Sortable.Grid
           key={failureCount}
           customHandle
-          data={steps}
+          data={mountedSteps}
           keyExtractor={(step) => step.id}
           scrollableRef={scrollViewRef}
           overDrag="vertical"

@@ -12,6 +12,7 @@ import {
   SOCKET_SIZE,
   type FaceplateSection,
   type FaceplateSocket,
+  type SocketText,
 } from '@/lib/rules/faceplateGeometry';
 import { groupBy } from '@/lib/rules/groupBy';
 import type { LayoutPort } from '@/lib/rules/portLayout';
@@ -37,6 +38,30 @@ interface FaceplateDrawingProps<Item> extends FaceplateOptions<Item> {
   section: FaceplateSection<Item>;
   /** The width of the widest section in the panel, so that all have one scale. */
   contentWidth: number;
+}
+
+/** Its props are primitives, so a new port state redraws only the numbers that it changes. */
+function SocketNumber({
+  text,
+  x,
+  y,
+  fontSize,
+  isFilled,
+}: SocketText & { isFilled: boolean }): ReactElement {
+  return (
+    <Text
+      x={x}
+      y={y}
+      fontSize={fontSize}
+      textAnchor="middle"
+      fontFamily={MONOSPACE_FONT_FAMILY}
+      fontWeight="bold"
+      fill={isFilled ? DARK_PALETTE.onAccent : DARK_PALETTE.text}
+      fillOpacity={isFilled ? 1 : 0.85}
+    >
+      {text}
+    </Text>
+  );
 }
 
 /** One section of a faceplate, scaled to the available width. */
@@ -90,24 +115,16 @@ export function FaceplateDrawing<Item extends FaceplatePort>({
               />
             );
           })}
-          {section.sockets.map((socket) => {
-            const { text, ...textLayout } = getSocketText(socket);
-            return (
+          {section.sockets.map(
+            (socket) =>
               socket.port && (
-                <Text
+                <SocketNumber
                   key={socket.port.label}
-                  {...textLayout}
-                  textAnchor="middle"
-                  fontFamily={MONOSPACE_FONT_FAMILY}
-                  fontWeight="bold"
-                  fill={isFilled(socket) ? DARK_PALETTE.onAccent : DARK_PALETTE.text}
-                  fillOpacity={isFilled(socket) ? 1 : 0.85}
-                >
-                  {text}
-                </Text>
-              )
-            );
-          })}
+                  {...getSocketText(socket)}
+                  isFilled={isFilled(socket)}
+                />
+              ),
+          )}
           {markedSocket && (
             <Rect
               x={markedSocket.x - MARKER_OUTSET}

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useDeferredValue, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Flex';
@@ -43,6 +43,15 @@ export function RackCard({ rack, hiddenRole, selection }: RackCardProps): ReactE
   const elevation = buildRackElevation({ name: rack.name, devices }, ports ?? []);
   const rows = listRackRows(elevation);
   const overlaps = ports ? listElevationOverlaps(elevation) : [];
+  const height = rows.length * RACK_ROW_HEIGHT;
+
+  // A full rack is taller than the window, so the rows below it follow the first paint.
+  const windowRowCount = Math.floor(useWindowDimensions().height / RACK_ROW_HEIGHT);
+  const areAllRowsMounted = useDeferredValue(ports !== undefined);
+  const mountedRows = areAllRowsMounted ? rows : rows.slice(0, windowRowCount);
+  const mountedPlacements = elevation.placements.filter((placement) =>
+    mountedRows.some((row) => row.topU === getTopU(placement)),
+  );
 
   return (
     <InversePanel style={styles.card}>
@@ -74,12 +83,12 @@ export function RackCard({ rack, hiddenRole, selection }: RackCardProps): ReactE
       </Column>
       {/* The ports name the stack members, so positions are not final until they are loaded. */}
       {ports ? (
-        <View>
-          {rows.map((row) => (
+        <View style={{ height }}>
+          {mountedRows.map((row) => (
             <RackSlot key={row.topU} row={row} />
           ))}
           <View style={styles.devices}>
-            {elevation.placements.map((placement) => (
+            {mountedPlacements.map((placement) => (
               <RackDevice
                 key={`${placement.device.id}/${placement.member?.number}`}
                 placement={placement}
@@ -94,7 +103,7 @@ export function RackCard({ rack, hiddenRole, selection }: RackCardProps): ReactE
           </View>
         </View>
       ) : (
-        <View style={{ height: rows.length * RACK_ROW_HEIGHT }}>{!error && <LoadingState />}</View>
+        <View style={{ height }}>{!error && <LoadingState />}</View>
       )}
     </InversePanel>
   );

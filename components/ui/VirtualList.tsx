@@ -5,6 +5,10 @@ import { StyleSheet } from 'react-native';
 import { Card } from './Card';
 import { Divider } from './Divider';
 
+const DRAW_DISTANCE = 250;
+/** Rows added per layout pass before the first paint. The default of 2 takes six passes or more. */
+const INITIAL_DRAW_BATCH_SIZE = 8;
+
 interface VirtualListProps<Item> extends FlashListProps<Item> {
   /** Stays above the rows while they scroll: a table's column headings. */
   fixedHeader?: ReactElement | null;
@@ -30,6 +34,8 @@ export function VirtualList<Item>({
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReachedThreshold={2}
+        drawDistance={DRAW_DISTANCE}
+        overrideProps={{ initialDrawBatchSize: INITIAL_DRAW_BATCH_SIZE }}
         {...listProps}
       />
     </Card>
