@@ -1,8 +1,8 @@
 /** The only code that moves a mapping through the transition table. */
 
 import { MAPPING_STATE_LABELS } from '@/constants/labels';
-import { insertRows } from '@/lib/database/bulkWrites';
-import { belongsToProject, isInList } from '@/lib/database/predicates';
+import { insertRows, updateRows } from '@/lib/database/bulkWrites';
+import { hasIdInList } from '@/lib/database/predicates';
 import { AppError } from '@/lib/errors';
 import { formatMappingEnds, formatMappingSource } from '@/lib/format/recordLabels';
 import { MAPPING_END_COLUMNS, queryMappings } from '@/lib/queries/mappingRows';
@@ -47,7 +47,7 @@ async function loadExpectedMappings(
   const expectedStateById = new Map(expectedMappings.map(({ id, state }) => [id, state]));
   const mappings = await queryMappings(transaction, project.id)
     .select(['mappings.id', 'mappings.state', ...MAPPING_END_COLUMNS])
-    .where(isInList('mappings.id', [...expectedStateById.keys()]))
+    .where(hasIdInList('mappings', [...expectedStateById.keys()]))
     .execute();
   if (mappings.length < expectedStateById.size) {
     throw new AppError('not_found', 'A selected cable no longer exists.');
@@ -92,40 +92,26 @@ async function insertRollbacks(
   await insertRows(scope.transaction, 'rollbacks', rows);
 }
 
-/** `transitionMappings` for mappings whose states the caller has checked in this transaction. */
+/**
+ * Writes the transition of mappings whose states the caller has checked in this transaction.
+ * `otherColumnsById` has the same columns for each mapping, and overrides the transition's own.
+ */
 export async function writeMappingTransition(
   scope: CommandScope,
   { mappings, actions, rollback }: MappingTransition<StoredMapping>,
-): Promise<AuditRecord[]> {
+  otherColumnsById?: ReadonlyMap<string, Partial<Mapping>>,
+): Promise<void> {
   if (actions.includes('mark_moved') && scope.project.status !== 'in_cutover') {
     throw new AppError('invalid_state', 'Start the cutover before moving cables.');
   }
-
-  const records: AuditRecord[] = [];
   for (const [fromState, group] of groupBy(mappings, (mapping) => mapping.state)) {
     const state = getStateAfterActions(fromState, actions);
     if (state === null) throw createStateError(group[0]);
-    await scope.transaction
-      .updateTable('mappings')
-      .set(getStateColumns(fromState, state, scope.now))
-      .where(belongsToProject('mappings', scope.project.id))
-      .where(
-        isInList(
-          'id',
-          group.map((mapping) => mapping.id),
-        ),
-      )
-      .execute();
-
-    const before = { state: fromState };
-    const after = { state };
-    for (const mapping of group) {
-      const label = formatMappingEnds(mapping);
-      records.push({ entity: 'mapping', id: mapping.id, label, before, after });
-    }
+    const stateColumns = getStateColumns(fromState, state, scope.now);
+    const rows = group.map(({ id }) => ({ id, ...stateColumns, ...otherColumnsById?.get(id) }));
+    await updateRows(scope.transaction, 'mappings', scope.project.id, rows);
   }
   if (actions.includes('roll_back')) await insertRollbacks(scope, mappings, rollback);
-  return records;
 }
 
 /** Applies the transition to all of its mappings or throws. Returns their audit records. */
@@ -135,5 +121,12 @@ export async function transitionMappings(
 ): Promise<AuditRecord[]> {
   if (transition.mappings.length === 0) return [];
   const mappings = await loadExpectedMappings(scope, transition.mappings);
-  return writeMappingTransition(scope, { ...transition, mappings });
+  await writeMappingTransition(scope, { ...transition, mappings });
+  return mappings.map((mapping) => ({
+    entity: 'mapping',
+    id: mapping.id,
+    label: formatMappingEnds(mapping),
+    before: { state: mapping.state },
+    after: { state: getStateAfterActions(mapping.state, transition.actions) },
+  }));
 }

@@ -1,5 +1,5 @@
 import { updateRows } from '@/lib/database/bulkWrites';
-import { belongsToProject, isInList } from '@/lib/database/predicates';
+import { belongsToProject, hasIdInList } from '@/lib/database/predicates';
 import { AppError } from '@/lib/errors';
 import { formatCount } from '@/lib/format/numbers';
 import { formatMappingEnds } from '@/lib/format/recordLabels';
@@ -34,7 +34,7 @@ async function requireUnchangedStates(
       .selectFrom('mappings')
       .select(({ fn }) => fn.countAll<number>().as('count'))
       .where(belongsToProject('mappings', project.id))
-      .where(isInList('id', mappingIds))
+      .where(hasIdInList('mappings', mappingIds))
       .where('state', '=', state)
       .executeTakeFirstOrThrow();
     if (count < mappingIds.length) {
@@ -63,18 +63,24 @@ async function saveVerdicts(
 ): Promise<AuditRecord[]> {
   await requireUnchangedStates(scope, results);
   for (const [actions, group] of groupBy(results, getActions)) {
-    if (!actions) continue;
-    const mappings = group.map((result) => result.mapping);
-    await writeMappingTransition(scope, { mappings, actions, rollback: RETEST_ROLLBACK });
+    const rows = group.map(({ mapping, verdict, evidence }) => ({
+      id: mapping.id,
+      verdict,
+      verdictEvidence: JSON.stringify(evidence),
+      verdictAt: scope.now,
+    }));
+    if (actions) {
+      const mappings = group.map((result) => result.mapping);
+      const rowById = new Map(rows.map((row) => [row.id, row]));
+      await writeMappingTransition(
+        scope,
+        { mappings, actions, rollback: RETEST_ROLLBACK },
+        rowById,
+      );
+    } else {
+      await updateRows(scope.transaction, 'mappings', scope.project.id, rows);
+    }
   }
-  // After the transitions, because a retest clears the stored verdict.
-  const rows = results.map(({ mapping, verdict, evidence }) => ({
-    id: mapping.id,
-    verdict,
-    verdictEvidence: JSON.stringify(evidence),
-    verdictAt: scope.now,
-  }));
-  await updateRows(scope.transaction, 'mappings', scope.project.id, rows);
   return results.map((result) => createAuditRecord(result, getActions(result)));
 }
 

@@ -7,8 +7,8 @@ import { CompiledQuery } from 'kysely';
 
 import type { Database, Tables } from './schema';
 
-// SQLite's limit is 32,766; one parameter is reserved for the project id.
-const MAX_ROW_PARAMETER_COUNT = 32_765;
+// SQLite's limit is 32,766; the rest is reserved for the project id and values that all rows share.
+const MAX_ROW_PARAMETER_COUNT = 32_700;
 
 type UpdatableTable = Exclude<
   keyof Tables,
@@ -45,7 +45,8 @@ export async function insertRows<Table extends keyof Tables>(
   table: Table,
   rows: readonly Tables[Table][],
 ): Promise<void> {
-  const columns = listColumns(rows);
+  // An omitted column is null, which saves a parameter in each row.
+  const columns = listColumns(rows).filter((column) => rows.some((row) => row[column] !== null));
   const columnList = columns.map((column) => `"${column}"`).join();
   for (const values of generateValuesClauses(rows, columns)) {
     const sql = `INSERT INTO ${table} (${columnList}) ${values.sql}`;
@@ -60,14 +61,24 @@ export async function updateRows<Table extends UpdatableTable>(
   projectId: string,
   rows: readonly (Partial<Tables[Table]> & { id: string })[],
 ): Promise<void> {
+  const [firstRow] = rows;
+  if (!firstRow) return;
   const changedColumns = listColumns(rows).filter((column) => column !== 'id');
-  const assignments = changedColumns
-    .map((column, index) => `"${column}" = changes.column${index + 2}`)
-    .join();
-  for (const values of generateValuesClauses(rows, ['id', ...changedColumns])) {
+  // A value that all rows share is sent once.
+  const sharedColumns = changedColumns.filter((column) =>
+    rows.every((row) => row[column] === firstRow[column]),
+  );
+  const sharedValues = sharedColumns.map((column) => firstRow[column]);
+  const varyingColumns = changedColumns.filter((column) => !sharedColumns.includes(column));
+  const assignments = [
+    ...sharedColumns.map((column) => `"${column}" = ?`),
+    ...varyingColumns.map((column, index) => `"${column}" = changes.column${index + 2}`),
+  ];
+  for (const values of generateValuesClauses(rows, ['id', ...varyingColumns])) {
     // The unary plus stops the planner from scanning the project instead of looking up each id.
-    const sql = `UPDATE ${table} SET ${assignments} FROM (${values.sql}) AS changes
+    const sql = `UPDATE ${table} SET ${assignments.join()} FROM (${values.sql}) AS changes
       WHERE ${table}.id = changes.column1 AND +${table}.projectId = ?`;
-    await transaction.executeQuery(CompiledQuery.raw(sql, [...values.parameters, projectId]));
+    const parameters = [...sharedValues, ...values.parameters, projectId];
+    await transaction.executeQuery(CompiledQuery.raw(sql, parameters));
   }
 }

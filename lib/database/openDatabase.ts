@@ -8,11 +8,13 @@ import type { Database, Tables } from './schema';
 import type { SqlDriver } from './sqlDriver';
 import { rethrowSqlError, rollBackTransaction } from './sqlErrors';
 
+// The cache may grow to 32 MB: the default of 2 MB is smaller than the indexes of a large project.
 // Without recursive_triggers, REPLACE would bypass the audit log's delete trigger.
 const CONNECTION_PRAGMAS = `
   PRAGMA busy_timeout = 5000;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -32768;
   PRAGMA foreign_keys = ON;
   PRAGMA recursive_triggers = ON;
 `;

@@ -62,7 +62,10 @@ async function listTargetPorts(
   const sourceLabelByPortId = new Map(
     mappings.map((mapping) => [mapping.destPortId, formatMappingSource(mapping)]),
   );
-  return ports.map((port) => ({ ...port, mappedFrom: sourceLabelByPortId.get(port.id) ?? null }));
+  return ports.map(({ id, label, labelKey, isUplink, isFaulty }) => {
+    const mappedFrom = sourceLabelByPortId.get(id) ?? null;
+    return { id, label, labelKey, isUplink, isFaulty, mappedFrom };
+  });
 }
 
 export async function getAutoMapPorts(

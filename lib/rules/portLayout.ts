@@ -3,6 +3,7 @@
 import type { Port } from '@/types/entities';
 
 import { groupBy } from './groupBy';
+import { memoize } from './memoize';
 import { createPortKeys, normalizePortLabel, parsePortAddress } from './portLabels';
 import { compareText } from './text';
 
@@ -51,6 +52,9 @@ interface ParsedPort<Item> {
   sortKey: string;
 }
 
+/** What a label says without its member number. */
+type LocalAddress = Omit<ParsedPort<unknown>, 'port' | 'member'>;
+
 const STANDALONE_MEMBER: MemberAddress = { number: 1, index: 0 };
 
 /** Junos counts members and ports from zero. */
@@ -58,8 +62,7 @@ function isJunosPrefix(prefix: string): boolean {
   return /^(?:fe|m?ge|xe|et)-$/.test(prefix);
 }
 
-function splitMember(label: string): { member: MemberAddress | null; localLabel: string } {
-  const labelKey = normalizePortLabel(label);
+function splitMember(labelKey: string): { member: MemberAddress | null; localLabel: string } {
   const match = THREE_PART_LABEL.exec(labelKey) ?? TWO_PART_LABEL.exec(labelKey);
   if (!match) return { member: null, localLabel: labelKey.replace(BREAKOUT_LABEL, '$1:$2') };
 
@@ -73,21 +76,31 @@ function splitMember(label: string): { member: MemberAddress | null; localLabel:
 
 /** Returns the stack member that `label` names, or null for a label such as `Gi0/1` or `12`. */
 export function parseStackMember(label: string): MemberAddress | null {
-  return splitMember(label).member;
+  return splitMember(normalizePortLabel(label)).member;
 }
 
-function parsePort<Item extends LayoutPort>(port: Item): ParsedPort<Item> {
-  const { member, localLabel } = splitMember(port.label);
+function parseLocalAddress(localLabel: string): LocalAddress {
   const address = parsePortAddress(localLabel) ?? { prefix: localLabel, path: [], portNumber: 1 };
   return {
-    port,
-    member,
     prefix: address.prefix,
     slotPath: address.path.join('/'),
     portNumber: address.portNumber,
-    depth: address.path.length + (member ? 1 : 0),
+    depth: address.path.length,
     sortKey: createPortKeys(localLabel).sortKey,
   };
+}
+
+/** A stored port has a `labelKey`, which saves normalizing its label. */
+function parsePorts<Item extends LayoutPort & { labelKey?: string }>(
+  ports: readonly Item[],
+): ParsedPort<Item>[] {
+  // The members of a stack have the same local labels.
+  const getLocalAddress = memoize(parseLocalAddress);
+  return ports.map((port) => {
+    const { member, localLabel } = splitMember(port.labelKey ?? normalizePortLabel(port.label));
+    const { prefix, slotPath, portNumber, depth, sortKey } = getLocalAddress(localLabel);
+    return { port, member, prefix, slotPath, portNumber, depth: depth + (member ? 1 : 0), sortKey };
+  });
 }
 
 /** Management ports (`Fa0`, `Gi0/0`) have shorter addresses than front ports, and come last. */
@@ -142,13 +155,14 @@ function assignPositions<Item>(sortedPorts: readonly ParsedPort<Item>[]): Positi
 export function groupPortsByMember<Item extends LayoutPort>(
   ports: readonly Item[],
 ): StackMember<Item>[] {
-  const parsedPorts = ports.map(parsePort).sort(comparePhysicalOrder);
+  const parsedPorts = parsePorts(ports);
   const [firstMember = STANDALONE_MEMBER] = parsedPorts
     .flatMap(({ member }) => member ?? [])
     .sort((left, right) => left.number - right.number);
   const groups = groupBy(parsedPorts, ({ member }) => (member ?? firstMember).number);
 
   return Array.from(groups.values(), (group) => {
+    group.sort(comparePhysicalOrder);
     const positionedPorts = assignPositions(mergeBareNumbers(group));
     return {
       ...(group[0].member ?? firstMember),

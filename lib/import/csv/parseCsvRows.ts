@@ -62,14 +62,14 @@ function createRow(rawCells: readonly string[], lineNumber: number): CsvRow {
 }
 
 function splitRows(text: string, delimiter: string): { rows: CsvRow[]; hasPaddedQuote: boolean } {
-  const hasQuotes = text.includes('"');
   const rows: CsvRow[] = [];
   let lineNumber = 1;
+  let rowOffset = 0;
   let hasPaddedQuote = false;
   Papa.parse<string[]>(text, {
     delimiter,
     newline: '\n',
-    step({ data: rawCells, errors }) {
+    step({ data: rawCells, errors, meta }) {
       if (errors.length > 0) {
         throw new AppError(
           'invalid_file',
@@ -79,6 +79,8 @@ function splitRows(text: string, delimiter: string): { rows: CsvRow[]; hasPadded
       const row = createRow(rawCells, lineNumber);
       if (row.cells.some(Boolean)) rows.push(row);
       if (rows.length > MAX_IMPORT_ROW_COUNT + HEADER_SEARCH_ROW_COUNT) throw createRowLimitError();
+      const hasQuotes = text.slice(rowOffset, meta.cursor).includes('"');
+      rowOffset = meta.cursor;
       lineNumber += hasQuotes ? rawCells.join('').split('\n').length : 1;
       hasPaddedQuote ||= hasQuotes && rawCells.some((cell) => /^ +"/.test(cell));
     },

@@ -11,6 +11,14 @@ it('inserts more values than one statement can bind', async () => {
   expect((await readRows(context, 'ports')).map((port) => port.label)).toEqual(labels);
 });
 
+it('inserts a value whose column is null in the first row', async () => {
+  const context = await createTestProject();
+
+  const { ports } = await insertDevice(context, { ports: ['1', { label: '2', vlan: '10' }] });
+
+  expect(await readRows(context, 'ports')).toEqual(ports);
+});
+
 it('updates each row with its own values', async () => {
   const context = await createTestProject();
   const { ports } = await insertDevice(context, { ports: ['1', '2'] });
@@ -24,11 +32,26 @@ it('updates each row with its own values', async () => {
   expect(await readRows(context, 'ports')).toMatchObject(changes);
 });
 
+it('updates a value that all rows share together with one that differs', async () => {
+  const context = await createTestProject();
+  const { ports } = await insertDevice(context, { ports: ['1', '2'] });
+  const changes = [
+    { id: ports[0].id, vlan: '10', speed: '1000' },
+    { id: ports[1].id, vlan: '20', speed: '1000' },
+  ];
+
+  await updateRows(context.database, 'ports', context.projectId, changes);
+
+  expect(await readRows(context, 'ports')).toMatchObject(changes);
+});
+
 it('does not update a row of another project', async () => {
   const context = await createTestProject();
   const { ports } = await insertDevice(context);
 
-  await updateRows(context.database, 'ports', 'other-project-id', [{ id: ports[0].id, vlan: '10' }]);
+  await updateRows(context.database, 'ports', 'other-project-id', [
+    { id: ports[0].id, vlan: '10' },
+  ]);
 
   expect(await readRows(context, 'ports')).toEqual(ports);
 });
