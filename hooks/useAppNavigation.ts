@@ -10,5 +10,8 @@ export function useAppNavigation(): NativeStackNavigationProp<AppRoutes> {
 /** Returns a function that pushes the screen of a link. */
 export function useOpenLink(): (link: ScreenLink) => void {
   const navigation = useAppNavigation();
-  return ({ screen, params }) => navigation.dispatch(StackActions.push(screen, params));
+  return ({ screen, params }) => {
+// A screen still receives taps while the next one slides over it.
+if (navigation.isFocused()) navigation.dispatch(StackActions.push(screen, params));
+};
 }

@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useAndroidBack } from '@/components/ui/useAndroidBack';
 
 export interface Selection {
   /** True in selection mode, even with nothing selected. */
@@ -14,8 +16,15 @@ const NO_IDS: ReadonlySet<string> = new Set();
 
 export function useSelection(): Selection {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
+const isFocused = useIsFocused();
+const isSelecting = selectedIds !== null;
 
-  function toggleId(id: string): void {
+function stopSelecting(): void {
+setSelectedIds(null);
+}
+useAndroidBack(isSelecting && isFocused, stopSelecting);
+
+function toggleId(id: string): void {
     setSelectedIds((currentIds) => {
       const nextIds = new Set(currentIds);
       if (!nextIds.delete(id)) nextIds.add(id);
@@ -24,10 +33,10 @@ export function useSelection(): Selection {
   }
 
   return {
-    isSelecting: selectedIds !== null,
+    isSelecting,
     selectedIds: selectedIds ?? NO_IDS,
     toggleId,
     selectIds: (ids) => setSelectedIds(new Set(ids)),
-    stopSelecting: () => setSelectedIds(null),
+    stopSelecting,
   };
 }

@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { FixedBody } from '@/components/ui/ScreenBody';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { useOpenLink } from '@/hooks/useAppNavigation';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { useCloseScreen } from '@/components/ui/useCloseScreen';
 import { useProjectCommand } from '@/hooks/useCommand';
 import { usePagedProjectQuery } from '@/hooks/useProjectQuery';
 import { useServices } from '@/hooks/useServices';

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { useImportPreview } from '@/hooks/import/useImportPreview';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useProjectCommand } from '@/hooks/useCommand';
 import { importPorts } from '@/lib/commands/importPorts';
 import { getUserMessage } from '@/lib/errors';
@@ -14,19 +13,20 @@ import type { ChoiceEditorProps, ImportReport } from '@/types/portImport';
 import { ImportProgress } from './ImportProgress';
 import { RowsPreview } from './RowsPreview';
 import { StepScreen } from './StepScreen';
+import { useCloseScreen } from '@/components/ui/useCloseScreen';
 
 /** Below this size, a progress message would only flash. */
 const LARGE_SOURCE_ROW_COUNT = 500;
 
 function NothingToImport({ message }: { message: string }): ReactElement {
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   return (
     <EmptyState
       icon="file-alert-outline"
       tone="warning"
       title="Nothing can be imported"
       message={message}
-      actions={[{ label: 'Go back', icon: 'arrow-left', onPress: () => navigation.goBack() }]}
+      actions={[{ label: 'Go back', icon: 'arrow-left', onPress: closeScreen }]}
     />
   );
 }

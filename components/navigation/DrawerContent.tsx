@@ -49,7 +49,7 @@ export function DrawerContent({
       isFlexible
       role="navigation"
       aria-label="Project"
-      aria-hidden={isHidden}
+      aria-hidden={isHidden} collapsable={false}
       style={safeAreaPadding}
     >
       <DrawerHeader isExpanded={isExpanded} />

@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, ActivityIndicator, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -17,6 +17,7 @@ import { joinSummary } from '@/lib/format/recordLabels';
 import type { PdfProgress } from '@/types/report';
 
 import { PdfFileButtons } from './PdfFileButtons';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 
 interface PdfJobBarProps {
   state: PdfJobState;
@@ -76,9 +77,7 @@ export function PdfJobBar({ state, onRetry, onClear }: PdfJobBarProps): ReactEle
   const isRunning = state.status === 'running';
   const buttonLayout = { isLarge: isPhone, isFlexible: isPhone };
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   const buttons = (
     <Row>

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { IconButton } from './IconButton';
+import { useCloseScreen } from './useCloseScreen';
 
 export function BackButton(): ReactElement {
-  const navigation = useNavigation();
-  return <IconButton label="Back" icon="arrow-left" onPress={() => navigation.goBack()} />;
+  const closeScreen = useCloseScreen();
+  return <IconButton label="Back" icon="arrow-left" onPress={closeScreen} />;
 }

@@ -10,6 +10,7 @@ import { Button } from './Button';
 import { Column, Row } from './Flex';
 import { Icon } from './Icon';
 import { usePalette } from './styling';
+import { useAnnouncement } from './useAnnouncement';
 
 const ICON_BY_TONE = {
   neutral: 'lock-outline',
@@ -29,7 +30,8 @@ interface NoticeProps {
 
 /** An inline message. The `neutral` tone explains why something is locked. */
 export function Notice({ tone, message, title, icon, action }: NoticeProps): ReactElement {
-  const color = usePalette()[tone];
+  useAnnouncement(tone === 'danger' ? message : null);
+const color = usePalette()[tone];
   const colors = {
     borderColor: applyOpacity(color, 0.5),
     backgroundColor: applyOpacity(color, TINT_OPACITY),

@@ -1,5 +1,4 @@
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/dimensions';
@@ -11,6 +10,7 @@ import { Icon } from './Icon';
 import { InversePanel } from './InversePanel';
 import { createStyleHook } from './styling';
 import { useToastStore } from './toastStore';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
@@ -36,10 +36,7 @@ export function ToastHost(): ReactElement | null {
   const { message, isError, action } = toast;
 
   return (
-    <View
-      style={[
-        styles.host,
-        !action && styles.passThrough,
+    <KeyboardStickyView offset={{ opened: insets.bottom }} pointerEvents={action ? 'box-none' : 'none'} style={[styles.host,
         { bottom: insets.bottom + BOTTOM_OFFSET },
       ]}
     >
@@ -59,8 +56,7 @@ export function ToastHost(): ReactElement | null {
             }}
           />
         )}
-      </InversePanel>
-    </View>
+      </InversePanel></KeyboardStickyView>
   );
 }
 
@@ -70,9 +66,9 @@ const useStyles = createStyleHook((palette) => ({
     left: SPACING.md,
     right: SPACING.md,
     alignItems: 'center',
-    pointerEvents: 'box-none',
+    
   },
-  passThrough: { pointerEvents: 'none' },
+  
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -6,7 +6,6 @@ import { Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { useLayout } from '@/components/ui/useLayout';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useProjectQuery } from '@/hooks/useProjectQuery';
 import { useVerdictActions } from '@/hooks/verification/useVerdictActions';
 import { formatTime } from '@/lib/format/dates';
@@ -19,6 +18,8 @@ import type { Action } from '@/types/ui';
 import type { SwitchCheck } from '@/types/verification';
 
 import { VerdictBrowser } from './VerdictBrowser';
+import { useCloseScreen } from '@/components/ui/useCloseScreen';
+import { DoubleTapBlocker } from '@/components/ui/DoubleTapBlocker';
 
 interface VerdictsStepProps {
   check: SwitchCheck;
@@ -26,7 +27,7 @@ interface VerdictsStepProps {
 }
 
 export function VerdictsStep({ check, onCheckAgain }: VerdictsStepProps): ReactElement {
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const { isPhone } = useLayout();
   // The verdicts follow the live plan, so an edit made from a result shows on return.
   const planQuery = useProjectQuery(['verificationPlan', check.readAt], getVerificationPlan);
@@ -35,7 +36,7 @@ export function VerdictsStep({ check, onCheckAgain }: VerdictsStepProps): ReactE
   const { nextAction, guidance, passResult } = useVerdictActions(resultsByOutcome);
 
   const checkAgainAction: Action = { label: 'Check again', icon: 'refresh', onPress: onCheckAgain };
-  const doneAction: Action = { label: 'Done', icon: 'check', onPress: () => navigation.goBack() };
+  const doneAction: Action = { label: 'Done', icon: 'check', onPress: closeScreen };
   const mainAction =
     nextAction ?? (resultsByOutcome.fault.length > 0 ? checkAgainAction : doneAction);
   const primaryAction = { ...mainAction, isDisabled: planQuery.isFetching };
@@ -48,8 +49,7 @@ export function VerdictsStep({ check, onCheckAgain }: VerdictsStepProps): ReactE
     </Row>
   );
 
-  return (
-    <ProjectScreen
+  return (<><ProjectScreen
       title="Switch check"
       summary={joinSummary([formatSwitchNames(results), `read at ${formatTime(check.readAt)}`])}
       helpTopicId="switchOutput"
@@ -67,6 +67,6 @@ export function VerdictsStep({ check, onCheckAgain }: VerdictsStepProps): ReactE
           />
         )}
       </QueryBoundary>
-    </ProjectScreen>
+    </ProjectScreen><DoubleTapBlocker key={mainAction.label} /></>
   );
 }

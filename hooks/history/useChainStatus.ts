@@ -1,6 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useId } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useId } from 'react';
 
 import { formatChainStatus } from '@/lib/format/auditText';
 import { verifyAuditChain } from '@/lib/queries/auditChainStatus';
@@ -8,6 +7,7 @@ import type { AuditChainStatus } from '@/types/audit';
 
 import { useProjectQuery } from '../useProjectQuery';
 import { useServices } from '../useServices';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 
 /** Verifies the chain once the screen has painted. Each mount verifies again, under its own key. */
 export function useChainStatus(): UseQueryResult<AuditChainStatus> {
@@ -17,11 +17,7 @@ export function useChainStatus(): UseQueryResult<AuditChainStatus> {
     (database, projectId) => verifyAuditChain(database, crypto, projectId),
     { isDeferred: true },
   );
-  const statusText = query.data && formatChainStatus(query.data);
-
-  useEffect(() => {
-    if (statusText) AccessibilityInfo.announceForAccessibility(statusText);
-  }, [statusText]);
+  useAnnouncement(query.data && formatChainStatus(query.data));
 
   return query;
 }

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { AccessibilityInfo } from 'react-native';
 
 import { useServices } from '@/hooks/useServices';
 import { delay } from '@/lib/delay';
@@ -48,7 +47,7 @@ export function useTextSource(
       await delay(0);
       await onSource(source);
     },
-    onError: (cause) => AccessibilityInfo.announceForAccessibility(getUserMessage(cause)),
+    
   });
 
   return {

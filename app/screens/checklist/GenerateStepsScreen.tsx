@@ -7,7 +7,7 @@ import { ChoiceField, type ChoiceOption } from '@/components/ui/forms/ChoiceFiel
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { FixedBody } from '@/components/ui/ScreenBody';
 import { useShowToast } from '@/components/ui/toastStore';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { useCloseScreen } from '@/components/ui/useCloseScreen';
 import { useProjectCommand } from '@/hooks/useCommand';
 import { useOpenSection } from '@/hooks/useOpenSection';
 import { useIsReadOnly } from '@/hooks/useProject';

@@ -5,7 +5,7 @@ import { ProjectScreen } from '@/components/navigation/ProjectScreen';
 import { QueryScreen } from '@/components/ui/QueryScreen';
 import { useCanArrangeSteps } from '@/hooks/checklist/useCanArrangeSteps';
 import { useStepDeletion } from '@/hooks/checklist/useStepDeletion';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { useCloseScreen } from '@/components/ui/useCloseScreen';
 import { useProject } from '@/hooks/useProject';
 import { useProjectQuery } from '@/hooks/useProjectQuery';
 import { getStep } from '@/lib/queries/steps';

@@ -19,9 +19,11 @@ import type { HistoryItem } from '@/lib/format/historyList';
 import { joinSummary } from '@/lib/format/recordLabels';
 import type { HistoryFilter } from '@/types/history';
 import type { ProjectRoutes, RouteProps } from '@/types/navigation';
+import { useOpenLink } from '@/hooks/useAppNavigation';
 
-export function HistoryScreen({ navigation, route }: RouteProps<'History'>): ReactElement {
+export function HistoryScreen({ route }: RouteProps<'History'>): ReactElement {
   const record = route.params?.record;
+const openLink = useOpenLink();
   const { isWide, isShort } = useLayout();
   const { filter, isFiltered, setFilter, clearFilter } = useHistoryFilter(record !== undefined);
   const itemsQuery = useHistoryItems(filter, record?.id);
@@ -38,7 +40,7 @@ export function HistoryScreen({ navigation, route }: RouteProps<'History'>): Rea
 
   function showEntry(seq: number): void {
     setPressedSeq(seq);
-    if (!isWide) navigation.push('HistoryEntry', getEntryParams(seq));
+    if (!isWide) openLink({ screen: 'HistoryEntry', params: getEntryParams(seq) });
   }
 
   function changeFilter(nextFilter: HistoryFilter): void {

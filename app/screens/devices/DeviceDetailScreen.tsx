@@ -15,7 +15,7 @@ import { SPACING } from '@/constants/dimensions';
 import { useDeleteDevice } from '@/hooks/devices/useDeleteDevice';
 import { useDevicePlanAction } from '@/hooks/devices/useDevicePlanAction';
 import { useDevicePorts, type DevicePorts } from '@/hooks/devices/useDevicePorts';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useOpenLink } from '@/hooks/useAppNavigation';
 import { useIsReadOnly } from '@/hooks/useProject';
 import { useSelection } from '@/hooks/useSelection';
 import { formatDeviceKind } from '@/lib/format/deviceSummary';
@@ -23,6 +23,7 @@ import { formatCount } from '@/lib/format/numbers';
 import { joinSummary } from '@/lib/format/recordLabels';
 import type { RouteProps } from '@/types/navigation';
 import type { Action } from '@/types/ui';
+import { useCloseScreen } from '@/components/ui/useCloseScreen';
 
 const TABS = [
   { value: 'ports', label: 'Ports' },
@@ -34,18 +35,19 @@ function DeviceDetail({
   ports,
   query,
 }: DevicePorts & { query: QueryState<DevicePorts> }): ReactElement {
-  const navigation = useAppNavigation();
+  const openLink = useOpenLink();
+const closeScreen = useCloseScreen();
   const { isWide, isPhone } = useLayout();
   const isReadOnly = useIsReadOnly();
   const selection = useSelection();
   const [tab, setTab] = useState(device.type === 'endpoint' ? 'details' : 'ports');
   const planAction = useDevicePlanAction(device);
-  const deleteAction = useDeleteDevice(device, () => navigation.goBack());
+  const deleteAction = useDeleteDevice(device, closeScreen);
 
   const editAction: Action = {
     label: 'Edit device',
     icon: 'pencil-outline',
-    onPress: () => navigation.push('DeviceEditor', { deviceId: device.id }),
+    onPress: () => openLink({ screen: 'DeviceEditor', params: { deviceId: device.id } }),
   };
   const selectAction: HeaderAction = {
     label: 'Edit ports',

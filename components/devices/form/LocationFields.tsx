@@ -11,7 +11,7 @@ import { useProjectQuery } from '@/hooks/useProjectQuery';
 import { listRackNames } from '@/lib/queries/deviceList';
 import { getDefaultUHeight } from '@/lib/rules/devices/devicePlan';
 
-import { FieldRow } from './FieldRow';
+import { FieldRow } from '@/components/ui/forms/FieldRow';
 
 const MAX_SUGGESTED_RACK_COUNT = 12;
 const U_RANGE = `1 to ${MAX_U_POSITION}`;

@@ -22,7 +22,7 @@ import {
   type PortTextField,
 } from '@/lib/rules/devices/portInput';
 
-import { FieldRow } from './FieldRow';
+import { FieldRow } from '@/components/ui/forms/FieldRow';
 
 const MIXED_FLAG_DESCRIPTION = 'Differs between these ports. Leave it to keep each as it is.';
 

@@ -6,7 +6,7 @@ import { FormTextField } from '@/components/ui/forms/TextField';
 import type { DeviceFormState } from '@/hooks/devices/useDeviceForm';
 import type { DeviceFormValues } from '@/lib/rules/devices/deviceForm';
 
-import { FieldRow } from './FieldRow';
+import { FieldRow } from '@/components/ui/forms/FieldRow';
 import { ModelField } from './ModelField';
 import { PortLayoutPreview } from './PortLayoutPreview';
 import { StackFields } from './StackFields';

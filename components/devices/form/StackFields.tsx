@@ -8,7 +8,7 @@ import { MAX_STACK_MEMBER_COUNT } from '@/constants/limits';
 import type { DeviceFormState } from '@/hooks/devices/useDeviceForm';
 import { findUplinkModule, isStackableModel } from '@/lib/rules/devices/modelPorts';
 
-import { FieldRow } from './FieldRow';
+import { FieldRow } from '@/components/ui/forms/FieldRow';
 
 interface StackFieldsProps {
   state: DeviceFormState;

@@ -11,7 +11,6 @@ import { useShowToast } from '@/components/ui/toastStore';
 import { useLayout } from '@/components/ui/useLayout';
 import { SPACING } from '@/constants/dimensions';
 import type { AutoMapDraft } from '@/hooks/mappings/useAutoMapDraft';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useProjectCommand } from '@/hooks/useCommand';
 import { useIsReadOnly } from '@/hooks/useProject';
 import { applyAutoMap } from '@/lib/commands/mappings/applyAutoMap';
@@ -19,6 +18,7 @@ import { formatCount } from '@/lib/format/numbers';
 
 import { AutoMapOptionFields } from './AutoMapOptionFields';
 import { AutoMapPairList, AutoMapSummary } from './AutoMapPreview';
+import { useCloseScreen } from '@/components/ui/useCloseScreen';
 
 const PHONE_TABS = [
   { value: 'options', label: 'Options' },
@@ -62,7 +62,7 @@ function TabletLayout({ draft }: { draft: AutoMapDraft }): ReactElement {
 
 export function AutoMapEditor({ draft }: { draft: AutoMapDraft }): ReactElement {
   const { setup, options, plan } = draft;
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const showToast = useShowToast();
   const { isPhone } = useLayout();
   const isReadOnly = useIsReadOnly();
@@ -71,7 +71,7 @@ export function AutoMapEditor({ draft }: { draft: AutoMapDraft }): ReactElement 
   function applyPlan(): void {
     command.run(options, ({ summary }) => {
       showToast({ message: summary });
-      navigation.goBack();
+      closeScreen();
     });
   }
 

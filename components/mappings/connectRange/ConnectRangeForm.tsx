@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Flex';
 import { FormScreen } from '@/components/ui/forms/FormScreen';
 import { PickerField } from '@/components/ui/forms/PickerField';
 import { FormTextField } from '@/components/ui/forms/TextField';
@@ -11,7 +10,6 @@ import { useShowToast } from '@/components/ui/toastStore';
 import { DEVICE_KINDS } from '@/constants/deviceKinds';
 import { usePickDevice } from '@/hooks/mappings/usePickDevice';
 import { usePickPort } from '@/hooks/mappings/usePickPort';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useProjectCommand } from '@/hooks/useCommand';
 import { useProject, useReadOnlyReason } from '@/hooks/useProject';
 import { useServices } from '@/hooks/useServices';
@@ -20,15 +18,16 @@ import { connectRange } from '@/lib/commands/mappings/connectRange';
 import { formatPickedPort } from '@/lib/format/mappingText';
 import { formatCount } from '@/lib/format/numbers';
 import { getFirstFreePort, type RangeDefaults } from '@/lib/queries/rangePorts';
-import { rangeInputSchema } from '@/lib/rules/rangeConnection';
+import { rangeInputSchema, type RangeFields } from '@/lib/rules/rangeConnection';
 import type { PickedPort } from '@/types/portReference';
 
 import { RangePreview } from './RangePreview';
+import { FieldRow } from '@/components/ui/forms/FieldRow';
 
 const DEFAULT_PORT_COUNT = '24';
 
 export function ConnectRangeForm({ defaults }: { defaults: RangeDefaults }): ReactElement {
-  const navigation = useAppNavigation();
+  
   const { database } = useServices();
   const projectId = useProject().id;
   const readOnlyReason = useReadOnlyReason();
@@ -86,9 +85,10 @@ export function ConnectRangeForm({ defaults }: { defaults: RangeDefaults }): Rea
     sourceInput.field.onChange(port.portId);
   }
 
-  function leaveScreen(connectedCount: number): void {
+  async function connectPorts(fields: RangeFields): Promise<void> {
+const connectedCount = await command.execute(fields);
     showToast({ message: `Connected ${formatCount(connectedCount, 'port')}` });
-    navigation.goBack();
+    
   }
 
   return (
@@ -98,12 +98,10 @@ export function ConnectRangeForm({ defaults }: { defaults: RangeDefaults }): Rea
       form={form}
       submitLabel="Connect"
       readOnlyReason={readOnlyReason}
-      onSubmit={command.execute}
-      onSaved={leaveScreen}
+      onSubmit={connectPorts}
     >
       <Card layout="padded">
-        <Row gap="md" align="flex-start">
-          <Column isFlexible>
+        <FieldRow isCompact>
             <PickerField
               isMonospace
               label="Patch panel"
@@ -113,7 +111,7 @@ export function ConnectRangeForm({ defaults }: { defaults: RangeDefaults }): Rea
               isReadOnly={isReadOnly}
               onPress={() => void choosePanel().catch(showError)}
             />
-          </Column>
+          
           <PickerField
             isMonospace
             label="First panel port"
@@ -123,7 +121,7 @@ export function ConnectRangeForm({ defaults }: { defaults: RangeDefaults }): Rea
             isReadOnly={isReadOnly}
             onPress={() => void choosePanelPort().catch(showError)}
           />
-        </Row>
+        </FieldRow>
         <PickerField
           isMonospace
           label="First switch port"

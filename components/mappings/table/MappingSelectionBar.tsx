@@ -37,7 +37,7 @@ export function MappingSelectionBar({ selection, filter }: MappingSelectionBarPr
     <Row isWrapping justify="space-between">
       <Row style={isPhone && styles.fullWidth}>
         <IconButton label="Stop selecting" icon="close" onPress={stopSelecting} />
-        <AppText variant="bodyStrong" aria-live="polite" style={styles.title}>
+        <AppText variant="bodyStrong" aria-live="polite" style={isPhone && styles.phoneTitle}>
           {title}
         </AppText>
         <Button
@@ -71,7 +71,8 @@ export function MappingSelectionBar({ selection, filter }: MappingSelectionBarPr
 }
 
 const styles = StyleSheet.create({
-  title: { flexGrow: 1 },
+  // In Yoga a growing child widens a row that has no width of its own to the whole line.
+phoneTitle: { flexGrow: 1 },
   actions: { justifyContent: 'center', minHeight: TOUCH_TARGET_SIZE },
   fullWidth: { width: '100%' },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { DialogCard } from './DialogCard';
 import type { CloseDialog } from './dialogStore';
+import { DoubleTapBlocker } from '../DoubleTapBlocker';
 
 export interface ConfirmOptions {
   title: string;
@@ -15,8 +16,7 @@ export interface ConfirmOptions {
 
 export function ConfirmDialog(props: ConfirmOptions & { close: CloseDialog<true> }): ReactElement {
   const { title, message, confirmLabel, isDestructive, close } = props;
-  return (
-    <DialogCard
+  return (<><DialogCard
       title={title}
       message={message}
       cancelLabel={props.cancelLabel ?? (confirmLabel ? 'Cancel' : 'Close')}
@@ -26,6 +26,6 @@ export function ConfirmDialog(props: ConfirmOptions & { close: CloseDialog<true>
           ? { label: confirmLabel, isDestructive, onPress: () => close(true) }
           : undefined
       }
-    />
+    /><DoubleTapBlocker /></>
   );
 }

@@ -8,6 +8,7 @@ import { Button } from '../Button';
 import { Row } from '../Flex';
 import { createStyleHook } from '../styling';
 import { useLayout } from '../useLayout';
+import { useAnnouncement } from '../useAnnouncement';
 
 interface DialogAction {
   label: string;
@@ -33,6 +34,7 @@ export function DialogCard(props: DialogCardProps): ReactElement {
   const { title, message, cancelLabel = 'Cancel', onCancel, confirmAction, list } = props;
   const styles = useStyles();
   const { isPhone } = useLayout();
+useAnnouncement(title);
   return (
     <View
       role="dialog"

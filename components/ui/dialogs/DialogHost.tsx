@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -8,6 +8,7 @@ import { SPACING } from '@/constants/dimensions';
 import { createStyleHook } from '../styling';
 import { useLayout } from '../useLayout';
 import { useDialogStore } from './dialogStore';
+import { useAndroidBack } from '../useAndroidBack';
 
 /**
  * Draws dialogs over `children` in the same view tree. A native Modal would block the pickers and
@@ -19,18 +20,18 @@ export function DialogHost({ children }: { children: ReactNode }): ReactElement 
   const dialogs = useDialogStore((state) => state.dialogs);
   const topDialog = dialogs.at(-1);
 
-  useEffect(() => {
-    if (!topDialog || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      topDialog.dismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [topDialog]);
+  useAndroidBack(topDialog !== undefined, () => topDialog?.dismiss());
+
+/** A tap meant to hide the keyboard must not discard what was typed. */
+function dismissKeyboardOrDialog(): void {
+if (Keyboard.isVisible()) Keyboard.dismiss();
+else topDialog?.dismiss();
+}
 
   return (
     <>
-      <View aria-hidden={topDialog !== undefined} style={styles.content}>
+      {/* If collapsable, each change of aria-hidden would re-parent the native navigator. */}
+<View collapsable={false} aria-hidden={topDialog !== undefined} style={styles.content}>
         {children}
       </View>
       {dialogs.map((dialog) => (
@@ -41,7 +42,7 @@ export function DialogHost({ children }: { children: ReactNode }): ReactElement 
           <Pressable
             aria-hidden
             accessible={false}
-            onPress={dialog.dismiss}
+            onPress={dismissKeyboardOrDialog}
             style={[StyleSheet.absoluteFill, styles.scrim]}
           />
           <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.content}>

@@ -11,7 +11,7 @@ import { DialogCard } from './DialogCard';
 import type { CloseDialog } from './dialogStore';
 import { TextField, type TextFieldKind } from '../forms/TextField';
 
-export interface PromptOptions {
+export interface TextPromptOptions {
   title: string;
   message?: string;
   fieldLabel: string;
@@ -26,7 +26,7 @@ export interface PromptOptions {
   onSubmit?: (text: string) => Promise<unknown>;
 }
 
-export function PromptDialog(props: PromptOptions & { close: CloseDialog<string> }): ReactElement {
+export function PromptDialog(props: TextPromptOptions & { close: CloseDialog<string> }): ReactElement {
   const { initialValue = '', suggestions = [], close } = props;
   const [text, setText] = useState(initialValue);
   const { mutate, reset, error, isPending } = useMutation({

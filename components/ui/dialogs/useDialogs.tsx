@@ -1,13 +1,13 @@
 import { ConfirmDialog, type ConfirmOptions } from './ConfirmDialog';
 import { useDialogStore, type DialogState } from './dialogStore';
 import { MenuDialog, type MenuOptions } from './MenuDialog';
-import { PromptDialog, type PromptOptions } from './PromptDialog';
+import { PromptDialog, type TextPromptOptions } from './PromptDialog';
 
 export interface Dialogs {
   /** Resolves to true if the user confirms. */
   confirm: (options: ConfirmOptions) => Promise<boolean>;
   /** Resolves to the validated text, or to null if the user cancels. */
-  promptText: (options: PromptOptions) => Promise<string | null>;
+  promptText: (options: TextPromptOptions) => Promise<string | null>;
   showMenu: (options: MenuOptions) => void;
   /** Opens a custom `DialogCard`. It renders outside the navigator and the open project. */
   openDialog: DialogState['openDialog'];

@@ -1,5 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
 import { BORDER_WIDTH, CORNER_RADIUS, SPACING } from '@/constants/dimensions';
 import { INPUT_FONT_SIZE } from '@/constants/typography';
@@ -7,6 +6,7 @@ import { INPUT_FONT_SIZE } from '@/constants/typography';
 import { AppText } from '../AppText';
 import { Column } from '../Flex';
 import { createStyleHook } from '../styling';
+import { useAnnouncement } from '../useAnnouncement';
 
 export interface FieldFrameProps {
   label: string;
@@ -22,9 +22,7 @@ export function FieldFrame({
   errorMessage,
   children,
 }: FieldFrameProps & { children: ReactNode }): ReactElement {
-  useEffect(() => {
-    if (errorMessage) AccessibilityInfo.announceForAccessibility(errorMessage);
-  }, [errorMessage]);
+  useAnnouncement(errorMessage);
 
   return (
     <Column gap="xs">

@@ -18,6 +18,7 @@ import { Screen } from '../Screen';
 import { ScrollBody } from '../ScreenBody';
 import type { HeaderAction } from '../ScreenHeader';
 import { useDiscardGuard } from './useDiscardGuard';
+import { useShowToast } from '../toastStore';
 
 interface FormScreenProps<Values extends FieldValues, Output, Result> {
   title: string;
@@ -42,25 +43,31 @@ export function FormScreen<Values extends FieldValues, Output, Result>(
 ): ReactElement {
   const { form, submitLabel = 'Save', readOnlyReason } = props;
   const navigation = useNavigation();
+const showToast = useShowToast();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const disableDiscardGuard = useDiscardGuard(isDirty || props.hasOtherChanges === true);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   function showError(error: unknown): void {
-    if (error instanceof ValidationError && error.fieldName in form.getValues()) {
+    if (error instanceof CanceledError) return;
+if (!navigation.isFocused()) {
+showToast({ message: getUserMessage(error), isError: true });
+} else if (error instanceof ValidationError && error.fieldName in form.getValues()) {
       form.setError(
         error.fieldName as FieldPath<Values>,
         { message: error.message },
         { shouldFocus: true },
       );
-    } else if (!(error instanceof CanceledError)) {
+    } else {
       setErrorMessage(getUserMessage(error));
     }
   }
 
   function leaveScreen(result: Result): void {
     disableDiscardGuard();
-    if (props.onSaved) props.onSaved(result);
+// The user can leave during a slow save.
+if (!navigation.isFocused()) return;
+if (props.onSaved) props.onSaved(result);
     else navigation.goBack();
   }
 

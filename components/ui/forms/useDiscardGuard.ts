@@ -13,19 +13,21 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
   const isDisabledRef = useRef(false);
 
   async function confirmAndLeave(action: NavigationAction): Promise<void> {
-    const mayLeave =
-      isDisabledRef.current ||
-      (await dialogs.confirm({
+    const isConfirmed = await dialogs.confirm({
         title: 'Discard changes?',
         message: 'What you entered on this screen has not been saved.',
         cancelLabel: 'Keep editing',
         confirmLabel: 'Discard',
         isDestructive: true,
-      }));
-    if (mayLeave) navigation.dispatch(action);
+      });
+// A save that finished behind the dialog has closed the screen already.
+if (isConfirmed && !isDisabledRef.current) navigation.dispatch(action);
   }
 
-  usePreventRemove(hasUnsavedChanges, ({ data }) => void confirmAndLeave(data.action));
+  usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
+if (isDisabledRef.current) navigation.dispatch(action);
+else void confirmAndLeave(action);
+});
 
   return () => {
     isDisabledRef.current = true;

@@ -1,7 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Row } from '@/components/ui/Flex';
+import { Row } from '../Flex';
 
 interface FieldRowProps {
   /** For short values: two fit side by side on a phone. */
