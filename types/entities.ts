@@ -218,6 +218,8 @@ export interface Rollback {
   kind: RollbackKind;
   reason: string;
   fromState: MappingState;
+  /** Set by "Use another port": the previous destination, which the cable has not left yet. */
+  occupiedPortId?: string | null;
   operator: string;
   at: IsoDateTime;
 }

@@ -16,8 +16,23 @@ interface CableGuideProps {
   header: ReactElement;
 }
 
+/** Returns `cable` with the port that holds it now as its source. */
+function applyOccupiedPort(cable: LocatedCable): LocatedCable {
+  const port = cable.occupiedPort;
+  if (!port) return cable;
+  return {
+    ...cable,
+    sourceDeviceId: port.deviceId,
+    sourceDeviceName: port.deviceName,
+    sourcePortId: port.portId,
+    sourcePortLabel: port.portLabel,
+    sourceLocation: port.location,
+  };
+}
+
 /** One cable's ends, in large type and on both faceplates. */
-export function CableGuide({ cable, header }: CableGuideProps): ReactElement {
+export function CableGuide({ cable: storedCable, header }: CableGuideProps): ReactElement {
+  const cable = applyOccupiedPort(storedCable);
   const { isPhone } = useLayout();
   const facts = <CableFacts cable={cable} isEndpointHidden={isPhone} />;
   return (

@@ -6,13 +6,14 @@ import {
   formatMappingSource,
 } from '@/lib/format/recordLabels';
 import { getMappingRow } from '@/lib/queries/mappingRows';
-import { listActionsToMapped } from '@/lib/rules/mappingTransitions';
+import { listActionsToMapped, STATES_AT_DESTINATION } from '@/lib/rules/mappingTransitions';
 import type { AuditRecord } from '@/types/audit';
 
 import type { ProjectContext } from './context';
 import { requireAvailableDestination } from './destinationCheck';
 import { runProjectCommand } from './runProjectCommand';
 import { transitionMappings, type ExpectedMapping } from './transitionMappings';
+import { updateLatestRollback } from './updateLatestRollback';
 
 export interface DestinationChange {
   mapping: ExpectedMapping;
@@ -43,6 +44,9 @@ export function changeDestination(
       actions: listActionsToMapped(expectedMapping.state),
       rollback: { kind: 'correction', reason: `Port changed ${change}` },
     });
+    if (STATES_AT_DESTINATION.includes(mapping.state)) {
+      await updateLatestRollback(scope, mapping.id, { occupiedPortId: mapping.destPortId });
+    }
     await updateRows(transaction, 'mappings', project.id, [{ id: mapping.id, destPortId }]);
 
     const records: AuditRecord[] = [

@@ -5,6 +5,7 @@ import type { Database } from '@/lib/database/schema';
 import { summarizeCablePath, type CablePathSummary } from '@/lib/rules/cablePathSummary';
 import { formatDeviceLocation } from '@/lib/rules/deviceLocation';
 import type { MappingRow } from '@/types/mappingRow';
+import type { PickedPort } from '@/types/portReference';
 
 import { listCableHops } from './cablePaths';
 import {
@@ -15,6 +16,7 @@ import {
   type CableSearch,
 } from './cablePositions';
 import { getMappingRow } from './mappingRows';
+import { findOccupiedPort } from './occupiedPort';
 
 export interface CableCursor {
   /** Null starts at the first cable. */
@@ -27,6 +29,8 @@ export interface CableCursor {
 export interface LocatedCable extends MappingRow, CablePathSummary {
   sourceLocation: string | null;
   destLocation: string | null;
+  /** Replaces the source as the port to unplug from; see `findOccupiedPort`. */
+  occupiedPort: (PickedPort & { location: string | null }) | null;
 }
 
 export interface CutoverCable extends LocatedCable {
@@ -46,11 +50,16 @@ export async function getLocatedCable(
 ): Promise<LocatedCable> {
   const mapping = await getMappingRow(database, projectId, mappingId);
   const hops = await listCableHops(database, projectId, [mappingId]);
+  const occupiedPort = await findOccupiedPort(database, projectId, mapping);
   const devices = await database
     .selectFrom('devices')
     .selectAll()
     .where(belongsToProject('devices', projectId))
-    .where('id', 'in', [mapping.sourceDeviceId, mapping.destDeviceId])
+    .where('id', 'in', [
+      mapping.sourceDeviceId,
+      mapping.destDeviceId,
+      occupiedPort?.deviceId ?? null,
+    ])
     .execute();
 
   function formatLocation(deviceId: string | null, portLabel: string | null): string | null {
@@ -63,6 +72,10 @@ export async function getLocatedCable(
     ...summarizeCablePath(hops, mapping.sourcePortId),
     sourceLocation: formatLocation(mapping.sourceDeviceId, mapping.sourcePortLabel),
     destLocation: formatLocation(mapping.destDeviceId, mapping.destPortLabel),
+    occupiedPort: occupiedPort && {
+      ...occupiedPort,
+      location: formatLocation(occupiedPort.deviceId, occupiedPort.portLabel),
+    },
   };
 }
 

@@ -3,9 +3,11 @@ import type { Database } from '@/lib/database/schema';
 import type { CableHopRow, PortUsage } from '@/types/cablePath';
 import type { ChecklistStep, Device } from '@/types/entities';
 import type { MappingRow } from '@/types/mappingRow';
+import type { PickedPort } from '@/types/portReference';
 
 import { listCableHops, listPortUsages } from './cablePaths';
 import { getMappingRow } from './mappingRows';
+import { findOccupiedPort } from './occupiedPort';
 import { findSuggestedTargetId } from './suggestedSwitches';
 
 export interface MappingDetail {
@@ -18,6 +20,8 @@ export interface MappingDetail {
   sharedPanelPorts: PortUsage[];
   /** The destination's switch, or for an unmapped port the most likely one. */
   targetDeviceId: string | null;
+  /** See `findOccupiedPort`. */
+  occupiedPort: PickedPort | null;
 }
 
 export async function getMappingDetail(
@@ -27,10 +31,12 @@ export async function getMappingDetail(
 ): Promise<MappingDetail> {
   const mapping = await getMappingRow(database, projectId, mappingId);
   const hops = await listCableHops(database, projectId, [mappingId]);
+  const occupiedPort = await findOccupiedPort(database, projectId, mapping);
 
   const deviceIds = [
     mapping.sourceDeviceId,
     mapping.destDeviceId,
+    occupiedPort?.deviceId ?? null,
     ...hops.map((hop) => hop.deviceId),
   ].filter((id) => id !== null);
   const devices = await database
@@ -57,5 +63,5 @@ export async function getMappingDetail(
   const targetDeviceId =
     mapping.destDeviceId ??
     (await findSuggestedTargetId(database, projectId, mapping.sourceDeviceId));
-  return { mapping, hops, devices, steps, sharedPanelPorts, targetDeviceId };
+  return { mapping, hops, devices, steps, sharedPanelPorts, targetDeviceId, occupiedPort };
 }

@@ -71,17 +71,24 @@ function createUnknownEndNode(lastHop: PathHop | undefined): TraceNode {
   };
 }
 
+const COMPLETED_MOVE: TraceLink = { kind: 'completed_move', text: 'Moved to' };
+const PLANNED_MOVE: TraceLink = { kind: 'planned_move', text: 'Moves to' };
+
 function createMoveNodes(sourceNode: TraceNode, detail: MappingDetail): TraceNode[] {
   const destination = getDestinationPort(detail.mapping);
   if (!destination) return [sourceNode];
   const isMoved = STATES_AT_DESTINATION.includes(detail.mapping.state);
-  const link: TraceLink = isMoved
-    ? { kind: 'completed_move', text: 'Moved to' }
-    : { kind: 'planned_move', text: 'Moves to' };
-  return [
-    { ...sourceNode, holdsCable: !isMoved, link },
-    { ...createNode(createHop(destination), detail), holdsCable: isMoved },
-  ];
+  const destinationNode = { ...createNode(createHop(destination), detail), holdsCable: isMoved };
+  if (detail.occupiedPort) {
+    const occupiedNode = createNode(createHop(detail.occupiedPort), detail);
+    return [
+      { ...sourceNode, link: COMPLETED_MOVE },
+      { ...occupiedNode, holdsCable: true, link: PLANNED_MOVE },
+      destinationNode,
+    ];
+  }
+  const link = isMoved ? COMPLETED_MOVE : PLANNED_MOVE;
+  return [{ ...sourceNode, holdsCable: !isMoved, link }, destinationNode];
 }
 
 export function createTraceDiagram(detail: MappingDetail): TraceDiagram {

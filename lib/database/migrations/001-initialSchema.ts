@@ -147,11 +147,13 @@ CREATE TABLE rollbacks (
   kind TEXT NOT NULL CHECK (kind IN ('physical', 'correction')),
   reason TEXT NOT NULL CHECK (reason <> ''),
   fromState TEXT NOT NULL CHECK (fromState IN ('moved', 'verified', 'failed')),
+  occupiedPortId TEXT REFERENCES ports ON DELETE SET NULL,
   operator TEXT NOT NULL,
   at TEXT NOT NULL
 ) STRICT;
 CREATE INDEX rollbacksInOrder ON rollbacks (projectId, at);
 CREATE INDEX rollbacksByMapping ON rollbacks (mappingId);
+CREATE INDEX rollbacksByPort ON rollbacks (occupiedPortId) WHERE occupiedPortId IS NOT NULL;
 
 CREATE TABLE photos (
   id TEXT PRIMARY KEY,

@@ -27,6 +27,7 @@ const REFERENCES: readonly Reference[] = [
   { table: 'stepMappings', column: 'stepId', parentTable: 'checklistSteps' },
   { table: 'stepMappings', column: 'mappingId', parentTable: 'mappings' },
   { table: 'rollbacks', column: 'mappingId', parentTable: 'mappings' },
+  { table: 'rollbacks', column: 'occupiedPortId', parentTable: 'ports' },
   ...ISSUE_TARGET_TYPES.filter((type) => type !== 'none').map((type): Reference => ({
     table: 'issues',
     column: 'targetId',

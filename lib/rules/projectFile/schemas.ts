@@ -167,6 +167,7 @@ export const ROW_SCHEMAS: { [Table in ProjectTable]: z.ZodType<Tables[Table]> } 
     kind: z.enum(ROLLBACK_KINDS),
     reason: text,
     fromState: z.enum(MAPPING_STATES),
+    occupiedPortId: id.nullable(),
     operator: text,
     at: instant,
   }),
