@@ -11,7 +11,7 @@ export function useAppNavigation(): NativeStackNavigationProp<AppRoutes> {
 export function useOpenLink(): (link: ScreenLink) => void {
   const navigation = useAppNavigation();
   return ({ screen, params }) => {
-// A screen still receives taps while the next one slides over it.
-if (navigation.isFocused()) navigation.dispatch(StackActions.push(screen, params));
-};
+    // A screen still receives taps while the next one slides over it.
+    if (navigation.isFocused()) navigation.dispatch(StackActions.push(screen, params));
+  };
 }

@@ -1,5 +1,6 @@
-import { useState } from 'react';
 import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+
 import { useAndroidBack } from '@/components/ui/useAndroidBack';
 
 export interface Selection {
@@ -16,15 +17,15 @@ const NO_IDS: ReadonlySet<string> = new Set();
 
 export function useSelection(): Selection {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
-const isFocused = useIsFocused();
-const isSelecting = selectedIds !== null;
+  const isFocused = useIsFocused();
+  const isSelecting = selectedIds !== null;
 
-function stopSelecting(): void {
-setSelectedIds(null);
-}
-useAndroidBack(isSelecting && isFocused, stopSelecting);
+  function stopSelecting(): void {
+    setSelectedIds(null);
+  }
+  useAndroidBack(isSelecting && isFocused, stopSelecting);
 
-function toggleId(id: string): void {
+  function toggleId(id: string): void {
     setSelectedIds((currentIds) => {
       const nextIds = new Set(currentIds);
       if (!nextIds.delete(id)) nextIds.add(id);

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ActionRow } from '@/components/ui/ActionRow';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Flex';
 import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
 import { ScrollBody } from '@/components/ui/ScreenBody';
 import { useIsReadOnly } from '@/hooks/useProject';
 import type { Action } from '@/types/ui';
@@ -37,17 +37,7 @@ export function EmptyChecklist({ actions }: { actions: readonly Action[] }): Rea
         </Column>
         <Card>
           {actions.map((action) => (
-            <ListRow
-              key={action.label}
-              isMultiline
-              hasChevron
-              title={action.label}
-              subtitle={action.description}
-              accessibilityLabel={action.label}
-              leading={<IconTile icon={action.icon} />}
-              isDisabled={action.isLoading}
-              onPress={action.onPress}
-            />
+            <ActionRow key={action.label} {...action} />
           ))}
         </Card>
       </Column>

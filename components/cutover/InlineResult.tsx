@@ -5,9 +5,9 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
+import { ToastActionButton } from '@/components/ui/ToastActionButton';
 import { createToastStore, ToastStoreContext, useToastStore } from '@/components/ui/toastStore';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/dimensions';
 
@@ -22,10 +22,9 @@ export function InlineResultProvider({ children }: { children: ReactNode }): Rea
 /** The last result with its Undo. Without one, the gap between a card and the buttons under it. */
 export function InlineResult(): ReactElement {
   const result = useToastStore((state) => state.toast);
-  const hideResult = useToastStore((state) => state.hideToast);
   if (!result) return <View style={styles.gap} />;
 
-  const { message, isError, action } = result;
+  const { message, isError } = result;
   return (
     <Row role="status" style={styles.result}>
       {isError ? (
@@ -36,16 +35,7 @@ export function InlineResult(): ReactElement {
       <AppText tone={isError ? 'danger' : 'secondaryText'} style={styles.message}>
         {message}
       </AppText>
-      {action && (
-        <Button
-          variant="text"
-          label={action.label}
-          onPress={() => {
-            hideResult();
-            action.onPress();
-          }}
-        />
-      )}
+      <ToastActionButton />
     </Row>
   );
 }

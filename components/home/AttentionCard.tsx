@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { FindingRow } from '@/components/comparison/FindingRow';
+import { IssueSeverityBadge } from '@/components/issues/IssueBadges';
 import { MappingStateBadge } from '@/components/mappings/MappingStateBadge';
-import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { ISSUE_SEVERITY_APPEARANCE, MAPPING_STATE_APPEARANCE } from '@/constants/appearance';
@@ -44,12 +44,8 @@ export function AttentionCard({ overview }: { overview: ProjectOverview }): Reac
           title={title}
           subtitle={joinSummary([targetLabel, formatTimeAgo(createdAt, now)])}
           stripeTone={ISSUE_SEVERITY_APPEARANCE[severity].tone}
-          trailing={
-            <Badge
-              label={ISSUE_SEVERITY_LABELS[severity]}
-              {...ISSUE_SEVERITY_APPEARANCE[severity]}
-            />
-          }
+          trailing={<IssueSeverityBadge severity={severity} />}
+          accessibilityHint={`${ISSUE_SEVERITY_LABELS[severity]} issue`}
           onPress={() => openLink({ screen: 'IssueDetail', params: { issueId: id } })}
         />
       ))}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
+import { useCloseScreen } from '@/components/ui/useCloseScreen';
 import { useImportPreview } from '@/hooks/import/useImportPreview';
 import { useProjectCommand } from '@/hooks/useCommand';
 import { importPorts } from '@/lib/commands/importPorts';
@@ -13,7 +14,6 @@ import type { ChoiceEditorProps, ImportReport } from '@/types/portImport';
 import { ImportProgress } from './ImportProgress';
 import { RowsPreview } from './RowsPreview';
 import { StepScreen } from './StepScreen';
-import { useCloseScreen } from '@/components/ui/useCloseScreen';
 
 /** Below this size, a progress message would only flash. */
 const LARGE_SOURCE_ROW_COUNT = 500;

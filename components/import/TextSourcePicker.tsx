@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { TextField } from '@/components/ui/forms/TextField';
+import { useDiscardGuard } from '@/components/ui/forms/useDiscardGuard';
 import { Notice } from '@/components/ui/Notice';
 import { useTextSource } from '@/hooks/import/useTextSource';
 import type { TextSource } from '@/types/textSource';
@@ -24,6 +25,7 @@ interface TextSourcePickerProps {
 export function TextSourcePicker(props: TextSourcePickerProps): ReactElement {
   const [text, setText] = useState('');
   const { readSource, pendingOrigin, errorMessage } = useTextSource(props.onSource);
+  useDiscardGuard(text.trim() !== '');
   return (
     <Card title={props.title} layout="padded">
       <AppText tone="secondaryText">{props.description}</AppText>

@@ -49,7 +49,8 @@ export function DrawerContent({
       isFlexible
       role="navigation"
       aria-label="Project"
-      aria-hidden={isHidden} collapsable={false}
+      aria-hidden={isHidden}
+      collapsable={false}
       style={safeAreaPadding}
     >
       <DrawerHeader isExpanded={isExpanded} />

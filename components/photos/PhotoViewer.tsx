@@ -11,12 +11,15 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import type { HeaderAction } from '@/components/ui/ScreenHeader';
 import { PaletteContext } from '@/components/ui/styling';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { DARK_PALETTE } from '@/constants/palette';
 import { usePhotoZoom } from '@/hooks/photos/usePhotoZoom';
 import { formatFullDateTime } from '@/lib/format/dates';
 import type { GalleryPhoto } from '@/types/galleryPhoto';
 
 import { PhotoImage } from './PhotoImage';
+
+const DELETE_QUESTION = 'Delete this photo? It cannot be restored.';
 
 interface DeleteConfirmationProps {
   onCancel: () => void;
@@ -28,7 +31,7 @@ function DeleteConfirmation({ onCancel, onConfirm }: DeleteConfirmationProps): R
   return (
     <Column gap="md" align="center">
       <AppText role="alert" variant="bodyStrong">
-        Delete this photo? It cannot be restored.
+        {DELETE_QUESTION}
       </AppText>
       <Row>
         <Button label="Keep photo" onPress={onCancel} />
@@ -49,6 +52,8 @@ export function PhotoViewer({ photos, initialPhoto, onClose }: PhotoViewerProps)
   const [photo, setPhoto] = useState(initialPhoto);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const photoIndex = photos.indexOf(photo);
+  const title = `Photo ${photoIndex + 1} of ${photos.length}`;
+  useAnnouncement(isConfirmingDelete ? DELETE_QUESTION : title);
 
   function changePhoto(indexOffset: number): void {
     setPhoto(photos[photoIndex + indexOffset] ?? photo);
@@ -106,7 +111,7 @@ export function PhotoViewer({ photos, initialPhoto, onClose }: PhotoViewerProps)
       <StatusBar style="light" />
       <PaletteContext value={DARK_PALETTE}>
         <Screen
-          title={`Photo ${photoIndex + 1} of ${photos.length}`}
+          title={title}
           summary={photo.takenAt ? formatFullDateTime(photo.takenAt) : 'Not saved yet'}
           leading={<IconButton label="Close" icon="close" onPress={onClose} />}
           actions={photo.onDelete ? [deleteAction] : []}

@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { usePalette } from '@/components/ui/styling';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useLayout } from '@/components/ui/useLayout';
 import { TOUCH_TARGET_SIZE } from '@/constants/dimensions';
 import { PDF_KIND_LABELS } from '@/constants/reports';
@@ -17,7 +18,6 @@ import { joinSummary } from '@/lib/format/recordLabels';
 import type { PdfProgress } from '@/types/report';
 
 import { PdfFileButtons } from './PdfFileButtons';
-import { useAnnouncement } from '@/components/ui/useAnnouncement';
 
 interface PdfJobBarProps {
   state: PdfJobState;

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { ActionRow } from '@/components/ui/ActionRow';
 import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { useLabelCable } from '@/hooks/scan/useLabelCable';
@@ -35,22 +34,16 @@ export function UnknownCodeActions({ code }: { code: string }): ReactElement {
   }
   return (
     <Card title="Record this code">
-      <ListRow
-        isMultiline
-        hasChevron
-        title="Create a device"
-        subtitle="A switch, panel or endpoint with this asset tag"
-        accessibilityLabel="Create a device"
-        leading={<IconTile icon="dns-outline" />}
+      <ActionRow
+        label="Create a device"
+        description="A switch, panel or endpoint with this asset tag"
+        icon="dns-outline"
         onPress={() => navigation.replace('DeviceEditor', { defaults: { assetTag: code } })}
       />
-      <ListRow
-        isMultiline
-        hasChevron
-        title="Label a cable"
-        subtitle="Choose the switch port that the cable is in"
-        accessibilityLabel="Label a cable"
-        leading={<IconTile icon="ethernet-cable" />}
+      <ActionRow
+        label="Label a cable"
+        description="Choose the switch port that the cable is in"
+        icon="ethernet-cable"
         onPress={labelCable}
       />
     </Card>

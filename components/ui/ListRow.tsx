@@ -16,6 +16,7 @@ interface ListRowProps {
   subtitle?: ReactNode;
   /** Defaults to the title and subtitle, where they are strings. */
   accessibilityLabel?: string;
+  accessibilityHint?: string;
   leading?: ReactNode;
   /** A badge or value inside the pressable area. */
   trailing?: ReactNode;
@@ -69,6 +70,7 @@ export function ListRow(props: ListRowProps): ReactElement {
         <Touchable
           aria-label={props.accessibilityLabel ?? defaultLabel}
           aria-selected={isSelected}
+          accessibilityHint={props.accessibilityHint}
           disabled={props.isDisabled}
           onPress={onPress}
           onLongPress={props.onLongPress}

@@ -31,7 +31,7 @@ interface NoticeProps {
 /** An inline message. The `neutral` tone explains why something is locked. */
 export function Notice({ tone, message, title, icon, action }: NoticeProps): ReactElement {
   useAnnouncement(tone === 'danger' ? message : null);
-const color = usePalette()[tone];
+  const color = usePalette()[tone];
   const colors = {
     borderColor: applyOpacity(color, 0.5),
     backgroundColor: applyOpacity(color, TINT_OPACITY),

@@ -1,16 +1,16 @@
 import { useEffect, type ReactElement } from 'react';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/dimensions';
 import { DARK_PALETTE } from '@/constants/palette';
 
 import { AppText } from './AppText';
-import { Button } from './Button';
 import { Icon } from './Icon';
 import { InversePanel } from './InversePanel';
 import { createStyleHook } from './styling';
+import { ToastActionButton } from './ToastActionButton';
 import { useToastStore } from './toastStore';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
@@ -36,9 +36,10 @@ export function ToastHost(): ReactElement | null {
   const { message, isError, action } = toast;
 
   return (
-    <KeyboardStickyView offset={{ opened: insets.bottom }} pointerEvents={action ? 'box-none' : 'none'} style={[styles.host,
-        { bottom: insets.bottom + BOTTOM_OFFSET },
-      ]}
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      pointerEvents={action ? 'box-none' : 'none'}
+      style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}
     >
       <InversePanel role="status" style={styles.toast}>
         <Icon
@@ -46,17 +47,9 @@ export function ToastHost(): ReactElement | null {
           tone={isError ? 'danger' : 'success'}
         />
         <AppText style={styles.message}>{message}</AppText>
-        {action && (
-          <Button
-            variant="text"
-            label={action.label}
-            onPress={() => {
-              hideToast();
-              action.onPress();
-            }}
-          />
-        )}
-      </InversePanel></KeyboardStickyView>
+        <ToastActionButton />
+      </InversePanel>
+    </KeyboardStickyView>
   );
 }
 
@@ -66,9 +59,8 @@ const useStyles = createStyleHook((palette) => ({
     left: SPACING.md,
     right: SPACING.md,
     alignItems: 'center',
-    
   },
-  
+
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 
 import { ProjectScreen } from '@/components/navigation/ProjectScreen';
 import { Button } from '@/components/ui/Button';
+import { DoubleTapBlocker } from '@/components/ui/DoubleTapBlocker';
 import { Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { useCloseScreen } from '@/components/ui/useCloseScreen';
 import { useLayout } from '@/components/ui/useLayout';
 import { useProjectQuery } from '@/hooks/useProjectQuery';
 import { useVerdictActions } from '@/hooks/verification/useVerdictActions';
@@ -18,8 +20,6 @@ import type { Action } from '@/types/ui';
 import type { SwitchCheck } from '@/types/verification';
 
 import { VerdictBrowser } from './VerdictBrowser';
-import { useCloseScreen } from '@/components/ui/useCloseScreen';
-import { DoubleTapBlocker } from '@/components/ui/DoubleTapBlocker';
 
 interface VerdictsStepProps {
   check: SwitchCheck;
@@ -49,24 +49,28 @@ export function VerdictsStep({ check, onCheckAgain }: VerdictsStepProps): ReactE
     </Row>
   );
 
-  return (<><ProjectScreen
-      title="Switch check"
-      summary={joinSummary([formatSwitchNames(results), `read at ${formatTime(check.readAt)}`])}
-      helpTopicId="switchOutput"
-      actions={secondaryAction && !isPhone ? [{ ...secondaryAction, display: 'labelled' }] : []}
-      primaryAction={primaryAction}
-      footer={isPhone ? phoneFooter : null}
-    >
-      <QueryBoundary query={planQuery}>
-        {() => (
-          <VerdictBrowser
-            check={check}
-            resultsByOutcome={resultsByOutcome}
-            guidance={guidance}
-            onPass={passResult}
-          />
-        )}
-      </QueryBoundary>
-    </ProjectScreen><DoubleTapBlocker key={mainAction.label} /></>
+  return (
+    <>
+      <ProjectScreen
+        title="Switch check"
+        summary={joinSummary([formatSwitchNames(results), `read at ${formatTime(check.readAt)}`])}
+        helpTopicId="switchOutput"
+        actions={secondaryAction && !isPhone ? [{ ...secondaryAction, display: 'labelled' }] : []}
+        primaryAction={primaryAction}
+        footer={isPhone ? phoneFooter : null}
+      >
+        <QueryBoundary query={planQuery}>
+          {() => (
+            <VerdictBrowser
+              check={check}
+              resultsByOutcome={resultsByOutcome}
+              guidance={guidance}
+              onPass={passResult}
+            />
+          )}
+        </QueryBoundary>
+      </ProjectScreen>
+      <DoubleTapBlocker key={mainAction.label} />
+    </>
   );
 }

@@ -4,7 +4,7 @@ import { useHaptics } from '@/hooks/useHaptics';
 import { useShowError } from '@/hooks/useShowError';
 import { CanceledError } from '@/lib/errors';
 
-const TAP_GUARD_DURATION_MS = 400;
+export const TAP_GUARD_DURATION_MS = 400;
 
 interface TapGuard {
   /** Disable the controls while this is true. */

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { Keyboard } from 'react-native';
 
 import { useServices } from '@/hooks/useServices';
 import { delay } from '@/lib/delay';
@@ -41,13 +42,13 @@ export function useTextSource(
 
   const { mutate, isPending, variables, error } = useMutation({
     async mutationFn(request: TextRequest) {
+      Keyboard.dismiss();
       const source = await loadSource(request);
       if (!source) return;
       // Parsing blocks the thread, so the spinner must paint first.
       await delay(0);
       await onSource(source);
     },
-    
   });
 
   return {

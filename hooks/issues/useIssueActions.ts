@@ -1,4 +1,5 @@
 import { useShowToast } from '@/components/ui/toastStore';
+import { useTapGuard } from '@/hooks/cutover/useTapGuard';
 import { setIssueStatus } from '@/lib/commands/issues';
 import type { Issue } from '@/types/entities';
 import type { Action } from '@/types/ui';
@@ -18,14 +19,17 @@ export function useIssueActions({ id: issueId, status }: Issue): IssueActions | 
   const openLink = useOpenLink();
   const showToast = useShowToast();
   const isReadOnly = useIsReadOnly();
+  const { isGuarded, guardWrite } = useTapGuard();
   const command = useProjectCommand(setIssueStatus);
 
   function reopenIssue(): void {
-    command.run({ issueId, status: 'open' }, () => showToast({ message: 'Issue reopened' }));
+    guardWrite(command.execute({ issueId, status: 'open' }), () =>
+      showToast({ message: 'Issue reopened' }),
+    );
   }
 
   function resolveIssue(): void {
-    command.run({ issueId, status: 'resolved' }, () =>
+    guardWrite(command.execute({ issueId, status: 'resolved' }), () =>
       showToast({ message: 'Issue resolved', action: { label: 'Undo', onPress: reopenIssue } }),
     );
   }
@@ -41,6 +45,6 @@ export function useIssueActions({ id: issueId, status }: Issue): IssueActions | 
       icon: 'pencil-outline',
       onPress: () => openLink({ screen: 'IssueEditor', params: { issueId } }),
     },
-    statusAction: { ...statusAction, isLoading: command.isPending },
+    statusAction: { ...statusAction, isDisabled: isGuarded },
   };
 }

@@ -1,18 +1,15 @@
-import { useShowToast } from '@/components/ui/toastStore';
-import { addPhoto } from '@/lib/commands/photos';
 import type { PhotoOwner } from '@/types/entities';
 import type { Action } from '@/types/ui';
 
-import { useProjectCommand } from '../useCommand';
 import { usePhotoSourceMenu } from './usePhotoSourceMenu';
+import { useSavePhoto } from './useSavePhoto';
 
 /** Returns the action that takes or chooses a photo and stores it on `owner`. */
 export function useAddPhoto(owner: PhotoOwner): Action {
-  const showToast = useShowToast();
-  const command = useProjectCommand(addPhoto);
+  const { savePhoto, isSaving } = useSavePhoto('Photo added');
   const action = usePhotoSourceMenu(
     () => ({ kind: 'record', owner }),
-    (uri) => command.run({ owner, uri }, () => showToast({ message: 'Photo added' })),
+    (uri) => savePhoto(owner, uri),
   );
-  return { ...action, isLoading: command.isPending };
+  return { ...action, isLoading: isSaving };
 }

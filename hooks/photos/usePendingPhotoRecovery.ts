@@ -1,16 +1,14 @@
 import { NavigationContainerRefContext, StackActions } from '@react-navigation/native';
 import { use, useEffect, useEffectEvent } from 'react';
 
-import { useShowToast } from '@/components/ui/toastStore';
-import { addPhoto } from '@/lib/commands/photos';
 import type { PhotoDestination } from '@/lib/rules/preferences';
 import type { ProjectRoutes } from '@/types/navigation';
 
-import { useProjectCommand } from '../useCommand';
 import { usePreference, useSavePreferences } from '../usePreferences';
 import { useProject } from '../useProject';
 import { useServices } from '../useServices';
 import { useShowError } from '../useShowError';
+import { useSavePhoto } from './useSavePhoto';
 
 /**
  * Android can stop the app while the camera is open. At the next launch this stores the photo on
@@ -22,8 +20,7 @@ export function usePendingPhotoRecovery(): void {
   const projectId = useProject().id;
   const pendingPhoto = usePreference('pendingPhoto');
   const savePreferences = useSavePreferences();
-  const addCommand = useProjectCommand(addPhoto);
-  const showToast = useShowToast();
+  const { savePhoto } = useSavePhoto('The photo you took was added');
   const showError = useShowError();
 
   async function recoverPhoto(destination: PhotoDestination): Promise<void> {
@@ -34,9 +31,7 @@ export function usePendingPhotoRecovery(): void {
       const params: ProjectRoutes['IssueEditor'] = { issueId, draft: { ...draft, photoUris } };
       container?.dispatch(StackActions.push('IssueEditor', params));
     } else if (uri !== null) {
-      addCommand.run({ owner: destination.owner, uri }, () =>
-        showToast({ message: 'The photo you took was added' }),
-      );
+      savePhoto(destination.owner, uri);
     }
   }
 

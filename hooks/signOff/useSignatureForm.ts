@@ -22,7 +22,7 @@ export function useSignatureForm(): SignatureForm {
   const hasBlockers = blockers?.totalCount !== 0;
   const command = useProjectCommand(signOffProject);
   const showToast = useShowToast();
-  const playFeedback = useHaptics();
+  const playHaptics = useHaptics();
   const { control, handleSubmit } = useForm<SignOffInput, unknown, Signature>({
     resolver: zodResolver(createSignOffSchema(hasBlockers)),
     defaultValues: { signedBy: '', overrideReason: '' },
@@ -33,7 +33,7 @@ export function useSignatureForm(): SignatureForm {
 
   function signProject(signature: Signature): void {
     command.run(signature, () => {
-      playFeedback('success');
+      playHaptics('success');
       showToast({ message: 'Signed off. Save the project file as your backup.' });
     });
   }

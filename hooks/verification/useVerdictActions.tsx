@@ -34,21 +34,21 @@ export function useVerdictActions(resultsByOutcome: ResultsByOutcome): VerdictAc
   const isCutoverActive = useIsCutoverActive();
   const dialogs = useDialogs();
   const showToast = useShowToast();
-  const playHaptic = useHaptics();
+  const playHaptics = useHaptics();
   const applyCommand = useProjectCommand(applyVerdicts);
   const passCommand = useProjectCommand(passUndecidedMappings);
   const applicableResults = Object.values(resultsByOutcome).flat().filter(isVerdictApplicable);
 
   function applyResults(): void {
     applyCommand.run({ results: applicableResults }, (counts) => {
-      playHaptic(counts.failedCount > 0 ? 'error' : 'success');
+      playHaptics(counts.failedCount > 0 ? 'error' : 'success');
       showToast({ message: `Applied: ${formatVerdictEffects(counts)}` });
     });
   }
 
   function passResults(results: VerdictResult[]): void {
     passCommand.run({ results }, (count) => {
-      playHaptic('success');
+      playHaptics('success');
       showToast({ message: `${formatCount(count, 'cable')} passed` });
     });
   }

@@ -1,6 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { TAP_GUARD_DURATION_MS } from '@/hooks/cutover/useTapGuard';
 import { markMappingsMoved } from '@/lib/commands/cutover';
+import { delay } from '@/lib/delay';
 import { createTestCutover } from '@/test/factories/cutover';
 import { insertStep } from '@/test/factories/records';
 import { createTestProject, setProjectStatus } from '@/test/factories/store';
@@ -57,6 +59,22 @@ it('confirms a move with haptic feedback', async () => {
 
   await screen.findByText('All cables are moved');
   expect(context.haptics.playFeedback).toHaveBeenCalledWith('success');
+});
+
+it('keeps Mark moved disabled until the cable after the next one is loaded', async () => {
+  const { context } = await createTestCutover(['mapped', 'mapped', 'mapped']);
+  // Feedback follows the write. An open transaction then blocks every read.
+  context.haptics.playFeedback.mockImplementation(() =>
+    context.database.transaction().execute(() => new Promise(() => {})),
+  );
+  await renderProject(context, 'Cutover');
+
+  await pressButton('Mark moved');
+  await confirmOperator();
+  await screen.findByLabelText(/^Unplug from old-1 Gi1\/0\/2/);
+  await act(() => delay(2 * TAP_GUARD_DURATION_MS));
+
+  expect(screen.getByRole('button', { name: 'Mark moved' })).toBeDisabled();
 });
 
 it('stops the clock at the sign-off', async () => {

@@ -88,6 +88,19 @@ it('asks before discarding a form whose only change is a photo', async () => {
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });
 
+it('keeps a photo when the operator prompt is canceled by mistake', async () => {
+  await insertIssue(context);
+  await openStoredIssue();
+  await takePhoto();
+  await screen.findByText('Who is working?');
+  await pressButton('Cancel');
+
+  await pressButton('Keep photo');
+  await confirmOperator();
+
+  expect(await screen.findByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
+});
+
 it('shows a placeholder for a missing file', async () => {
   const issue = await insertIssue(context);
   await insertPhoto(context, { ownerType: 'issue', ownerId: issue.id });

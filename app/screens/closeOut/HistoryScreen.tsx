@@ -14,16 +14,16 @@ import { useLayout } from '@/components/ui/useLayout';
 import { useChainStatus } from '@/hooks/history/useChainStatus';
 import { useHistoryFilter } from '@/hooks/history/useHistoryFilter';
 import { useHistoryItems } from '@/hooks/history/useHistoryItems';
+import { useOpenLink } from '@/hooks/useAppNavigation';
 import { formatChainStatus } from '@/lib/format/auditText';
 import type { HistoryItem } from '@/lib/format/historyList';
 import { joinSummary } from '@/lib/format/recordLabels';
 import type { HistoryFilter } from '@/types/history';
 import type { ProjectRoutes, RouteProps } from '@/types/navigation';
-import { useOpenLink } from '@/hooks/useAppNavigation';
 
 export function HistoryScreen({ route }: RouteProps<'History'>): ReactElement {
   const record = route.params?.record;
-const openLink = useOpenLink();
+  const openLink = useOpenLink();
   const { isWide, isShort } = useLayout();
   const { filter, isFiltered, setFilter, clearFilter } = useHistoryFilter(record !== undefined);
   const itemsQuery = useHistoryItems(filter, record?.id);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ProjectScreen } from '@/components/navigation/ProjectScreen';
-import { HandOverCard } from '@/components/signOff/HandOverCard';
+import { NextStepsCard } from '@/components/signOff/NextStepsCard';
 import { SignatureCard } from '@/components/signOff/SignatureCard';
 import { SignatureFormCard } from '@/components/signOff/SignatureFormCard';
 import { SignOffBody } from '@/components/signOff/SignOffBody';
@@ -42,7 +42,7 @@ function SignedScreen(): ReactElement {
     >
       <SignOffBody>
         <SignatureCard />
-        <HandOverCard />
+        <NextStepsCard />
       </SignOffBody>
     </ProjectScreen>
   );

@@ -10,6 +10,7 @@ import { QueryBoundary, type QueryState } from '@/components/ui/QueryBoundary';
 import { QueryScreen } from '@/components/ui/QueryScreen';
 import type { HeaderAction } from '@/components/ui/ScreenHeader';
 import { SplitView } from '@/components/ui/SplitView';
+import { useCloseScreen } from '@/components/ui/useCloseScreen';
 import { useLayout } from '@/components/ui/useLayout';
 import { SPACING } from '@/constants/dimensions';
 import { useDeleteDevice } from '@/hooks/devices/useDeleteDevice';
@@ -23,7 +24,6 @@ import { formatCount } from '@/lib/format/numbers';
 import { joinSummary } from '@/lib/format/recordLabels';
 import type { RouteProps } from '@/types/navigation';
 import type { Action } from '@/types/ui';
-import { useCloseScreen } from '@/components/ui/useCloseScreen';
 
 const TABS = [
   { value: 'ports', label: 'Ports' },
@@ -36,7 +36,7 @@ function DeviceDetail({
   query,
 }: DevicePorts & { query: QueryState<DevicePorts> }): ReactElement {
   const openLink = useOpenLink();
-const closeScreen = useCloseScreen();
+  const closeScreen = useCloseScreen();
   const { isWide, isPhone } = useLayout();
   const isReadOnly = useIsReadOnly();
   const selection = useSelection();

@@ -4,12 +4,11 @@ import { useController } from 'react-hook-form';
 import { ScanFieldButton } from '@/components/scan/ScanFieldButton';
 import { Card } from '@/components/ui/Card';
 import { ChoiceField } from '@/components/ui/forms/ChoiceField';
+import { FieldRow } from '@/components/ui/forms/FieldRow';
 import { FormTextField } from '@/components/ui/forms/TextField';
 import { DEVICE_ROLE_LABELS, DEVICE_TYPE_LABELS } from '@/constants/labels';
 import type { DeviceFormState } from '@/hooks/devices/useDeviceForm';
 import { DEVICE_ROLES, DEVICE_TYPES, type DeviceRole, type DeviceType } from '@/types/entities';
-
-import { FieldRow } from '@/components/ui/forms/FieldRow';
 
 const TYPE_OPTIONS = DEVICE_TYPES.map((value) => ({ value, label: DEVICE_TYPE_LABELS[value] }));
 const ROLE_OPTIONS = DEVICE_ROLES.map((value) => ({ value, label: DEVICE_ROLE_LABELS[value] }));

@@ -4,14 +4,13 @@ import { useWatch } from 'react-hook-form';
 import { Card } from '@/components/ui/Card';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { ChoiceField } from '@/components/ui/forms/ChoiceField';
+import { FieldRow } from '@/components/ui/forms/FieldRow';
 import { FormTextField } from '@/components/ui/forms/TextField';
 import { MAX_U_POSITION } from '@/constants/limits';
 import type { DeviceFormState } from '@/hooks/devices/useDeviceForm';
 import { useProjectQuery } from '@/hooks/useProjectQuery';
 import { listRackNames } from '@/lib/queries/deviceList';
 import { getDefaultUHeight } from '@/lib/rules/devices/devicePlan';
-
-import { FieldRow } from '@/components/ui/forms/FieldRow';
 
 const MAX_SUGGESTED_RACK_COUNT = 12;
 const U_RANGE = `1 to ${MAX_U_POSITION}`;

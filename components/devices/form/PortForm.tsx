@@ -4,6 +4,7 @@ import { useController, useForm, type Control } from 'react-hook-form';
 
 import { Card } from '@/components/ui/Card';
 import { CheckRow } from '@/components/ui/forms/CheckRow';
+import { FieldRow } from '@/components/ui/forms/FieldRow';
 import { FormScreen } from '@/components/ui/forms/FormScreen';
 import { FormTextField } from '@/components/ui/forms/TextField';
 import { useShowToast } from '@/components/ui/toastStore';
@@ -21,8 +22,6 @@ import {
   type PortFormValues,
   type PortTextField,
 } from '@/lib/rules/devices/portInput';
-
-import { FieldRow } from '@/components/ui/forms/FieldRow';
 
 const MIXED_FLAG_DESCRIPTION = 'Differs between these ports. Leave it to keep each as it is.';
 

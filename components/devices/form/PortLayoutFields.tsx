@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { ChoiceField, type ChoiceOption } from '@/components/ui/forms/ChoiceField';
+import { FieldRow } from '@/components/ui/forms/FieldRow';
 import { FormTextField } from '@/components/ui/forms/TextField';
 import type { DeviceFormState } from '@/hooks/devices/useDeviceForm';
 import type { DeviceFormValues } from '@/lib/rules/devices/deviceForm';
 
-import { FieldRow } from '@/components/ui/forms/FieldRow';
 import { ModelField } from './ModelField';
 import { PortLayoutPreview } from './PortLayoutPreview';
 import { StackFields } from './StackFields';

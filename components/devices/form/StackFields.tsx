@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { useDialogs } from '@/components/ui/dialogs/useDialogs';
+import { FieldRow } from '@/components/ui/forms/FieldRow';
 import { PickerField } from '@/components/ui/forms/PickerField';
 import { StepperField } from '@/components/ui/forms/StepperField';
 import type { DeviceModel } from '@/constants/deviceModels';
 import { MAX_STACK_MEMBER_COUNT } from '@/constants/limits';
 import type { DeviceFormState } from '@/hooks/devices/useDeviceForm';
 import { findUplinkModule, isStackableModel } from '@/lib/rules/devices/modelPorts';
-
-import { FieldRow } from '@/components/ui/forms/FieldRow';
 
 interface StackFieldsProps {
   state: DeviceFormState;

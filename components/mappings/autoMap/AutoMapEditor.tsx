@@ -8,6 +8,7 @@ import { SegmentedControl } from '@/components/ui/forms/ChoiceField';
 import { Screen } from '@/components/ui/Screen';
 import { FixedBody } from '@/components/ui/ScreenBody';
 import { useShowToast } from '@/components/ui/toastStore';
+import { useCloseScreen } from '@/components/ui/useCloseScreen';
 import { useLayout } from '@/components/ui/useLayout';
 import { SPACING } from '@/constants/dimensions';
 import type { AutoMapDraft } from '@/hooks/mappings/useAutoMapDraft';
@@ -18,7 +19,6 @@ import { formatCount } from '@/lib/format/numbers';
 
 import { AutoMapOptionFields } from './AutoMapOptionFields';
 import { AutoMapPairList, AutoMapSummary } from './AutoMapPreview';
-import { useCloseScreen } from '@/components/ui/useCloseScreen';
 
 const PHONE_TABS = [
   { value: 'options', label: 'Options' },

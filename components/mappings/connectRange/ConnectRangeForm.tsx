@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { Card } from '@/components/ui/Card';
+import { FieldRow } from '@/components/ui/forms/FieldRow';
 import { FormScreen } from '@/components/ui/forms/FormScreen';
 import { PickerField } from '@/components/ui/forms/PickerField';
 import { FormTextField } from '@/components/ui/forms/TextField';
@@ -22,12 +23,10 @@ import { rangeInputSchema, type RangeFields } from '@/lib/rules/rangeConnection'
 import type { PickedPort } from '@/types/portReference';
 
 import { RangePreview } from './RangePreview';
-import { FieldRow } from '@/components/ui/forms/FieldRow';
 
 const DEFAULT_PORT_COUNT = '24';
 
 export function ConnectRangeForm({ defaults }: { defaults: RangeDefaults }): ReactElement {
-  
   const { database } = useServices();
   const projectId = useProject().id;
   const readOnlyReason = useReadOnlyReason();
@@ -86,9 +85,8 @@ export function ConnectRangeForm({ defaults }: { defaults: RangeDefaults }): Rea
   }
 
   async function connectPorts(fields: RangeFields): Promise<void> {
-const connectedCount = await command.execute(fields);
+    const connectedCount = await command.execute(fields);
     showToast({ message: `Connected ${formatCount(connectedCount, 'port')}` });
-    
   }
 
   return (
@@ -102,16 +100,16 @@ const connectedCount = await command.execute(fields);
     >
       <Card layout="padded">
         <FieldRow isCompact>
-            <PickerField
-              isMonospace
-              label="Patch panel"
-              placeholder="Choose or add"
-              valueText={panelPort?.deviceName ?? null}
-              errorMessage={panelInput.fieldState.error?.message}
-              isReadOnly={isReadOnly}
-              onPress={() => void choosePanel().catch(showError)}
-            />
-          
+          <PickerField
+            isMonospace
+            label="Patch panel"
+            placeholder="Choose or add"
+            valueText={panelPort?.deviceName ?? null}
+            errorMessage={panelInput.fieldState.error?.message}
+            isReadOnly={isReadOnly}
+            onPress={() => void choosePanel().catch(showError)}
+          />
+
           <PickerField
             isMonospace
             label="First panel port"

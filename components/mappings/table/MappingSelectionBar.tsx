@@ -72,7 +72,7 @@ export function MappingSelectionBar({ selection, filter }: MappingSelectionBarPr
 
 const styles = StyleSheet.create({
   // In Yoga a growing child widens a row that has no width of its own to the whole line.
-phoneTitle: { flexGrow: 1 },
+  phoneTitle: { flexGrow: 1 },
   actions: { justifyContent: 'center', minHeight: TOUCH_TARGET_SIZE },
   fullWidth: { width: '100%' },
 });

@@ -16,16 +16,20 @@ export interface ConfirmOptions {
 
 export function ConfirmDialog(props: ConfirmOptions & { close: CloseDialog<true> }): ReactElement {
   const { title, message, confirmLabel, isDestructive, close } = props;
-  return (<><DialogCard
-      title={title}
-      message={message}
-      cancelLabel={props.cancelLabel ?? (confirmLabel ? 'Cancel' : 'Close')}
-      onCancel={() => close(null)}
-      confirmAction={
-        confirmLabel
-          ? { label: confirmLabel, isDestructive, onPress: () => close(true) }
-          : undefined
-      }
-    /><DoubleTapBlocker /></>
+  return (
+    <>
+      <DialogCard
+        title={title}
+        message={message}
+        cancelLabel={props.cancelLabel ?? (confirmLabel ? 'Cancel' : 'Close')}
+        onCancel={() => close(null)}
+        confirmAction={
+          confirmLabel
+            ? { label: confirmLabel, isDestructive, onPress: () => close(true) }
+            : undefined
+        }
+      />
+      <DoubleTapBlocker />
+    </>
   );
 }

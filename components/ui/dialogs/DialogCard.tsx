@@ -7,8 +7,8 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Row } from '../Flex';
 import { createStyleHook } from '../styling';
-import { useLayout } from '../useLayout';
 import { useAnnouncement } from '../useAnnouncement';
+import { useLayout } from '../useLayout';
 
 interface DialogAction {
   label: string;
@@ -34,7 +34,7 @@ export function DialogCard(props: DialogCardProps): ReactElement {
   const { title, message, cancelLabel = 'Cancel', onCancel, confirmAction, list } = props;
   const styles = useStyles();
   const { isPhone } = useLayout();
-useAnnouncement(title);
+  useAnnouncement(title);
   return (
     <View
       role="dialog"

@@ -22,16 +22,16 @@ export function DialogHost({ children }: { children: ReactNode }): ReactElement 
 
   useAndroidBack(topDialog !== undefined, () => topDialog?.dismiss());
 
-/** A tap meant to hide the keyboard must not discard what was typed. */
-function dismissKeyboardOrDialog(): void {
-if (Keyboard.isVisible()) Keyboard.dismiss();
-else topDialog?.dismiss();
-}
+  /** A tap meant to hide the keyboard must not discard what was typed. */
+  function dismissKeyboardOrDialog(): void {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else topDialog?.dismiss();
+  }
 
   return (
     <>
       {/* If collapsable, each change of aria-hidden would re-parent the native navigator. */}
-<View collapsable={false} aria-hidden={topDialog !== undefined} style={styles.content}>
+      <View collapsable={false} aria-hidden={topDialog !== undefined} style={styles.content}>
         {children}
       </View>
       {dialogs.map((dialog) => (

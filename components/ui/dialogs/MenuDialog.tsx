@@ -36,6 +36,7 @@ export function MenuDialog({
           title={action.label}
           subtitle={action.description}
           accessibilityLabel={action.label}
+          accessibilityHint={action.description}
           leading={
             <IconTile icon={action.icon} tone={action.isDestructive ? 'danger' : undefined} />
           }

@@ -26,7 +26,9 @@ export interface TextPromptOptions {
   onSubmit?: (text: string) => Promise<unknown>;
 }
 
-export function PromptDialog(props: TextPromptOptions & { close: CloseDialog<string> }): ReactElement {
+export function PromptDialog(
+  props: TextPromptOptions & { close: CloseDialog<string> },
+): ReactElement {
   const { initialValue = '', suggestions = [], close } = props;
   const [text, setText] = useState(initialValue);
   const { mutate, reset, error, isPending } = useMutation({

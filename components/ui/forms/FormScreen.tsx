@@ -43,16 +43,16 @@ export function FormScreen<Values extends FieldValues, Output, Result>(
 ): ReactElement {
   const { form, submitLabel = 'Save', readOnlyReason } = props;
   const navigation = useNavigation();
-const showToast = useShowToast();
+  const showToast = useShowToast();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const disableDiscardGuard = useDiscardGuard(isDirty || props.hasOtherChanges === true);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   function showError(error: unknown): void {
     if (error instanceof CanceledError) return;
-if (!navigation.isFocused()) {
-showToast({ message: getUserMessage(error), isError: true });
-} else if (error instanceof ValidationError && error.fieldName in form.getValues()) {
+    if (!navigation.isFocused()) {
+      showToast({ message: getUserMessage(error), isError: true });
+    } else if (error instanceof ValidationError && error.fieldName in form.getValues()) {
       form.setError(
         error.fieldName as FieldPath<Values>,
         { message: error.message },
@@ -65,9 +65,9 @@ showToast({ message: getUserMessage(error), isError: true });
 
   function leaveScreen(result: Result): void {
     disableDiscardGuard();
-// The user can leave during a slow save.
-if (!navigation.isFocused()) return;
-if (props.onSaved) props.onSaved(result);
+    // The user can leave during a slow save.
+    if (!navigation.isFocused()) return;
+    if (props.onSaved) props.onSaved(result);
     else navigation.goBack();
   }
 

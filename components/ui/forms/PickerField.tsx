@@ -61,7 +61,12 @@ export function PickerField(props: PickerFieldProps): ReactElement {
             {text}
           </View>
         ) : (
-          <Touchable aria-label={accessibilityLabel} onPress={props.onPress} style={styles.value}>
+          <Touchable
+            aria-label={accessibilityLabel}
+            accessibilityHint={props.errorMessage ?? props.hint}
+            onPress={props.onPress}
+            style={styles.value}
+          >
             {text}
             {!(hasValue && onClear) && <Icon name={icon} tone="secondaryText" />}
           </Touchable>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
@@ -22,6 +22,12 @@ export function StepperField({
 }: StepperFieldProps): ReactElement {
   const fieldStyles = useFieldStyles();
   const name = frameProps.label.toLowerCase();
+
+  function changeValue(nextValue: number): void {
+    AccessibilityInfo.announceForAccessibility(String(nextValue));
+    onChange(nextValue);
+  }
+
   return (
     <FieldFrame {...frameProps}>
       <View style={fieldStyles.box}>
@@ -30,9 +36,9 @@ export function StepperField({
           label={`Decrease ${name}`}
           icon="minus"
           isDisabled={value <= min}
-          onPress={() => onChange(value - 1)}
+          onPress={() => changeValue(value - 1)}
         />
-        <AppText variant="heading" aria-live="polite" style={styles.value}>
+        <AppText variant="heading" style={styles.value}>
           {value}
         </AppText>
         <IconButton
@@ -40,7 +46,7 @@ export function StepperField({
           label={`Increase ${name}`}
           icon="plus"
           isDisabled={value >= max}
-          onPress={() => onChange(value + 1)}
+          onPress={() => changeValue(value + 1)}
         />
       </View>
     </FieldFrame>

@@ -76,6 +76,7 @@ export function TextField({ inputRef, ...props }: TextFieldProps): ReactElement 
         <TextInput
           ref={inputRef}
           aria-label={label}
+          accessibilityHint={errorMessage ?? hint}
           value={props.value}
           onChangeText={props.onChangeText}
           placeholder={isReadOnly ? undefined : props.placeholder}

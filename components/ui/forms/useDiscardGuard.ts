@@ -14,20 +14,20 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
 
   async function confirmAndLeave(action: NavigationAction): Promise<void> {
     const isConfirmed = await dialogs.confirm({
-        title: 'Discard changes?',
-        message: 'What you entered on this screen has not been saved.',
-        cancelLabel: 'Keep editing',
-        confirmLabel: 'Discard',
-        isDestructive: true,
-      });
-// A save that finished behind the dialog has closed the screen already.
-if (isConfirmed && !isDisabledRef.current) navigation.dispatch(action);
+      title: 'Discard changes?',
+      message: 'What you entered on this screen has not been saved.',
+      cancelLabel: 'Keep editing',
+      confirmLabel: 'Discard',
+      isDestructive: true,
+    });
+    // A save that finished behind the dialog has closed the screen already.
+    if (isConfirmed && !isDisabledRef.current) navigation.dispatch(action);
   }
 
   usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
-if (isDisabledRef.current) navigation.dispatch(action);
-else void confirmAndLeave(action);
-});
+    if (isDisabledRef.current) navigation.dispatch(action);
+    else void confirmAndLeave(action);
+  });
 
   return () => {
     isDisabledRef.current = true;
