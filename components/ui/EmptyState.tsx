@@ -85,7 +85,13 @@ export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xl },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.sm,
+  },
   title: { marginTop: SPACING.lg, textAlign: 'center' },
   message: { maxWidth: 380, marginTop: SPACING.xs, textAlign: 'center' },
   actions: { minWidth: 220, maxWidth: '100%', marginTop: SPACING.xl },
