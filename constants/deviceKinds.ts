@@ -1,7 +1,7 @@
 import type { Device } from '@/types/entities';
 
 /** The devices that one picker offers. */
-export interface DeviceKind extends Pick<Device, 'type' | 'role'> {
+export interface PickableDeviceKind extends Pick<Device, 'type' | 'role'> {
   /** In lowercase, for use in a sentence. */
   noun: string;
   /** The sizes in which the picker can create such a device from a name alone. */
@@ -14,4 +14,4 @@ export const DEVICE_KINDS = {
   otherSwitch: { type: 'switch', role: 'none', noun: 'far-end switch', quickPortCounts: [24, 48] },
   patchPanel: { type: 'patch_panel', role: 'none', noun: 'patch panel', quickPortCounts: [24, 48] },
   endpoint: { type: 'endpoint', role: 'none', noun: 'endpoint', quickPortCounts: [1] },
-} as const satisfies Record<string, DeviceKind>;
+} as const satisfies Record<string, PickableDeviceKind>;

@@ -48,6 +48,9 @@ export const SOURCE_SWITCH_HEADERS: readonly string[] = [
   ...splitWords('connectedswitch accessswitch'),
 ];
 
+/** Headers that identify a switch by something other than its name. */
+export const SWITCH_ID_HEADERS: readonly string[] = splitWords('switchid switchip switchserial');
+
 /** Headers without a qualifier, whose meaning depends on the other columns. */
 export const PLAIN_HEADERS = {
   switch: SWITCH,

@@ -9,12 +9,12 @@ import type { PhotoOwnerType } from '@/types/entities';
 
 import { listMappingRowsByIds } from './mappingRows';
 
-export interface RecordReference {
+export interface LabeledRecordKey {
   entity: PhotoOwnerType;
   id: string;
 }
 
-export interface LabeledRecord extends RecordReference {
+export interface LabeledRecord extends LabeledRecordKey {
   label: string;
 }
 
@@ -27,7 +27,7 @@ const LABEL_COLUMNS = {
 async function listLabels(
   database: Database,
   projectId: string,
-  entity: RecordReference['entity'],
+  entity: LabeledRecordKey['entity'],
   ids: readonly string[],
 ): Promise<{ id: string; label: string }[]> {
   if (entity === 'mapping') {
@@ -47,7 +47,7 @@ async function listLabels(
 export async function getRecordLabels(
   database: Database,
   projectId: string,
-  references: readonly RecordReference[],
+  references: readonly LabeledRecordKey[],
 ): Promise<Map<string, string>> {
   const labelById = new Map<string, string>();
   for (const [entity, group] of groupBy(references, (reference) => reference.entity)) {
@@ -63,7 +63,7 @@ export async function getRecordLabels(
 export async function getLabeledRecord(
   database: Database,
   projectId: string,
-  reference: RecordReference,
+  reference: LabeledRecordKey,
 ): Promise<LabeledRecord> {
   const labelById = await getRecordLabels(database, projectId, [reference]);
   return { ...reference, label: requireRecord(labelById.get(reference.id), reference.entity) };

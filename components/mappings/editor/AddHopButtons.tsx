@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
-import { DEVICE_KINDS, type DeviceKind } from '@/constants/deviceKinds';
+import { DEVICE_KINDS, type PickableDeviceKind } from '@/constants/deviceKinds';
 import { usePickHopPort } from '@/hooks/mappings/usePickHopPort';
 import { useShowError } from '@/hooks/useShowError';
 import type { PickedPort } from '@/types/portReference';
@@ -23,7 +23,7 @@ export function AddHopButtons({ onAdd, onAddSource }: AddHopButtonsProps): React
   const pickHopPort = usePickHopPort();
   const showError = useShowError();
 
-  async function addHop(deviceKind: DeviceKind): Promise<void> {
+  async function addHop(deviceKind: PickableDeviceKind): Promise<void> {
     const port = await pickHopPort(deviceKind);
     if (port) onAdd(port);
   }

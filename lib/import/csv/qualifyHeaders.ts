@@ -1,6 +1,11 @@
 /** Replaces a plain header with the alias that its neighbors imply: `panelport` after "Panel". */
 
-import { HEADER_ALIASES, PLAIN_HEADERS, SOURCE_SWITCH_HEADERS } from '@/constants/headerAliases';
+import {
+  HEADER_ALIASES,
+  PLAIN_HEADERS,
+  SOURCE_SWITCH_HEADERS,
+  SWITCH_ID_HEADERS,
+} from '@/constants/headerAliases';
 
 import { normalizeHeader } from './cellPatterns';
 import { hasDistinctValues, hasText, hasUniqueValues } from './columnContents';
@@ -34,7 +39,10 @@ const qualifyNeighbor: HeaderRule = ({ header }, columns) =>
     ? NEIGHBOR_HEADERS.get(header)
     : undefined;
 
-/** "Device" is the endpoint beside "Switch", or after a port column with one device per port. */
+/**
+ * "Device" is the endpoint beside "Switch". If it differs from row to row, it is also the endpoint
+ * beside "Switch IP" or after a column of unique ports.
+ */
 const qualifyHost: HeaderRule = (column, columns) => {
   if (
     !PLAIN_HEADERS.host.includes(column.header) ||
@@ -48,7 +56,10 @@ const qualifyHost: HeaderRule = (column, columns) => {
   const followsUniquePorts = listEarlierColumns(column, columns).some(
     (other) => HEADER_ALIASES.port.includes(other.header) && hasUniqueValues(other),
   );
-  const isEndpoint = hasSwitchColumn || (followsUniquePorts && hasDistinctValues(column));
+  const isSwitchKnown =
+    followsUniquePorts ||
+    columns.some((other) => SWITCH_ID_HEADERS.includes(other.header) && !hasDistinctValues(other));
+  const isEndpoint = hasSwitchColumn || (isSwitchKnown && hasDistinctValues(column));
   return isEndpoint ? `connected${column.header}` : undefined;
 };
 

@@ -47,6 +47,12 @@ function findPortError(port: string): string | null {
     : null;
 }
 
+function isLoneText(cells: readonly string[], port: string): boolean {
+  return (
+    countMatches(cells, Boolean) === 1 && port === cells.find(Boolean) && !isPossiblePort(port)
+  );
+}
+
 /** Returns why a row is not data, or null if it is. */
 function findSkipReason(
   cells: readonly string[],
@@ -60,9 +66,14 @@ function findSkipReason(
   if (isComment && !(isFreeText && isPossiblePort(port))) return 'A comment, not a port.';
   if (TOTAL.test(firstCell) && !(isFreeText && isNamedPort(port))) return 'A total, not a port.';
   if (port !== '' && foldCase(port) === portHeader) return 'Repeats the header.';
-  const isLoneText =
-    port === firstCell && countMatches(cells, Boolean) === 1 && !isPossiblePort(port);
-  return isLoneText && /\s|^\D*$/.test(port) ? 'A heading or note, not a port.' : null;
+  return isLoneText(cells, port) && /\s|^\D*$/.test(port) ? 'A heading or note, not a port.' : null;
+}
+
+/** A lone `IDF1-SW2` is probably the name of the switch whose ports follow. */
+function findSwitchHeadingError(cells: readonly string[], port: string): string | null {
+  return cells.length > 1 && isLoneText(cells, port)
+    ? `${quoteValue(port)} looks like a heading. If it names a switch, add a Device column with that name on each of its rows.`
+    : null;
 }
 
 /** Returns a function that gives the first fault of a row, or null. */
@@ -109,7 +120,10 @@ export function createRowChecker(
     if (skipReason) return { outcome: 'skipped', message: skipReason };
     if (isLogical(port)) return LOGICAL_INTERFACE_REJECTION;
     const message =
-      findCellError(cells) ?? getPortError(port) ?? findDestinationError(values.destinationPort);
+      findCellError(cells) ??
+      getPortError(port) ??
+      findSwitchHeadingError(cells, port) ??
+      findDestinationError(values.destinationPort);
     return message === null ? null : createRowError(message);
   };
 }

@@ -91,3 +91,24 @@ it.each(['### UPLINK ###,5', 'Total Security NVR,Gi0/1'])(
 it('skips a total when the description is the first column', () => {
   expect(readLines(['Description,Port', 'Desk,1', 'Total,48'])[1].outcome).toBe('skipped');
 });
+
+it.each(['IDF1-SW2', 'core-sw-02'])(
+  'rejects the switch heading %s in the port column',
+  (heading) => {
+    const [row] = readLines(['Port,VLAN', `${heading},`, 'Gi1/0/1,10', 'Gi1/0/2,10']);
+
+    expect(row).toMatchObject({
+      outcome: 'error',
+      message: expect.stringContaining('add a Device column'),
+    });
+  },
+);
+
+it.each([
+  ['differs on each row', ['pc-1', 'pc-2', 'pc-3'], { device: '10.0.0.2', endpoint: 'pc-1' }],
+  ['repeats', ['idf-1', 'idf-1', 'idf-1'], { device: 'idf-1' }],
+])('reads a Hostname beside Switch IP that %s', (_description, hostnames, expectedRow) => {
+  const lines = hostnames.map((hostname, index) => `10.0.0.2,Gi1/0/${index + 1},${hostname}`);
+
+  expect(readLines(['Switch IP,Port,Hostname', ...lines])[0]).toMatchObject(expectedRow);
+});
