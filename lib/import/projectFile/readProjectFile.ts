@@ -1,4 +1,5 @@
 import { strFromU8 } from 'fflate';
+import { z } from 'zod';
 
 import type { Tables } from '@/lib/database/schema';
 import { AppError } from '@/lib/errors';
@@ -20,6 +21,8 @@ import type { AuditEntry } from '@/types/audit';
 import type { ProgressListener } from '@/types/progress';
 
 import { readZipDirectory, readZipEntry, type ZipEntry } from './zipReader';
+
+const tablePartSchema = z.array(z.unknown());
 
 interface ProjectArchive {
   file: PickedFile;
@@ -61,15 +64,19 @@ export async function* readTableParts<Table extends ProjectTable>(
   table: Table,
 ): AsyncGenerator<Tables[Table][]> {
   const { project, partCountByTable } = archive.manifest;
-  const partSchema = ROW_SCHEMAS[table].array();
   for (let partNumber = 1; partNumber <= (partCountByTable[table] ?? 0); partNumber += 1) {
     const path = getTablePartPath(table, partNumber);
-    const rows = parseJson(partSchema, strFromU8(await readRequiredEntry(archive, path)));
-    if (!rows) throw createDamagedFileError(`${path} does not match its schema`);
-    if (rows.some((row) => row.projectId !== project.id)) {
-      throw createDamagedFileError(`${path} has a row of another project`);
-    }
-    yield rows;
+    const values = parseJson(tablePartSchema, strFromU8(await readRequiredEntry(archive, path)));
+    if (!values) throw createDamagedFileError(`${path} is not a JSON array`);
+    // Row by row, because an array schema collects the errors of every row before it fails.
+    yield values.map((value) => {
+      const row = ROW_SCHEMAS[table].safeParse(value).data;
+      if (!row) throw createDamagedFileError(`${path} does not match its schema`);
+      if (row.projectId !== project.id) {
+        throw createDamagedFileError(`${path} has a row of another project`);
+      }
+      return row;
+    });
   }
 }
 

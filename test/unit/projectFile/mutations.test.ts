@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import fc from 'fast-check';
+import { strToU8 } from 'fflate';
 
 import { deleteProject } from '@/lib/commands/projects';
 import { AppError } from '@/lib/errors';
@@ -9,6 +10,7 @@ import { getSignOffReview } from '@/lib/queries/signOffReview';
 import { PROJECT_TABLES } from '@/lib/rules/projectFile/format';
 import {
   createPopulatedProject,
+  editArchive,
   editJsonEntry,
   importBytes,
   readStoreSnapshot,
@@ -100,4 +102,12 @@ it('gives a readable project or a user-facing error when one value is replaced',
     }),
     PROPERTY_OPTIONS,
   );
+});
+
+it('refuses a table of 300,000 invalid rows', async () => {
+  const bytes = editArchive(VALID_BYTES, (entries) => {
+    entries['tables/ports/1.json'] = strToU8(JSON.stringify(Array(300_000).fill({})));
+  });
+
+  await expect(importBytes(store, bytes)).rejects.toThrow('damaged or incomplete');
 });
