@@ -1,6 +1,8 @@
 import { captureScreen } from './captureScreen';
 import {
+  createProject,
   fillField,
+  getButton,
   isPhone,
   loadSampleProjects,
   openProject,
@@ -57,4 +59,16 @@ test('sample projects', async ({ page }) => {
     await pressButton(page, 'Open menu');
     await captureScreen(page, 'drawer');
   }
+});
+
+test('planning guide without a file', async ({ page }) => {
+  await createProject(page);
+  await pressButton(page, 'Bring in the current switch');
+  await pressButton(page, /^No file\? Add the switch by hand/);
+  await fillField(page, 'Name', 'idf3-old');
+  await pressButton(page, 'Save');
+  await getButton(page, 'Bring in the current switch, done').waitFor();
+  await captureScreen(page, 'home-current-switch-added');
+  await openSection(page, 'Port map');
+  await captureScreen(page, 'port-map-numbered-ports');
 });
