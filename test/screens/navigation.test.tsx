@@ -1,0 +1,116 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { sql } from 'kysely';
+import { BackHandler, Platform } from 'react-native';
+
+import { insertIssue, insertPlan } from '@/test/factories/records';
+import { createTestProject } from '@/test/factories/store';
+import { confirmOperator, fillField, pressButton, renderProject } from '@/test/support/renderApp';
+
+let context;
+
+beforeEach(async () => {
+  context = await createTestProject();
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('a double tap', () => {
+  /** Delivers both taps before the next render, as a busy JavaScript thread does. */
+  async function doubleTapButton(name) {
+    const button = await screen.findByRole('button', { name });
+    await act(async () => {
+      await fireEvent.press(button);
+      await fireEvent.press(button);
+    });
+  }
+
+  beforeEach(async () => {
+    await insertIssue(context, { title: 'Bent latch' });
+    await renderProject(context, 'Issues');
+  });
+
+  it('opens one screen', async () => {
+    await doubleTapButton(/Bent latch/);
+    await screen.findByRole('button', { name: 'Resolve' });
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('heading', { name: 'Issues' })).toBeOnTheScreen();
+  });
+
+  it('closes one screen', async () => {
+    await pressButton(/Bent latch/);
+    await screen.findByRole('button', { name: 'Resolve' });
+
+    await doubleTapButton('Back');
+
+    expect(screen.getByRole('heading', { name: 'Issues' })).toBeOnTheScreen();
+  });
+});
+
+describe('leaving a form during a slow save', () => {
+  async function saveAndLeave() {
+    const { promise, resolve: finishSave } = Promise.withResolvers();
+    await renderProject(context, 'Issues');
+    await pressButton('Add issue');
+    await fillField('Title', 'Bent latch');
+    await pressButton('Add photo');
+    await pressButton('Take photo');
+    await screen.findByRole('button', { name: 'Photo 1 of 1' });
+    // An open transaction holds the only connection.
+    void context.database.transaction().execute(() => promise);
+    await pressButton('Save');
+    await confirmOperator();
+    await pressButton('Back');
+    await pressButton('Discard');
+    await screen.findByRole('heading', { name: 'Issues' });
+    finishSave(undefined);
+  }
+
+  it('closes no other screen when the save finishes', async () => {
+    await saveAndLeave();
+
+    await screen.findByRole('button', { name: /Bent latch/ });
+    expect(screen.getByRole('heading', { name: 'Issues' })).toBeOnTheScreen();
+  });
+
+  it('still reports a failure', async () => {
+    await sql`CREATE TRIGGER rejectIssues BEFORE INSERT ON issues
+      BEGIN SELECT RAISE(ABORT, 'rejected'); END`.execute(context.database);
+
+    await saveAndLeave();
+
+    expect(await screen.findByText('Something went wrong. Try again.')).toBeOnTheScreen();
+  });
+});
+
+describe('Back on Android', () => {
+  let addBackListener;
+
+  async function pressAndroidBack() {
+    await act(async () => addBackListener.mock.lastCall[1]());
+  }
+
+  beforeEach(async () => {
+    await insertPlan(context, ['mapped']);
+    await renderProject(context, 'PortMap');
+    jest.replaceProperty(Platform, 'OS', 'android');
+    addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    await pressButton('More actions');
+  });
+
+  it('closes a dialog', async () => {
+    await pressAndroidBack();
+
+    expect(screen.getByRole('heading', { name: 'Port map' })).toBeOnTheScreen();
+    expect(screen.queryByText('Select ports')).toBeNull();
+  });
+
+  it('ends a selection', async () => {
+    await pressButton('Select ports');
+
+    await pressAndroidBack();
+
+    expect(screen.queryByRole('button', { name: 'Stop selecting' })).toBeNull();
+  });
+});
