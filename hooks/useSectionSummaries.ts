@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import type { SectionName } from '@/constants/sections';
 import { describeSections, SECTION_PURPOSES } from '@/lib/format/sectionSummaries';
 import { getSignOffBlockers } from '@/lib/queries/signOffReview';
@@ -16,7 +18,9 @@ export function useSectionSummaries(isVisible: boolean): Record<SectionName, str
   const project = useProject();
   const now = useNow(CLOCK_INTERVAL_MS);
   const overview = useProjectOverview(isVisible).data;
-  const comparison = useComparison(isVisible).data;
+  // Enabled one render late, so that the Comparison screen starts the shared read without a delay.
+  const isComparisonEnabled = useDeferredValue(isVisible, false);
+  const comparison = useComparison(isComparisonEnabled).data;
   const blockers = useProjectQuery(['drawerBlockers'], getSignOffBlockers, {
     isDeferred: true,
     isEnabled: isVisible,
