@@ -1,6 +1,6 @@
 import { DevicePickerDialog } from '@/components/mappings/pickers/DevicePickerDialog';
 import { useDialogs } from '@/components/ui/dialogs/useDialogs';
-import type { DeviceKind } from '@/constants/deviceKinds';
+import type { PickableDeviceKind } from '@/constants/deviceKinds';
 import { createDevice } from '@/lib/commands/devices';
 import type { Device } from '@/types/entities';
 
@@ -8,7 +8,7 @@ import { useProjectCommand } from '../useCommand';
 import { useProject } from '../useProject';
 
 /** Returns a function that picks a device of one kind, or creates it in place. */
-export function usePickDevice(): (deviceKind: DeviceKind) => Promise<Device | null> {
+export function usePickDevice(): (deviceKind: PickableDeviceKind) => Promise<Device | null> {
   const dialogs = useDialogs();
   const projectId = useProject().id;
   const createCommand = useProjectCommand(createDevice);

@@ -1,4 +1,4 @@
-import type { DeviceKind } from '@/constants/deviceKinds';
+import type { PickableDeviceKind } from '@/constants/deviceKinds';
 import { getFirstFreePort } from '@/lib/queries/rangePorts';
 import type { PickedPort } from '@/types/portReference';
 
@@ -8,7 +8,7 @@ import { usePickDevice } from './usePickDevice';
 import { usePickPort } from './usePickPort';
 
 /** Returns a function that picks or creates a device and then, unless it has only one, its port. */
-export function usePickHopPort(): (deviceKind: DeviceKind) => Promise<PickedPort | null> {
+export function usePickHopPort(): (deviceKind: PickableDeviceKind) => Promise<PickedPort | null> {
   const { database } = useServices();
   const projectId = useProject().id;
   const pickDevice = usePickDevice();

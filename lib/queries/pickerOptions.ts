@@ -1,6 +1,6 @@
 /** What the device and port pickers offer. */
 
-import type { DeviceKind } from '@/constants/deviceKinds';
+import type { PickableDeviceKind } from '@/constants/deviceKinds';
 import { containsAllWords } from '@/lib/database/predicates';
 import type { Database } from '@/lib/database/schema';
 import { foldCase, splitSearchWords } from '@/lib/rules/text';
@@ -22,7 +22,7 @@ export interface PortOptions {
 export function listDeviceOptions(
   database: Database,
   projectId: string,
-  { type, role, searchText }: DeviceKind & { searchText: string },
+  { type, role, searchText }: PickableDeviceKind & { searchText: string },
   page: Page,
 ): Promise<Device[]> {
   return database
@@ -52,7 +52,7 @@ export async function findPortOptions(
     deviceKind,
     deviceId,
     portId,
-  }: { deviceKind: DeviceKind; deviceId: string | null; portId: string | null },
+  }: { deviceKind: PickableDeviceKind; deviceId: string | null; portId: string | null },
 ): Promise<PortOptions | null> {
   const [firstDevice, secondDevice] = await listDeviceOptions(
     database,

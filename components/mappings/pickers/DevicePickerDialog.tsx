@@ -13,7 +13,7 @@ import { Notice } from '@/components/ui/Notice';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { DEVICE_TYPE_ICONS } from '@/constants/appearance';
-import type { DeviceKind } from '@/constants/deviceKinds';
+import type { PickableDeviceKind } from '@/constants/deviceKinds';
 import { usePickerSearch } from '@/hooks/mappings/usePickerSearch';
 import { CanceledError, getUserMessage } from '@/lib/errors';
 import { formatCount } from '@/lib/format/numbers';
@@ -29,7 +29,7 @@ type CreateDevice = (name: string, portCount: number) => Promise<Device>;
 
 interface CreateButtonsProps {
   name: string;
-  deviceKind: DeviceKind;
+  deviceKind: PickableDeviceKind;
   onCreate: CreateDevice;
   onCreated: (device: Device) => void;
 }
@@ -68,7 +68,7 @@ function CreateButtons({
 
 interface DevicePickerDialogProps {
   projectId: string;
-  deviceKind: DeviceKind;
+  deviceKind: PickableDeviceKind;
   /** Offers to create a device named by the search text. */
   onCreate?: CreateDevice;
   close: CloseDialog<Device>;

@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { PickerField } from '@/components/ui/forms/PickerField';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { DEVICE_TYPE_ICONS } from '@/constants/appearance';
-import type { DeviceKind } from '@/constants/deviceKinds';
+import type { PickableDeviceKind } from '@/constants/deviceKinds';
 import { useServices } from '@/hooks/useServices';
 import { formatCount, formatNumber } from '@/lib/format/numbers';
 import { joinSummary } from '@/lib/format/recordLabels';
@@ -24,7 +24,7 @@ import { PickerBody } from './PickerBody';
 
 export interface PortPickerOptions {
   title: string;
-  deviceKind: DeviceKind;
+  deviceKind: PickableDeviceKind;
   /** Marked in the grid. */
   initialPortId?: string | null;
   /** Defaults to the device of `initialPortId`, or else to the first device. */
