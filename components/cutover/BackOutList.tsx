@@ -72,7 +72,7 @@ export function BackOutList({
   function rollBackNextCable(): void {
     if (!nextCable) return;
     if (reason === undefined) void promptForReason([nextCable]);
-    else commands.rollBack([nextCable], reason);
+    else commands.rollBack(nextCable, reason);
   }
 
   const header = (

@@ -8,6 +8,7 @@ import {
   undoMappings,
   verifyMappings,
 } from '@/lib/commands/cutover';
+import { undoRollback } from '@/lib/commands/undoRollback';
 import { formatCount } from '@/lib/format/numbers';
 import { formatStandalonePort } from '@/lib/format/recordLabels';
 import { reasonSchema } from '@/lib/rules/inputSchemas';
@@ -30,7 +31,8 @@ export interface CableCommands {
   retestLink: (cables: Cables) => void;
   retryMove: (cables: Cables) => void;
   undoLastAction: (cables: Cables) => void;
-  rollBack: (cables: Cables, reason: string) => void;
+  /** Rolls back without a dialog, so its result offers Undo. */
+  rollBack: (cable: CableReference, reason: string) => void;
   /** Asks for a reason and rolls back. Resolves to the reason, or to null if the user cancels. */
   promptRollBack: (cables: Cables, initialReason?: string) => Promise<string | null>;
 }
@@ -61,6 +63,7 @@ export function useCableCommands(onChanged?: CablesChangedListener): CableComman
   const retryCommand = useProjectCommand(retryMappings);
   const undoCommand = useProjectCommand(undoMappings);
   const rollBackCommand = useProjectCommand(rollBackMappings);
+  const undoRollbackCommand = useProjectCommand(undoRollback);
 
   function reportOutcome(cables: Cables, outcome: string, onUndo?: () => void): void {
     reportResult(`${formatSubject(cables)} ${outcome}`, onUndo);
@@ -79,8 +82,14 @@ export function useCableCommands(onChanged?: CablesChangedListener): CableComman
     reportOutcome(cables, outcome, () => undoLastAction(cables));
   }
 
-  function reportRollback(cables: Cables): void {
-    reportOutcome(applyState(cables, 'rolled_back'), 'rolled back');
+  function reportRollback(cables: Cables, onUndo?: () => void): void {
+    reportOutcome(applyState(cables, 'rolled_back'), 'rolled back', onUndo);
+  }
+
+  function undoCableRollback(cable: CableReference): void {
+    guardWrite(undoRollbackCommand.execute(cable.id), () =>
+      reportOutcome(applyState([cable], 'moved'), 'marked moved again'),
+    );
   }
 
   async function promptRollBack(mappings: Cables, initialReason?: string): Promise<string | null> {
@@ -125,7 +134,9 @@ export function useCableCommands(onChanged?: CablesChangedListener): CableComman
       guardWrite(retryCommand.execute({ mappings }), () =>
         reportOutcome(applyState(mappings, 'mapped'), 'ready to move again'),
       ),
-    rollBack: (mappings, reason) =>
-      guardWrite(rollBackCommand.execute({ mappings, reason }), () => reportRollback(mappings)),
+    rollBack: (cable, reason) =>
+      guardWrite(rollBackCommand.execute({ mappings: [cable], reason }), () =>
+        reportRollback([cable], () => undoCableRollback(cable)),
+      ),
   };
 }
