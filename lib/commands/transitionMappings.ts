@@ -122,11 +122,17 @@ export async function transitionMappings(
   if (transition.mappings.length === 0) return [];
   const mappings = await loadExpectedMappings(scope, transition.mappings);
   await writeMappingTransition(scope, { ...transition, mappings });
-  return mappings.map((mapping) => ({
-    entity: 'mapping',
-    id: mapping.id,
-    label: formatMappingEnds(mapping),
-    before: { state: mapping.state },
-    after: { state: getStateAfterActions(mapping.state, transition.actions) },
-  }));
+  return [...groupBy(mappings, (mapping) => mapping.state)].flatMap(([fromState, group]) => {
+    const before = { state: fromState };
+    const after = { state: getStateAfterActions(fromState, transition.actions) };
+    return group.map((mapping): AuditRecord => {
+      return {
+        entity: 'mapping',
+        id: mapping.id,
+        label: formatMappingEnds(mapping),
+        before,
+        after,
+      };
+    });
+  });
 }

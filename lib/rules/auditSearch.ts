@@ -15,11 +15,13 @@ function addValueTexts(texts: Set<string>, values: AuditValues | undefined): voi
 
 function joinReadableText(records: readonly Omit<AuditRecord, 'entity' | 'id'>[]): string {
   const texts = new Set<string>();
+  // The records of a bulk command often share their value objects.
+  const valueObjects = new Set<AuditValues | undefined>();
   for (const { label, before, after } of records) {
     texts.add(label);
-    addValueTexts(texts, before);
-    addValueTexts(texts, after);
+    valueObjects.add(before).add(after);
   }
+  for (const values of valueObjects) addValueTexts(texts, values);
   return Array.from(texts).join(' ').toLowerCase();
 }
 

@@ -19,6 +19,8 @@ import type { ProjectContext } from '../context';
 import { runProjectCommand } from '../runProjectCommand';
 import { describeExclusion } from './bulkEdits';
 
+const MAPPED_VALUES = { state: 'mapped' };
+
 export interface AutoMapResult {
   mappedCount: number;
   excludedCount: number;
@@ -46,7 +48,7 @@ function createMappedRecord(
       destDeviceName: targetName,
       destPortLabel: target.label,
     }),
-    after: { state: 'mapped' },
+    after: MAPPED_VALUES,
   };
 }
 
