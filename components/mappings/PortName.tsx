@@ -11,10 +11,10 @@ export interface PortNameProps {
   portLabel: string;
 }
 
-/** A muted device name and its port label. In a narrow space the device name truncates first. */
+/** A muted device name and its port label. They wrap, since names often differ only at the end. */
 export function PortName({ deviceName, portLabel }: PortNameProps): ReactElement {
   return (
-    <Row align="baseline" style={styles.container}>
+    <Row isWrapping align="baseline" style={styles.container}>
       {Boolean(deviceName) && (
         <AppText variant="secondary" numberOfLines={1} style={styles.deviceName}>
           {deviceName}
@@ -28,7 +28,7 @@ export function PortName({ deviceName, portLabel }: PortNameProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  container: { flexShrink: 1, gap: 6 },
+  container: { flexShrink: 1, gap: 6, rowGap: 0 },
   deviceName: { flexShrink: 1 },
   portLabel: { flexShrink: 0, maxWidth: '100%' },
 });
