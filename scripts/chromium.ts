@@ -6,12 +6,12 @@ import type { LaunchOptions } from '@playwright/test';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
-  const { PATH = '', CHROMIUM_PATH }: Record<string, string | undefined> = process.env;
-  const directories = PATH.split(delimiter);
+  const environment: Record<string, string | undefined> = process.env;
+  const directories = (environment.PATH ?? '').split(delimiter);
   const candidates = directories.flatMap((directory) =>
     EXECUTABLE_NAMES.map((name) => join(directory, name)),
   );
-  const executablePath = CHROMIUM_PATH ?? candidates.find((path) => existsSync(path));
+  const executablePath = environment.CHROMIUM_PATH ?? candidates.find((path) => existsSync(path));
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
   return executablePath;
 }
