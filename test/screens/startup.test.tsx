@@ -39,7 +39,9 @@ it('asks for an update when the database comes from a newer version', async () =
 
 it('shows the projects list when the last open project is gone', async () => {
   const store = await createTestStore();
-  await savePreferences(store.database, { lastLocation: { projectId: 'deleted-project-id', section: 'Cutover' } });
+  await savePreferences(store.database, {
+    lastLocation: { projectId: 'deleted-project-id', section: 'Cutover' },
+  });
 
   await renderApp(store);
 

@@ -1,15 +1,46 @@
-import { createProject, deleteProject, duplicateProjectAsEmpty, setProjectArchived, startCutover, updateProject } from '@/lib/commands/projects';
+import {
+  createProject,
+  deleteProject,
+  duplicateProjectAsEmpty,
+  setProjectArchived,
+  startCutover,
+  updateProject,
+} from '@/lib/commands/projects';
 import { getProject } from '@/lib/queries/projects';
-import { insertHops, insertIssue, insertPhoto, insertPlan, insertStep } from '@/test/factories/records';
-import { createTestProject, createTestStore, readLastAuditEntry, readRows, setProjectStatus } from '@/test/factories/store';
+import {
+  insertHops,
+  insertIssue,
+  insertPhoto,
+  insertPlan,
+  insertStep,
+} from '@/test/factories/records';
+import {
+  createTestProject,
+  createTestStore,
+  readLastAuditEntry,
+  readRows,
+  setProjectStatus,
+} from '@/test/factories/store';
 import { TEST_START_TIME } from '@/test/fakes/services';
 
-const PROJECT_TABLES = ['devices', 'ports', 'mappings', 'cableHops', 'checklistSteps', 'stepMappings', 'issues', 'photos', 'auditEntries'];
+const PROJECT_TABLES = [
+  'devices',
+  'ports',
+  'mappings',
+  'cableHops',
+  'checklistSteps',
+  'stepMappings',
+  'issues',
+  'photos',
+  'auditEntries',
+];
 const VALID_INPUT = { name: 'Floor 3 refresh', operatorName: 'Night shift' };
 
 async function createPopulatedProject(existingStore?) {
   const context = await createTestProject({}, existingStore);
-  const { mappings: [mapping] } = await insertPlan(context, ['moved']);
+  const {
+    mappings: [mapping],
+  } = await insertPlan(context, ['moved']);
   await insertHops(context, mapping.id, [{ portId: mapping.sourcePortId }]);
   await insertStep(context, { mappingIds: [mapping.id] });
   await insertIssue(context, { targetType: 'mapping', targetId: mapping.id });
@@ -23,13 +54,20 @@ async function readAllRows(context) {
 
 describe('createProject', () => {
   it('trims text and stores blank text as missing', async () => {
-    const project = await createProject(await createTestStore(), { ...VALID_INPUT, name: '  Closet ', site: ' ' });
+    const project = await createProject(await createTestStore(), {
+      ...VALID_INPUT,
+      name: '  Closet ',
+      site: ' ',
+    });
 
     expect(project).toMatchObject({ name: 'Closet', site: null });
   });
 
   it('removes NUL and lone surrogates but keeps emoji', async () => {
-    const project = await createProject(await createTestStore(), { ...VALID_INPUT, name: 'A\0B\uD800 🔌' });
+    const project = await createProject(await createTestStore(), {
+      ...VALID_INPUT,
+      name: 'A\0B\uD800 🔌',
+    });
 
     expect(project.name).toBe('AB 🔌');
   });
@@ -37,7 +75,11 @@ describe('createProject', () => {
   it.each([
     [{ name: ' ' }, 'name', 'Enter a project name.'],
     [{ site: 'x'.repeat(201) }, 'site', 'Use at most 200 characters.'],
-    [{ windowStart: TEST_START_TIME, windowEnd: TEST_START_TIME }, 'windowEnd', 'The window must end after it starts.'],
+    [
+      { windowStart: TEST_START_TIME, windowEnd: TEST_START_TIME },
+      'windowEnd',
+      'The window must end after it starts.',
+    ],
   ])('rejects invalid input %#', async (fields, fieldName, message) => {
     const creation = createProject(await createTestStore(), { ...VALID_INPUT, ...fields });
 
@@ -70,7 +112,12 @@ describe('duplicateProjectAsEmpty', () => {
 
     const copy = await duplicateProjectAsEmpty(context, context.projectId);
 
-    expect(copy).toMatchObject({ name: 'Floor 3 refresh (copy)', site: 'IDF-3B', operatorName: 'Night shift', windowStart: null });
+    expect(copy).toMatchObject({
+      name: 'Floor 3 refresh (copy)',
+      site: 'IDF-3B',
+      operatorName: 'Night shift',
+      windowStart: null,
+    });
   });
 
   it('holds nothing but the first entry of a new chain', async () => {
@@ -78,7 +125,9 @@ describe('duplicateProjectAsEmpty', () => {
 
     const copy = await duplicateProjectAsEmpty(context, context.projectId);
 
-    expect(await readAllRows({ ...context, projectId: copy.id })).toMatchObject([{ seq: 1, prevHash: '0'.repeat(64) }]);
+    expect(await readAllRows({ ...context, projectId: copy.id })).toMatchObject([
+      { seq: 1, prevHash: '0'.repeat(64) },
+    ]);
   });
 
   it('keeps the name of the copy within the length limit', async () => {
@@ -119,7 +168,10 @@ describe('setProjectArchived', () => {
 
     await setProjectArchived(context, true);
 
-    expect(await getProject(context.database, context.projectId)).toMatchObject({ archived: true, status: 'signed_off' });
+    expect(await getProject(context.database, context.projectId)).toMatchObject({
+      archived: true,
+      status: 'signed_off',
+    });
   });
 
   it('restores an archived project', async () => {
@@ -128,7 +180,9 @@ describe('setProjectArchived', () => {
 
     await setProjectArchived(context, false);
 
-    expect(await getProject(context.database, context.projectId)).toMatchObject({ archived: false });
+    expect(await getProject(context.database, context.projectId)).toMatchObject({
+      archived: false,
+    });
   });
 });
 
@@ -138,7 +192,10 @@ describe('startCutover', () => {
 
     await startCutover(context);
 
-    expect(await getProject(context.database, context.projectId)).toMatchObject({ status: 'in_cutover', cutoverStartedAt: TEST_START_TIME });
+    expect(await getProject(context.database, context.projectId)).toMatchObject({
+      status: 'in_cutover',
+      cutoverStartedAt: TEST_START_TIME,
+    });
   });
 
   it('rejects a second start', async () => {

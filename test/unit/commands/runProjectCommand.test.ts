@@ -3,7 +3,12 @@ import { createHash } from 'node:crypto';
 import { setProjectArchived, updateProject } from '@/lib/commands/projects';
 import { runProjectCommand } from '@/lib/commands/runProjectCommand';
 import { getProject } from '@/lib/queries/projects';
-import { createTestProject, readLastAuditEntry, readRows, setProjectStatus } from '@/test/factories/store';
+import {
+  createTestProject,
+  readLastAuditEntry,
+  readRows,
+  setProjectStatus,
+} from '@/test/factories/store';
 
 function renameProject(context, name = 'Renamed') {
   return updateProject(context, { name, operatorName: 'Night shift' });
@@ -25,7 +30,11 @@ it('links each entry to the one before it, starting from 64 zeros', async () => 
   await Promise.all([renameProject(context, 'A'), renameProject(context, 'B')]);
 
   const entries = await readRows(context, 'auditEntries');
-  expect(entries.map((entry) => entry.prevHash)).toEqual(['0'.repeat(64), entries[0].hash, entries[1].hash]);
+  expect(entries.map((entry) => entry.prevHash)).toEqual([
+    '0'.repeat(64),
+    entries[0].hash,
+    entries[1].hash,
+  ]);
 });
 
 it('stores the head of the chain on the project', async () => {
@@ -34,7 +43,10 @@ it('stores the head of the chain on the project', async () => {
   await renameProject(context);
 
   const { hash } = await readLastAuditEntry(context);
-  expect(await getProject(context.database, context.projectId)).toMatchObject({ auditHeadSeq: 2, auditHeadHash: hash });
+  expect(await getProject(context.database, context.projectId)).toMatchObject({
+    auditHeadSeq: 2,
+    auditHeadHash: hash,
+  });
 });
 
 it('rolls back the writes of a command that throws', async () => {
@@ -46,7 +58,9 @@ it('rolls back the writes of a command that throws', async () => {
   });
 
   await expect(command).rejects.toThrow('Simulated failure');
-  expect(await getProject(context.database, context.projectId)).toMatchObject({ name: 'Floor 3 refresh' });
+  expect(await getProject(context.database, context.projectId)).toMatchObject({
+    name: 'Floor 3 refresh',
+  });
 });
 
 it('rolls back the command when its audit entry cannot be written', async () => {
@@ -55,7 +69,9 @@ it('rolls back the command when its audit entry cannot be written', async () => 
 
   await expect(renameProject(context)).rejects.toThrow('Simulated failure');
 
-  expect(await getProject(context.database, context.projectId)).toMatchObject({ name: 'Floor 3 refresh' });
+  expect(await getProject(context.database, context.projectId)).toMatchObject({
+    name: 'Floor 3 refresh',
+  });
 });
 
 it.each([
@@ -71,5 +87,7 @@ it.each([
 it('rejects a blank operator', async () => {
   const context = await createTestProject();
 
-  await expect(renameProject({ ...context, operator: ' ' })).rejects.toThrow('Enter the operator’s name.');
+  await expect(renameProject({ ...context, operator: ' ' })).rejects.toThrow(
+    'Enter the operator’s name.',
+  );
 });

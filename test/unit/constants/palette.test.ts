@@ -1,6 +1,16 @@
 import { DARK_PALETTE, LIGHT_PALETTE, TINT_OPACITY } from '@/constants/palette';
 
-const TONES = ['text', 'secondaryText', 'accent', 'neutral', 'info', 'warning', 'success', 'danger', 'reverted'];
+const TONES = [
+  'text',
+  'secondaryText',
+  'accent',
+  'neutral',
+  'info',
+  'warning',
+  'success',
+  'danger',
+  'reverted',
+];
 
 function parseChannels(color) {
   return [...Buffer.from(color.slice(1), 'hex')];
@@ -17,7 +27,9 @@ function calculateLuminance(channels) {
 /** The contrast of `foreground` on `background` tinted with it at `tintOpacity`. */
 function calculateContrast(foreground, background, tintOpacity = 0) {
   const foregroundChannels = parseChannels(foreground);
-  const backgroundChannels = parseChannels(background).map((channel, index) => channel * (1 - tintOpacity) + foregroundChannels[index] * tintOpacity);
+  const backgroundChannels = parseChannels(background).map(
+    (channel, index) => channel * (1 - tintOpacity) + foregroundChannels[index] * tintOpacity,
+  );
   const luminances = [foregroundChannels, backgroundChannels].map(calculateLuminance);
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
@@ -29,7 +41,9 @@ describe.each([LIGHT_PALETTE, DARK_PALETTE])('$colorScheme palette', (palette) =
     });
 
     it.each(TONES)('gives a %s badge a contrast of at least 4.5:1', (tone) => {
-      expect(calculateContrast(palette[tone], palette[surface], TINT_OPACITY)).toBeGreaterThanOrEqual(4.5);
+      expect(
+        calculateContrast(palette[tone], palette[surface], TINT_OPACITY),
+      ).toBeGreaterThanOrEqual(4.5);
     });
 
     it('gives control outlines a contrast of at least 3:1', () => {

@@ -17,7 +17,11 @@ it.each([
 ])('searching "%s" for "%s" matches: %s', async (name, query, isMatch) => {
   const { database } = await createTestProject({ name });
 
-  const rows = await database.selectFrom('projects').select('id').where(containsAllWords(['name', 'site'], splitSearchWords(query))).execute();
+  const rows = await database
+    .selectFrom('projects')
+    .select('id')
+    .where(containsAllWords(['name', 'site'], splitSearchWords(query)))
+    .execute();
 
   expect(rows).toHaveLength(isMatch ? 1 : 0);
 });

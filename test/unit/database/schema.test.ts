@@ -17,7 +17,9 @@ it('rejects a destination port that is used twice', async () => {
   const context = await createTestProject();
   const { mappings } = await insertPlan(context, ['mapped', 'mapped']);
 
-  const update = updateRecord(context, 'mappings', mappings[1].id, { destPortId: mappings[0].destPortId });
+  const update = updateRecord(context, 'mappings', mappings[1].id, {
+    destPortId: mappings[0].destPortId,
+  });
 
   await expect(update).rejects.toThrow('UNIQUE constraint failed: mappings.destPortId');
 });
@@ -26,11 +28,17 @@ describe('deleting a device with its mappings', () => {
   it('keeps a linked issue and its label', async () => {
     const context = await createTestProject();
     const { current, mappings } = await insertPlan(context, ['mapped']);
-    await insertIssue(context, { targetType: 'mapping', targetId: mappings[0].id, targetLabel: 'old-1 Gi1/0/1' });
+    await insertIssue(context, {
+      targetType: 'mapping',
+      targetId: mappings[0].id,
+      targetLabel: 'old-1 Gi1/0/1',
+    });
 
     await context.database.deleteFrom('devices').where('id', '=', current.id).execute();
 
-    expect(await readRows(context, 'issues')).toMatchObject([{ targetId: null, targetLabel: 'old-1 Gi1/0/1' }]);
+    expect(await readRows(context, 'issues')).toMatchObject([
+      { targetId: null, targetLabel: 'old-1 Gi1/0/1' },
+    ]);
   });
 
   it('deletes the photo rows of the mappings', async () => {

@@ -1,7 +1,12 @@
 import { formatExportFileName } from '@/lib/format/fileNames';
 
 function formatReportName(projectName) {
-  return formatExportFileName({ projectName, contentName: 'Report', now: new Date(2027, 0, 16), extension: 'pdf' });
+  return formatExportFileName({
+    projectName,
+    contentName: 'Report',
+    now: new Date(2027, 0, 16),
+    extension: 'pdf',
+  });
 }
 
 it.each([
