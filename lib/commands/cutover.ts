@@ -81,6 +81,24 @@ export function rollBackMappings(
   });
 }
 
+/** Rolls back a cable from `listReassignedCables`. The only legal route is through `moved`. */
+export function rollBackReassignedCable(context: ProjectContext, mappingId: string): Promise<void> {
+  return runProjectCommand(context, async (scope) => {
+    const reason = 'Backed out before moving to the other port';
+    await transitionMappings(scope, {
+      mappings: [{ id: mappingId, state: 'mapped' }],
+      actions: ['mark_moved'],
+    });
+    const records = await transitionMappings(scope, {
+      mappings: [{ id: mappingId, state: 'moved' }],
+      actions: ['roll_back'],
+      rollback: { kind: 'physical', reason },
+    });
+    const audit = buildAuditChange(scope, 'roll_back', records);
+    return { result: undefined, audit: audit && { ...audit, after: { reason } } };
+  });
+}
+
 /** Returns rolled-back mappings to `mapped`. */
 export function retryMappings(
   context: ProjectContext,

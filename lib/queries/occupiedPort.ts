@@ -3,7 +3,14 @@ import { sql } from 'kysely';
 import { belongsToProject } from '@/lib/database/predicates';
 import type { Database } from '@/lib/database/schema';
 import type { Mapping } from '@/types/entities';
+import type { MappingRow } from '@/types/mappingRow';
 import type { PickedPort } from '@/types/portReference';
+
+import { MAPPING_ROW_COLUMNS, orderBySourcePort, queryMappings } from './mappingRows';
+
+export interface ReassignedCable extends MappingRow {
+  occupiedPort: PickedPort;
+}
 
 /**
  * Returns the previous destination that still holds the cable after "Use another port", or null
@@ -37,4 +44,26 @@ export async function findOccupiedPort(
     .where('ports.id', '=', sql<string>`${portId}`)
     .executeTakeFirst();
   return port ?? null;
+}
+
+/** Lists the cables that are `mapped` again but still in their previous destination. */
+export async function listReassignedCables(
+  database: Database,
+  projectId: string,
+): Promise<ReassignedCable[]> {
+  const mappingIds = database
+    .selectFrom('rollbacks')
+    .select('mappingId')
+    .where('projectId', '=', projectId)
+    .where('occupiedPortId', 'is not', null);
+  const mappings = await orderBySourcePort(queryMappings(database, projectId))
+    .select(MAPPING_ROW_COLUMNS)
+    .where('mappings.id', 'in', mappingIds)
+    .execute();
+  const cables: ReassignedCable[] = [];
+  for (const mapping of mappings) {
+    const occupiedPort = await findOccupiedPort(database, projectId, mapping);
+    if (occupiedPort) cables.push({ ...mapping, occupiedPort });
+  }
+  return cables;
 }

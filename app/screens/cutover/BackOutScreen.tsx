@@ -2,25 +2,27 @@ import type { ReactElement } from 'react';
 
 import { BackOutList } from '@/components/cutover/BackOutList';
 import { InlineResultProvider } from '@/components/cutover/InlineResult';
+import { ReassignedCableList } from '@/components/cutover/ReassignedCableList';
 import { ProjectScreen } from '@/components/navigation/ProjectScreen';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
-import { useCutoverLinks } from '@/hooks/cutover/useCutoverLinks';
 import { useMappingCounts } from '@/hooks/useMappingCounts';
-import { usePagedProjectQuery } from '@/hooks/useProjectQuery';
+import { usePagedProjectQuery, useProjectQuery } from '@/hooks/useProjectQuery';
 import { formatCount } from '@/lib/format/numbers';
 import { listBackOutCables } from '@/lib/queries/cutoverLists';
+import { listReassignedCables } from '@/lib/queries/occupiedPort';
 import { countCablesAtDestination } from '@/lib/rules/mappingTransitions';
 
 export function BackOutScreen(): ReactElement {
-  const { rollbacksAction } = useCutoverLinks();
   const counts = useMappingCounts().data;
   const query = usePagedProjectQuery(['backOutCables'], listBackOutCables);
+  const reassignedQuery = useProjectQuery(['reassignedCables'], listReassignedCables);
+  const reassignedCount = reassignedQuery.data?.length ?? 0;
   return (
     <ProjectScreen
       title="Back out"
       summary={
-        counts && `${formatCount(countCablesAtDestination(counts), 'cable')}, last moved first`
+        counts &&
+        `${formatCount(countCablesAtDestination(counts) + reassignedCount, 'cable')}, last moved first`
       }
       helpTopicId="cutover"
     >
@@ -34,12 +36,7 @@ export function BackOutScreen(): ReactElement {
                 onEndReached={query.loadNextPage}
               />
             ) : (
-              <EmptyState
-                icon="undo-variant"
-                title="Nothing to move back"
-                message="Every cable is in its port on the current switch."
-                actions={[rollbacksAction]}
-              />
+              <ReassignedCableList query={reassignedQuery} />
             )
           }
         </QueryBoundary>
