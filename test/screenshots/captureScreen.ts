@@ -1,8 +1,10 @@
 import { expect, test } from '@playwright/test';
 
+import { addLargeTextStyles } from './largeText';
+
 /** Longer than the deferred-query delay, and shorter than a tick of the cutover clock. */
 const STABLE_DURATION_MS = 600;
-const THEME_CHANGE_DURATION_MS = 150;
+const STYLE_CHANGE_DURATION_MS = 150;
 
 /** Resolves once the document has not changed for `durationMs`. */
 function waitForStableDocument(page, durationMs) {
@@ -24,18 +26,25 @@ function waitForStableDocument(page, durationMs) {
   );
 }
 
-/** Saves the screen as it is, in both themes, as `dist/screenshots/<name>.<size>.<theme>.png`. */
+async function saveScreenshot(page, name, variant) {
+  await waitForStableDocument(page, STYLE_CHANGE_DURATION_MS);
+  await page.screenshot({
+    path: `dist/screenshots/${name}.${test.info().project.name}.${variant}.png`,
+  });
+}
+
+/** Saves the screen as it is: in both themes, and with 130% text. */
 export async function saveScreenshots(page, name) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
-    await waitForStableDocument(page, THEME_CHANGE_DURATION_MS);
-    await page.screenshot({
-      path: `dist/screenshots/${name}.${test.info().project.name}.${colorScheme}.png`,
-    });
+    await saveScreenshot(page, name, colorScheme);
   }
+  const styleElement = await addLargeTextStyles(page);
+  await saveScreenshot(page, name, 'large-text');
+  await styleElement.evaluate((element) => element.remove());
 }
 
-/** Waits until the screen has loaded, then saves it in both themes. */
+/** Waits until the screen has loaded, then saves its screenshots. */
 export async function captureScreen(page, name) {
   // A button stays busy while the dialog that it opened waits for an answer.
   const busyElements = page.locator('[aria-busy="true"]:not(button)').filter({ visible: true });
