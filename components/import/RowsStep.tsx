@@ -1,22 +1,19 @@
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { LoadingState } from '@/components/ui/LoadingState';
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { useCloseScreen } from '@/components/ui/useCloseScreen';
+import { useImportJob } from '@/hooks/import/useImportJob';
 import { useImportPreview } from '@/hooks/import/useImportPreview';
-import { useProjectCommand } from '@/hooks/useCommand';
-import { importPorts } from '@/lib/commands/importPorts';
-import { getUserMessage } from '@/lib/errors';
+import { AppError } from '@/lib/errors';
 import { countImportedRows } from '@/lib/format/importText';
 import { formatCount } from '@/lib/format/numbers';
+import { IMPORT_STAGES, PLANNING_STAGES } from '@/types/importStage';
 import type { ChoiceEditorProps, ImportReport } from '@/types/portImport';
 
 import { ImportProgress } from './ImportProgress';
 import { RowsPreview } from './RowsPreview';
 import { StepScreen } from './StepScreen';
-
-/** Below this size, a progress message would only flash. */
-const LARGE_SOURCE_ROW_COUNT = 500;
 
 function NothingToImport({ message }: { message: string }): ReactElement {
   const closeScreen = useCloseScreen();
@@ -35,36 +32,47 @@ interface RowsStepProps extends ChoiceEditorProps {
   onImported: (report: ImportReport) => void;
 }
 
+/** The third step: what each row would do, and the import itself. */
 export function RowsStep({ request, onChange, onImported }: RowsStepProps): ReactElement {
   const { source } = request;
-  const { data: report, error, isFetching } = useImportPreview(request);
-  const command = useProjectCommand(importPorts);
-  const readyCount = report ? countImportedRows(report) : 0;
+  const preview = useImportPreview(request);
+  const job = useImportJob(request, onImported);
+  const readyCount = preview.data ? countImportedRows(preview.data) : 0;
   const readyText = formatCount(readyCount, source.kind === 'csv' ? 'row' : 'port');
-  const isLarge =
-    (source.kind === 'csv' ? source.rows : source.output.ports).length >= LARGE_SOURCE_ROW_COUNT;
 
   function renderBody(): ReactElement {
-    if (error) return <NothingToImport message={getUserMessage(error)} />;
-    if (!report) {
-      return isLarge ? (
-        <ImportProgress title="Checking rows" message="Nothing is saved yet." />
-      ) : (
-        <LoadingState />
-      );
-    }
-    if (report.rows.length === 0) {
-      return <NothingToImport message="This output lists no physical port." />;
-    }
-    if (isLarge && command.isPending) {
+    if (job.stage) {
       return (
         <ImportProgress
           title={`Importing ${readyText}`}
           message="They are saved together or not at all."
+          stages={IMPORT_STAGES}
+          currentStage={job.stage}
+          onCancel={job.cancelImport}
         />
       );
     }
-    return <RowsPreview request={request} report={report} onChange={onChange} />;
+    if (preview.stage) {
+      return (
+        <ImportProgress
+          title="Checking rows"
+          message="Nothing is saved yet."
+          stages={PLANNING_STAGES}
+          currentStage={preview.stage}
+        />
+      );
+    }
+    if (preview.error instanceof AppError) {
+      return <NothingToImport message={preview.error.message} />;
+    }
+    if (preview.data?.rows.length === 0) {
+      return <NothingToImport message="This output lists no physical port." />;
+    }
+    return (
+      <QueryBoundary query={preview}>
+        {(report) => <RowsPreview request={request} report={report} onChange={onChange} />}
+      </QueryBoundary>
+    );
   }
 
   return (
@@ -74,9 +82,9 @@ export function RowsStep({ request, onChange, onImported }: RowsStepProps): Reac
       primaryAction={{
         label: readyCount > 0 ? `Import ${readyText}` : 'Import',
         icon: 'tray-arrow-down',
-        isDisabled: readyCount === 0 || isFetching,
-        isLoading: command.isPending,
-        onPress: () => command.run(request, onImported),
+        isDisabled: readyCount === 0 || preview.isFetching,
+        isLoading: job.isPending,
+        onPress: job.startImport,
       }}
     >
       {renderBody()}

@@ -1,29 +1,36 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useId } from 'react';
 
+import type { QueryState } from '@/components/ui/QueryBoundary';
 import { useProject } from '@/hooks/useProject';
 import { useServices } from '@/hooks/useServices';
-import { delay } from '@/lib/delay';
 import { previewImport } from '@/lib/queries/importPlan';
+import type { ImportStage } from '@/types/importStage';
 import type { ImportReport, ImportRequest } from '@/types/portImport';
 
+import { useImportStage } from './useImportStage';
+
+interface ImportPreview extends QueryState<ImportReport> {
+  isFetching: boolean;
+  /** Null unless a large source is being planned. */
+  stage: ImportStage | null;
+}
+
 /** Plans the import again whenever a choice changes. The source must not change while mounted. */
-export function useImportPreview(request: ImportRequest): UseQueryResult<ImportReport> {
+export function useImportPreview(request: ImportRequest): ImportPreview {
   const { database } = useServices();
   const projectId = useProject().id;
+  const { stage, startTracking } = useImportStage(request.source);
   // The source is too large to serialize into the key.
   const sourceId = useId();
-  return useQuery({
+  const { data, error, refetch, isFetching } = useQuery({
     queryKey: [projectId, 'importPreview', sourceId, request.choices],
-    async queryFn({ signal }) {
-      // Planning blocks the thread, so the progress message must paint first.
-      await delay(0, signal);
-      return previewImport(database, projectId, request);
-    },
+    queryFn: ({ signal }) => previewImport(database, projectId, request, startTracking(signal)),
     placeholderData: keepPreviousData,
     // The only write while it is shown is the import itself, after which it is discarded.
     staleTime: 'static',
     gcTime: 0,
     structuralSharing: false,
   });
+  return { data, error, refetch, isFetching, stage: isFetching ? stage : null };
 }

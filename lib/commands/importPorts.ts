@@ -4,6 +4,7 @@ import { createImportRequest } from '@/lib/import/importRequest';
 import { describeImport } from '@/lib/import/plan/describeImport';
 import type { PlanDraft } from '@/lib/import/plan/PlanDraft';
 import { getImportPlan } from '@/lib/queries/importPlan';
+import type { ImportStageListener } from '@/types/importStage';
 import type { ImportReport, ImportRequest } from '@/types/portImport';
 import type { TextSource } from '@/types/textSource';
 
@@ -80,18 +81,19 @@ async function writeHops(
 export function importPorts(
   context: ProjectContext,
   request: ImportRequest,
+  onStage?: ImportStageListener,
 ): Promise<ImportReport> {
   return runProjectCommand(context, async (scope) => {
     const { transaction, project, now, createId } = scope;
-    const plan = await getImportPlan(transaction, request, {
-      projectId: project.id,
-      now,
-      createId,
-    });
+    const planContext = { projectId: project.id, now, createId };
+    const plan = await getImportPlan(transaction, request, planContext, onStage);
+    await onStage?.('writing_ports');
     await writeDevices(scope, plan.draft);
     await writePorts(scope, plan.draft);
+    await onStage?.('writing_mappings');
     await writeMappings(scope, plan.draft);
     await writeHops(scope, plan.draft);
+    await onStage?.('committing');
     return { result: plan.report, audit: describeImport(request.source, plan) };
   });
 }

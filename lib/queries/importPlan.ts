@@ -4,6 +4,7 @@ import { readPortRecords } from '@/lib/import/importRequest';
 import type { PlanContext } from '@/lib/import/plan/PlanDraft';
 import { planImport, type ImportPlan } from '@/lib/import/plan/planImport';
 import { foldCase } from '@/lib/rules/text';
+import type { ImportStageListener } from '@/types/importStage';
 import type { ImportReport, ImportRequest, ImportSnapshot, PortRecord } from '@/types/portImport';
 
 import { listCableHops } from './cablePaths';
@@ -69,14 +70,13 @@ export async function getImportPlan(
   database: Database,
   request: ImportRequest,
   context: PlanContext,
+  onStage?: ImportStageListener,
 ): Promise<ImportPlan> {
+  await onStage?.('reading');
   const records = readPortRecords(request);
-  return planImport(
-    request,
-    records,
-    await loadSnapshot(database, context.projectId, records),
-    context,
-  );
+  await onStage?.('planning');
+  const snapshot = await loadSnapshot(database, context.projectId, records);
+  return planImport(request, records, snapshot, context);
 }
 
 /** Returns what `importPorts` would report. Its ids and time are never stored. */
@@ -84,8 +84,9 @@ export async function previewImport(
   database: Database,
   projectId: string,
   request: ImportRequest,
+  onStage?: ImportStageListener,
 ): Promise<ImportReport> {
   let idCount = 0;
   const context = { projectId, now: '', createId: () => String(++idCount) };
-  return (await getImportPlan(database, request, context)).report;
+  return (await getImportPlan(database, request, context, onStage)).report;
 }
