@@ -9,7 +9,7 @@ import { VirtualList } from '@/components/ui/VirtualList';
 import { applyOpacity, TINT_OPACITY, type Tone } from '@/constants/palette';
 import { describePlannedRow } from '@/lib/format/importText';
 import { formatRowNumber } from '@/lib/format/numbers';
-import { shortenText } from '@/lib/import/quoteValue';
+import { shortenText } from '@/lib/format/quoteValue';
 import { getRowWarning } from '@/lib/import/rowFilters';
 import type { PlannedRow, RowOutcome } from '@/types/portImport';
 import type { IconName } from '@/types/ui';

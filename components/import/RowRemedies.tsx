@@ -6,8 +6,8 @@ import { CheckRow } from '@/components/ui/forms/CheckRow';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatCount } from '@/lib/format/numbers';
+import { quoteValue } from '@/lib/format/quoteValue';
 import { vlanNumberSchema } from '@/lib/import/choiceErrors';
-import { quoteValue } from '@/lib/import/quoteValue';
 import { listUnnumberedVlans } from '@/lib/import/rowFilters';
 import type { ChoiceEditorProps, PlannedRow } from '@/types/portImport';
 

@@ -4,7 +4,8 @@ import { Keyboard } from 'react-native';
 import { useServices } from '@/hooks/useServices';
 import { delay } from '@/lib/delay';
 import { AppError, getUserMessage } from '@/lib/errors';
-import { readTextFile, requireImportSize } from '@/lib/import/readTextFile';
+import { requireImportSize } from '@/lib/import/importLimits';
+import { readTextFile } from '@/lib/import/readTextFile';
 import type { TextSource } from '@/types/textSource';
 
 type TextRequest = { origin: 'file' | 'clipboard' } | { origin: 'field'; text: string };

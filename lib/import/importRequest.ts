@@ -1,6 +1,5 @@
 /** From text to records: the part of an import that does not depend on the project. */
 
-import { MAX_IMPORT_ROW_COUNT } from '@/constants/limits';
 import { AppError } from '@/lib/errors';
 import { sanitizeText } from '@/lib/rules/text';
 import type {
@@ -14,11 +13,11 @@ import type { TextSource } from '@/types/textSource';
 
 import { hasPortColumn } from './csv/columnMapping';
 import { guessColumnMapping } from './csv/guessColumnMapping';
-import { createRowLimitError, parseCsvRows } from './csv/parseCsvRows';
+import { parseCsvRows } from './csv/parseCsvRows';
 import { readCsvRecords } from './csv/readCsvRecords';
 import { guessHeaderRowIndex, splitTable, type CsvTable } from './csv/tableLayout';
+import { requireImportRowCount, requireImportSize } from './importLimits';
 import { readBaselineRecords } from './readBaselineRecords';
-import { requireImportSize } from './readTextFile';
 import { parseSwitchOutput } from './switchOutput/parseSwitchOutput';
 
 const FORMAT_SAMPLE_LINE_COUNT = 20;
@@ -50,7 +49,7 @@ function parseSource({ name, text }: TextSource): ImportSource {
 }
 
 function requireDataRows({ headers, dataRows }: CsvTable): void {
-  if (dataRows.length > MAX_IMPORT_ROW_COUNT) throw createRowLimitError();
+  requireImportRowCount(dataRows.length);
   if (dataRows.length > 0) return;
   throw new AppError(
     'invalid_file',

@@ -1,9 +1,9 @@
+import { quoteValue } from '@/lib/format/quoteValue';
 import { groupBy } from '@/lib/rules/groupBy';
 import { normalizePortLabel } from '@/lib/rules/portLabels';
 import type { PortRecord } from '@/types/portImport';
 import type { MacEntry, SwitchOutput } from '@/types/switchOutput';
 
-import { quoteValue } from './quoteValue';
 import { createRowError, LOGICAL_INTERFACE_REJECTION } from './rowRejections';
 
 /** Sorts the addresses, so that the order of a MAC table is not a change. */

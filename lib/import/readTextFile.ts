@@ -1,18 +1,9 @@
-import { MAX_IMPORT_BYTE_COUNT } from '@/constants/limits';
 import { AppError } from '@/lib/errors';
 import type { PickedFile } from '@/lib/services/filePicker';
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
-const SIGNATURE_LENGTH = 8;
+import { requireImportSize } from './importLimits';
 
-/** Throws `limit_exceeded` when `byteCount` is over the limit of a CSV file or switch output. */
-export function requireImportSize(byteCount: number): void {
-  if (byteCount <= MAX_IMPORT_BYTE_COUNT) return;
-  throw new AppError(
-    'limit_exceeded',
-    `This is larger than the limit of ${MAX_IMPORT_BYTE_COUNT / BYTES_PER_MEGABYTE} MB. Split it into smaller files.`,
-  );
-}
+const SIGNATURE_LENGTH = 8;
 
 function createEncodingError(fileName: string, cause?: unknown): AppError {
   return new AppError(

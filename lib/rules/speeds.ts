@@ -5,14 +5,15 @@ import type { ValueComparison } from './valueComparison';
 
 const BITS_PER_UNIT: Record<SpeedUnit, number> = { gbps: 1e9, mbps: 1e6, kbps: 1e3, bps: 1 };
 const UNIT_BY_LETTER: Record<string, SpeedUnit> = { g: 'gbps', m: 'mbps', k: 'kbps', b: 'bps' };
-const AUTO_SPEED = /^auto(?:-?neg(?:otiat(?:e|ion))?|\/auto)?$/;
+/** `auto`, `auto-negotiate`, or with a duplex setting: `auto/full` */
+const AUTO_SPEED = /^auto(?:-?neg(?:otiat(?:e|ion))?|[-/,]?(?:auto|full|half))?$/;
 /** `1,000` or `2.500`, but not the decimals `1.544` and `2.500 Gbps` */
 const GROUPED_INTEGER = /^[1-9]\d{0,2}(?:[,.']\d00){1,4}(?![\deg])/;
 /** Spreadsheets write large numbers as `1E+09`. */
 const BARE_NUMBER = /^\d{1,15}(?:\.\d+)?(?:e\+?[01]?\d)?$/;
 /** `a-1000`, `1G`, `2.5 Gb/s`, `1000FDx`, `100-full`, `10gbase-x-sfpp` */
 const NUMBER_WITH_QUALIFIERS =
-  /^(?:(?:a|auto|full|half)[-/])?(\d{1,12}(?:\.\d+)?)(?:([kmg])(?:b(?:its?)?(?:ps|\/s|s|e)?|ig(?:e|abit)?|e)?|(b)(?:ps|it\/s))?(?:base.*|[-/,]?(?:a-)?(?:f(?:dx?|ull)?|h(?:dx?|alf)?)(?:-?duplex)?)?$/;
+  /^(?:a[-/]|(?:auto|full|half)[-/]?)?(\d{1,12}(?:\.\d+)?)(?:([kmg])(?:b(?:its?)?(?:ps|\/s|s|e)?|ig(?:e|abit)?|e)?|(b)(?:ps|it\/s))?(?:base.*|[-/,]?(?:a-)?(?:f(?:dx?|ull)?|h(?:dx?|alf)?)(?:-?duplex)?)?$/;
 /** UniFi's names of link speeds */
 const SPEED_BY_NAME = new Map([
   ['fe', '100'],
@@ -30,7 +31,7 @@ function convertToMbps(amount: string, unit: SpeedUnit): string | null {
 export function normalizeSpeed(cellText: string, bareUnit: SpeedUnit = 'mbps'): string | null {
   const text = cellText
     .toLowerCase()
-    .replace(/\s+|^speed[-_]/g, '')
+    .replace(/ \(auto\)|\s+|^speed[-_]/g, '')
     .replace(PARENTHESIZED_SPEED, '$1')
     .replace(GROUPED_INTEGER, (digits) => digits.replace(/\D/g, ''))
     .replace(/^(\d),(?=\d)/, '$1.');
@@ -47,6 +48,11 @@ export function normalizeSpeed(cellText: string, bareUnit: SpeedUnit = 'mbps'): 
 /** Returns the Mb/s of a normalized speed, or null for `auto`, text or no speed. */
 export function getSpeedMbps(speed: string | null): number | null {
   return speed !== null && /^\d+(?:\.\d+)?$/.test(speed) ? Number(speed) : null;
+}
+
+/** Returns false for a normalized speed that is blank or was kept as text. */
+export function isRecognizedSpeed(speed: string | null): boolean {
+  return speed === 'auto' || getSpeedMbps(speed) !== null;
 }
 
 /** Compares normalized speeds. `auto` matches any speed. */

@@ -1,5 +1,7 @@
 import { BLANK_MARKERS } from '@/constants/csvFields';
-import { MAX_VLAN_ID, MIN_VLAN_ID } from '@/constants/limits';
+import { MAX_VLAN_ID, MAX_VLAN_TEXT_LENGTH, MIN_VLAN_ID } from '@/constants/limits';
+import { formatNumber } from '@/lib/format/numbers';
+import { quoteValue } from '@/lib/format/quoteValue';
 
 import { isSpreadsheetDate } from './spreadsheetDates';
 import type { ValueComparison } from './valueComparison';
@@ -27,8 +29,8 @@ const ID_OR_RANGE = /^(\d+)(?:-(\d+)|\.00?)?$/;
 const NAMED_ID_PATTERNS = [
   // Data (10)
   /^(?!\d+ ?\()[^()]*\((\d+)\)$/,
-  // 111 (HMI2)
-  /^(\d+) ?\([^()\d][^()]*\)$/,
+  // 111 (HMI2), 20 (2nd floor)
+  /^(\d+) ?\((?:[^()\d]|\d+[a-z]{2})[^()]*\)$/,
   // 10 - Floor 2
   /^(\d+) ?[:_-] ?[^\d ()-][^()]*$/,
   // 10 Data
@@ -92,6 +94,10 @@ function findRangeError(ranges: readonly VlanRange[]): string | null {
 
 /** Normalizes a typed or imported VLAN: blank, a mode, a number with or without a name, or a list. */
 export function parseVlanCell(cellText: string): VlanParseResult {
+  if (cellText.length > MAX_VLAN_TEXT_LENGTH) {
+    const message = `The VLAN list is too long. Use at most ${formatNumber(MAX_VLAN_TEXT_LENGTH)} characters.`;
+    return { status: 'invalid', message };
+  }
   const trimmedText = cellText.trim();
   const text = trimmedText.toLowerCase().replace(/\s+/g, ' ');
   if (BLANK_MARKERS.has(text)) return { status: 'valid', vlan: null };
@@ -99,7 +105,7 @@ export function parseVlanCell(cellText: string): VlanParseResult {
   if (mode) return { status: 'valid', vlan: mode };
 
   if (isSpreadsheetDate(text)) {
-    const message = `VLAN “${trimmedText}” looks like a date. Format the column as Text and enter the VLANs again.`;
+    const message = `VLAN ${quoteValue(trimmedText)} looks like a date. Format the column as Text and enter the VLANs again.`;
     return { status: 'invalid', message };
   }
 
@@ -112,11 +118,11 @@ export function parseVlanCell(cellText: string): VlanParseResult {
   }
   const remedy = `Use a number from ${MIN_VLAN_ID} to ${MAX_VLAN_ID}.`;
   return /^[-+.]|^\d+\b|,/.test(text)
-    ? { status: 'invalid', message: `VLAN “${trimmedText}” is not valid. ${remedy}` }
+    ? { status: 'invalid', message: `VLAN ${quoteValue(trimmedText)} is not valid. ${remedy}` }
     : {
         status: 'name_only',
         name: trimmedText,
-        message: `VLAN “${trimmedText}” has no number. ${remedy}`,
+        message: `VLAN ${quoteValue(trimmedText)} has no number. ${remedy}`,
       };
 }
 

@@ -3,9 +3,10 @@
 import { BLANK_MARKERS } from '@/constants/csvFields';
 import { unescapeFormula } from '@/lib/rules/formulaEscape';
 import { memoize } from '@/lib/rules/memoize';
-import { CSV_FIELDS, type ColumnMapping, type CsvField } from '@/types/portImport';
+import type { ColumnMapping, CsvField } from '@/types/portImport';
 
 import { isPossiblePort } from './cellPatterns';
+import { listMappedColumns } from './columnMapping';
 
 /** A field that is blank or not mapped is undefined. */
 export type FieldTexts = Partial<Record<CsvField, string>>;
@@ -17,12 +18,13 @@ const PORT_AND_REMARK = /^(\S+)(?: - \S+)? · (.+)$|^(\S+) (?:- (.+)|\((.+)\))$/
 /** Meraki's `10, voice 20` */
 const VLAN_AND_VOICE = /^(\d+),? voice (\d+)$/i;
 
-function cleanCell(cell: string | undefined, field: CsvField): string | undefined {
-  if (!cell) return undefined;
-  // "TBD" is a meaningful description, but a dash is not.
-  const isBlank =
-    field === 'description' ? /^[-–—]+$/.test(cell) : BLANK_MARKERS.has(cell.toLowerCase());
-  return isBlank ? undefined : unescapeFormula(cell);
+function cleanValue(cell: string): string | undefined {
+  return BLANK_MARKERS.has(cell.toLowerCase()) ? undefined : unescapeFormula(cell);
+}
+
+/** "TBD" is a meaningful description, but a dash is not. */
+function cleanDescription(cell: string): string | undefined {
+  return /^[-–—]+$/.test(cell) ? undefined : unescapeFormula(cell);
 }
 
 /** Removes what tools add to a port: the text marker of `'1/1/5`, the decimals of `5.0`. */
@@ -52,15 +54,19 @@ function joinMemberAndPort(member: string | undefined, port: string): string {
 export function createCellReader(
   columnMapping: ColumnMapping,
 ): (cells: readonly string[]) => FieldTexts {
-  const mappedColumns = CSV_FIELDS.flatMap((field) => {
-    const index = columnMapping[field];
-    return index === undefined ? [] : [{ field, index }];
-  });
+  const mappedColumns = listMappedColumns(columnMapping).map(({ field, index }) => ({
+    field,
+    index,
+    cleanCell: field === 'description' ? cleanDescription : memoize(cleanValue),
+  }));
   const readPort = memoize(splitPortAndRemark);
 
   return (cells) => {
     const texts: FieldTexts = {};
-    for (const { field, index } of mappedColumns) texts[field] = cleanCell(cells[index], field);
+    for (const { field, index, cleanCell } of mappedColumns) {
+      const cell = cells[index];
+      if (cell) texts[field] = cleanCell(cell);
+    }
 
     if (texts.deviceAndPort) [texts.device, texts.port] = splitDeviceAndPort(texts.deviceAndPort);
     if (texts.destinationDeviceAndPort) {

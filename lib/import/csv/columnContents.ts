@@ -2,7 +2,7 @@
 
 import { BLANK_MARKERS, NOT_MOVING_MARKERS } from '@/constants/csvFields';
 import { isLogicalInterface } from '@/lib/rules/portLabels';
-import { getSpeedMbps, normalizeSpeed } from '@/lib/rules/speeds';
+import { isRecognizedSpeed, normalizeSpeed } from '@/lib/rules/speeds';
 import { parseVlanCell } from '@/lib/rules/vlans';
 
 import {
@@ -37,8 +37,7 @@ function createMajorityTest(matches: (value: string) => unknown): ColumnTest {
 }
 
 function isSpeed(value: string): boolean {
-  const speed = normalizeSpeed(value);
-  return speed === 'auto' || getSpeedMbps(speed) !== null;
+  return isRecognizedSpeed(normalizeSpeed(value));
 }
 
 const hasInterfaceNames = createMajorityTest((value) =>

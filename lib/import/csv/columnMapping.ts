@@ -12,6 +12,13 @@ export function lacksDestinationDeviceColumn(mapping: ColumnMapping): boolean {
   return mapping.destinationPort !== undefined && mapping.destinationDevice === undefined;
 }
 
+export function listMappedColumns(mapping: ColumnMapping): { field: CsvField; index: number }[] {
+  return CSV_FIELDS.flatMap((field) => {
+    const index = mapping[field];
+    return index === undefined ? [] : [{ field, index }];
+  });
+}
+
 export function findMappedField(mapping: ColumnMapping, columnIndex: number): CsvField | undefined {
   return CSV_FIELDS.find((field) => mapping[field] === columnIndex);
 }

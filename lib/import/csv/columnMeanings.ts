@@ -1,10 +1,12 @@
 /** The meaning of columns that can be read in more than one way: the user's choice, else a guess. */
 
+import { isLogicalInterface } from '@/lib/rules/portLabels';
 import { getSpeedMbps, normalizeSpeed } from '@/lib/rules/speeds';
 import { foldCase } from '@/lib/rules/text';
 import type { ImportChoices, SpeedField, SpeedUnit, TagMeaning } from '@/types/portImport';
 
 import { countMatches } from './cellPatterns';
+import { createCellReader } from './cellReader';
 import type { CsvTable } from './tableLayout';
 
 const ETHERNET_SPEEDS_MBPS: ReadonlySet<number | null> = new Set([
@@ -49,18 +51,21 @@ export function getTagMeaning(
   table: CsvTable,
   choices: Pick<ImportChoices, 'columnMapping' | 'tagMeaning'>,
 ): TagMeaning {
-  const { tag: tagIndex = -1, device: deviceIndex = -1 } = choices.columnMapping;
+  const { tag: tagIndex } = choices.columnMapping;
   if (choices.tagMeaning) return choices.tagMeaning;
-  if (tagIndex < 0 || /cable|drop|jack|outlet/i.test(table.headers[tagIndex] ?? '')) {
+  if (tagIndex === undefined || /cable|drop|jack|outlet/i.test(table.headers[tagIndex] ?? '')) {
     return 'cableLabel';
   }
 
-  const tagByDevice = new Map<string, string>();
+  const readCells = createCellReader(choices.columnMapping);
+  const tagKeyByDeviceKey = new Map<string, string>();
   for (const { cells } of table.dataRows) {
-    const device = foldCase(cells[deviceIndex] ?? '');
-    const tag = foldCase(cells[tagIndex] ?? '');
-    if ((tagByDevice.get(device) ?? tag) !== tag) return 'cableLabel';
-    tagByDevice.set(device, tag);
+    const { device = '', port = '', tag = '' } = readCells(cells);
+    // A row that is not imported often has no tag.
+    if (tag === '' && (port === '' || isLogicalInterface(port))) continue;
+    const [deviceKey, tagKey] = [foldCase(device), foldCase(tag)];
+    if ((tagKeyByDeviceKey.get(deviceKey) ?? tagKey) !== tagKey) return 'cableLabel';
+    tagKeyByDeviceKey.set(deviceKey, tagKey);
   }
   return 'assetTag';
 }

@@ -1,12 +1,11 @@
 import Papa from 'papaparse';
 
-import { MAX_IMPORT_ROW_COUNT } from '@/constants/limits';
 import { AppError } from '@/lib/errors';
-import { formatNumber } from '@/lib/format/numbers';
 import { sanitizeText } from '@/lib/rules/text';
 import type { CsvRow } from '@/types/portImport';
 
 import { countMatches, isKnownHeader, isNamedPort } from './cellPatterns';
+import { requireImportRowCount } from '../importLimits';
 
 /** The header is one of this many rows at the top of a file. */
 export const HEADER_SEARCH_ROW_COUNT = 30;
@@ -20,13 +19,6 @@ const INVISIBLE_CHARACTER = /[\uFEFF\u200B\u2060]/g;
 const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t ]*(?=\n|$)/i;
 /** The wrapper with which exporters stop Excel from converting a value: `="1/1/5"`. */
 const TEXT_FORMULA = /^="([^"]*)"$/;
-
-export function createRowLimitError(): AppError {
-  return new AppError(
-    'limit_exceeded',
-    `This has more than the limit of ${formatNumber(MAX_IMPORT_ROW_COUNT)} rows. Split it into smaller files.`,
-  );
-}
 
 /** Papaparse's own guess compares row lengths, which title rows and VLAN lists distort. */
 function guessDelimiter(text: string): string {
@@ -78,7 +70,8 @@ function splitRows(text: string, delimiter: string): { rows: CsvRow[]; hasPadded
       }
       const row = createRow(rawCells, lineNumber);
       if (row.cells.some(Boolean)) rows.push(row);
-      if (rows.length > MAX_IMPORT_ROW_COUNT + HEADER_SEARCH_ROW_COUNT) throw createRowLimitError();
+      // The header is not known yet, so only the rows that must be data are counted.
+      requireImportRowCount(rows.length - HEADER_SEARCH_ROW_COUNT);
       const hasQuotes = text.slice(rowOffset, meta.cursor).includes('"');
       rowOffset = meta.cursor;
       lineNumber += hasQuotes ? rawCells.join('').split('\n').length : 1;

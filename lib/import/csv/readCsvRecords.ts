@@ -2,6 +2,7 @@
 
 import { FIELD_LABELS, NOT_MOVING, NOT_MOVING_MARKERS } from '@/constants/csvFields';
 import { MAX_VLAN_ID, MIN_VLAN_ID } from '@/constants/limits';
+import { quoteValue } from '@/lib/format/quoteValue';
 import { memoize } from '@/lib/rules/memoize';
 import { normalizeSpeed } from '@/lib/rules/speeds';
 import { foldCase } from '@/lib/rules/text';
@@ -14,7 +15,6 @@ import { hasDeviceColumn, lacksDestinationDeviceColumn } from './columnMapping';
 import { getSpeedUnit, getTagMeaning } from './columnMeanings';
 import { createRowChecker, createSecondListCheck } from './rowChecks';
 import type { CsvTable } from './tableLayout';
-import { quoteValue } from '../quoteValue';
 
 const VLAN_FIELDS = ['vlan', 'voiceVlan', 'allowedVlans', 'destinationVlan'] as const;
 const PANEL_TYPE = /front ?port|rear ?port|panel/i;

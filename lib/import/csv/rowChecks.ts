@@ -1,22 +1,16 @@
 /** The faults that a spreadsheet row shows by itself. */
 
 import { FIELD_LABELS } from '@/constants/csvFields';
+import { quoteValue } from '@/lib/format/quoteValue';
 import { memoize } from '@/lib/rules/memoize';
 import { isLogicalInterface } from '@/lib/rules/portLabels';
 import { isSpreadsheetDate } from '@/lib/rules/spreadsheetDates';
 import { foldCase } from '@/lib/rules/text';
-import {
-  CSV_FIELDS,
-  type ColumnMapping,
-  type CsvField,
-  type PortRecord,
-  type RowRejection,
-} from '@/types/portImport';
+import type { ColumnMapping, CsvField, PortRecord, RowRejection } from '@/types/portImport';
 
 import { countMatches, isNamedPort, isPossiblePort } from './cellPatterns';
-import { findMappedField } from './columnMapping';
+import { findMappedField, listMappedColumns } from './columnMapping';
 import type { CsvTable } from './tableLayout';
-import { quoteValue } from '../quoteValue';
 import { createRowError, LOGICAL_INTERFACE_REJECTION } from '../rowRejections';
 
 const FORMULA_ERROR = /^#(?:N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!)$/;
@@ -34,9 +28,18 @@ function isSeveralPorts(port: string): boolean {
   return PORT_LIST.test(port) || (range !== null && Number(range[2]) > Number(range[1]));
 }
 
+function formatDateError(portName: string, port: string): string {
+  return `${portName} ${quoteValue(port)} was turned into a date by a spreadsheet. Format the column as Text and enter the port again.`;
+}
+
+/** A panel's ports are named freely, so `1-12` is no range and `30101` no date. */
+function findPanelPortError(panelPort: string): string | null {
+  return isSpreadsheetDate(panelPort) ? formatDateError(FIELD_LABELS.panelPort, panelPort) : null;
+}
+
 function findPortError(port: string): string | null {
   if (isSpreadsheetDate(port) || DATE_SERIAL.test(port)) {
-    return `Port ${quoteValue(port)} was turned into a date by a spreadsheet. Format the column as Text and enter the port again.`;
+    return formatDateError(FIELD_LABELS.port, port);
   }
   if (isSeveralPorts(port)) {
     return `${quoteValue(port)} is more than one port. Give each port its own row.`;
@@ -49,7 +52,7 @@ function findPortError(port: string): string | null {
 
 function isLoneText(cells: readonly string[], port: string): boolean {
   return (
-    countMatches(cells, Boolean) === 1 && port === cells.find(Boolean) && !isPossiblePort(port)
+    port === cells.find(Boolean) && countMatches(cells, Boolean) === 1 && !isPossiblePort(port)
   );
 }
 
@@ -76,6 +79,21 @@ function findSwitchHeadingError(cells: readonly string[], port: string): string 
     : null;
 }
 
+function findDestinationError(port: string): string | null {
+  return isLogicalInterface(port)
+    ? `Destination ${quoteValue(port)} is a logical interface. Use a physical port.`
+    : findPortError(port);
+}
+
+function findCellError(cell: string, field: CsvField): string | null {
+  if (cell.startsWith('#') && FORMULA_ERROR.test(cell)) {
+    return `${FIELD_LABELS[field]} is the formula error ${cell}. Correct or clear the cell.`;
+  }
+  return DEVICE_FIELDS.has(field) && DITTO_MARK.test(cell)
+    ? `${FIELD_LABELS[field]} is the ditto mark ${quoteValue(cell)}. Enter the name on each row.`
+    : null;
+}
+
 /** Returns a function that gives the first fault of a row, or null. */
 export function createRowChecker(
   { headers }: CsvTable,
@@ -83,11 +101,13 @@ export function createRowChecker(
 ): (cells: readonly string[], record: PortRecord) => RowRejection | null {
   const portHeader = foldCase(headers[columnMapping.port ?? -1] ?? '');
   const namedColumnCount = headers.findLastIndex(Boolean) + 1;
-  const mappedFields = CSV_FIELDS.filter((field) => columnMapping[field] !== undefined);
+  const mappedColumns = listMappedColumns(columnMapping);
   const isLogical = memoize(isLogicalInterface);
   const getPortError = memoize(findPortError);
+  const getDestinationError = memoize(findDestinationError);
+  const getPanelPortError = memoize(findPanelPortError);
 
-  function findCellError(cells: readonly string[]): string | null {
+  function findCellsError(cells: readonly string[]): string | null {
     if (
       headers.length > 0 &&
       cells.length > headers.length &&
@@ -95,23 +115,11 @@ export function createRowChecker(
     ) {
       return 'This row has more cells than the header. Put quotes around a cell that contains the separator.';
     }
-    for (const field of mappedFields) {
-      const cell = cells[columnMapping[field] ?? -1];
-      if (cell?.startsWith('#') && FORMULA_ERROR.test(cell)) {
-        return `${FIELD_LABELS[field]} is the formula error ${cell}. Correct or clear the cell.`;
-      }
-      if (cell && DEVICE_FIELDS.has(field) && DITTO_MARK.test(cell)) {
-        return `${FIELD_LABELS[field]} is the ditto mark ${quoteValue(cell)}. Enter the name on each row.`;
-      }
+    for (const { field, index } of mappedColumns) {
+      const message = findCellError(cells[index] ?? '', field);
+      if (message) return message;
     }
     return null;
-  }
-
-  function findDestinationError(port: string | undefined): string | null {
-    if (port === undefined) return null;
-    return isLogical(port)
-      ? `Destination ${quoteValue(port)} is a logical interface. Use a physical port.`
-      : getPortError(port);
   }
 
   return (cells, record) => {
@@ -120,10 +128,11 @@ export function createRowChecker(
     if (skipReason) return { outcome: 'skipped', message: skipReason };
     if (isLogical(port)) return LOGICAL_INTERFACE_REJECTION;
     const message =
-      findCellError(cells) ??
+      findCellsError(cells) ??
       getPortError(port) ??
       findSwitchHeadingError(cells, port) ??
-      findDestinationError(values.destinationPort);
+      getDestinationError(values.destinationPort ?? '') ??
+      getPanelPortError(values.panelPort ?? '');
     return message === null ? null : createRowError(message);
   };
 }

@@ -7,7 +7,7 @@ import { foldCase } from '@/lib/rules/text';
 import type { CableHopRow } from '@/types/cablePath';
 import type { CableHop, Device, IsoDateTime, Mapping, Port } from '@/types/entities';
 import type { MappingEnds } from '@/types/mappingRow';
-import type { ImportSnapshot } from '@/types/portImport';
+import type { ImportSnapshot, PortRecord } from '@/types/portImport';
 
 import { RowWrites } from './RowWrites';
 
@@ -37,6 +37,14 @@ export interface DraftLink {
   ends: MappingEnds;
   /** The stored hops; an import changes each path at most once. */
   hops: readonly CableHopRow[];
+}
+
+/** What the draft holds, before a record is applied, of the two ends that the record names. */
+export interface RecordMatch {
+  sourceDevice: DraftDevice | undefined;
+  sourcePort: DraftPort | undefined;
+  destinationDevice: DraftDevice | undefined;
+  destinationPort: DraftPort | undefined;
 }
 
 function isUnusedPlaceholder({ port, link, isCabled }: DraftPort): boolean {
@@ -85,10 +93,19 @@ export class PlanDraft {
     return name === undefined ? undefined : this.devicesByKey.get(foldCase(name));
   }
 
-  findPort(deviceName: string | undefined, label: string | undefined): DraftPort | undefined {
-    return label === undefined
-      ? undefined
-      : this.findDevice(deviceName)?.portsByKey.get(this.getLabelKey(label));
+  findPort(owner: DraftDevice | undefined, label: string | undefined): DraftPort | undefined {
+    return label === undefined ? undefined : owner?.portsByKey.get(this.getLabelKey(label));
+  }
+
+  matchRecord({ device, port, values }: PortRecord): RecordMatch {
+    const sourceDevice = this.findDevice(device);
+    const destinationDevice = this.findDevice(values.destinationDevice);
+    return {
+      sourceDevice,
+      sourcePort: this.findPort(sourceDevice, port),
+      destinationDevice,
+      destinationPort: this.findPort(destinationDevice, values.destinationPort),
+    };
   }
 
   ensureDevice(name: string, { type, role }: DeviceKind): DraftDevice {
@@ -103,16 +120,17 @@ export class PlanDraft {
 
   /** Returns the port with this label: an existing one, a renamed placeholder, or a new one. */
   ensurePort(owner: DraftDevice, label: string): DraftPort {
-    const existing = owner.portsByKey.get(this.getLabelKey(label));
+    const template = this.getPortTemplate(label);
+    const existing = owner.portsByKey.get(template.labelKey);
     if (existing && !owner.placeholders.has(existing)) return existing;
 
     const placeholder = existing ?? findPlaceholder(owner, label);
     const draftPort = placeholder
-      ? this.renamePlaceholder(owner, placeholder, label)
-      : this.createPort(owner, label);
-    owner.portsByKey.set(draftPort.port.labelKey, draftPort);
+      ? this.renamePlaceholder(owner, placeholder, template)
+      : this.createPort(owner, template);
+    owner.portsByKey.set(template.labelKey, draftPort);
     if (owner.portsByKey.size > owner.device.portCount) {
-      this.devices.update(owner.device, { portCount: owner.portsByKey.size });
+      this.devices.setField(owner.device, 'portCount', owner.portsByKey.size);
     }
     if (owner.device.type === 'switch') this.createdSwitchPortCount += 1;
     return draftPort;
@@ -129,8 +147,8 @@ export class PlanDraft {
     return draftDevice;
   }
 
-  private renamePlaceholder(owner: DraftDevice, placeholder: DraftPort, label: string): DraftPort {
-    const { labelKey, sortKey } = this.getPortTemplate(label);
+  private renamePlaceholder(owner: DraftDevice, placeholder: DraftPort, template: Port): DraftPort {
+    const { label, labelKey, sortKey } = template;
     owner.placeholders.delete(placeholder);
     owner.portsByKey.delete(placeholder.port.labelKey);
     this.ports.update(placeholder.port, { label, labelKey, sortKey, isPlaceholder: false });
@@ -138,11 +156,11 @@ export class PlanDraft {
     return placeholder;
   }
 
-  private createPort(owner: DraftDevice, label: string): DraftPort {
+  private createPort(owner: DraftDevice, template: Port): DraftPort {
     const { createId, projectId } = this.context;
     owner.lastPortIndex += 1;
     const port = this.ports.insert({
-      ...this.getPortTemplate(label),
+      ...template,
       id: createId(),
       deviceId: owner.device.id,
       index: owner.lastPortIndex,
@@ -154,7 +172,7 @@ export class PlanDraft {
     );
     const ends = {
       sourceDeviceName: owner.device.name,
-      sourcePortLabel: label,
+      sourcePortLabel: port.label,
       destDeviceName: null,
       destPortLabel: null,
     };

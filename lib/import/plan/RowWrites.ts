@@ -8,9 +8,19 @@ export class RowWrites<Row extends object> {
     return row;
   }
 
-  /** Changes `row` in place. A row that is still to be inserted needs no update. */
+  /** Changes `row` in place. */
   update(row: Row, fields: Partial<Row>): void {
     Object.assign(row, fields);
+    this.markUpdated(row);
+  }
+
+  setField<Field extends keyof Row>(row: Row, field: Field, value: Row[Field]): void {
+    row[field] = value;
+    this.markUpdated(row);
+  }
+
+  /** A row that is still to be inserted needs no update. */
+  private markUpdated(row: Row): void {
     if (!this.insertedRows.has(row)) this.updatedRows.add(row);
   }
 }

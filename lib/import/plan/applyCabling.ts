@@ -3,7 +3,7 @@
 import { DEVICE_KINDS } from '@/constants/deviceKinds';
 import { reverseCablePath } from '@/lib/rules/cablePathEdits';
 import type { PathHop } from '@/types/cablePath';
-import type { PortValues } from '@/types/portImport';
+import type { PortValues, ValueChange } from '@/types/portImport';
 
 import type { DraftDevice, DraftLink, DraftPort, PlanDraft } from './PlanDraft';
 
@@ -40,21 +40,25 @@ function setHop(
   draftPort.isCabled = true;
 }
 
-/** `isChanged` tells which of `values` differ from the stored path, which must not be broken. */
+/** `changes` are the `values` that differ from the stored path, which must not be broken. */
 export function applyCabling(
   draft: PlanDraft,
   link: DraftLink,
   values: PortValues,
-  isChanged: (field: keyof PortValues) => boolean,
+  changes: readonly ValueChange[],
 ): void {
+  const changedFields = changes.map((change) => change.field);
   const hops = listHopsFromSource(link);
-  if (hops[0] && values.cableLabel && isChanged('cableLabel'))
+  if (hops[0] && values.cableLabel && changedFields.includes('cableLabel')) {
     hops[0].cableLabel = values.cableLabel;
+  }
   if (values.patchPanel && values.panelPort) {
     const panel = draft.ensureDevice(values.patchPanel, DEVICE_KINDS.patchPanel);
     setHop(hops, 1, 'patch_panel', draft.ensurePort(panel, values.panelPort));
   }
-  if (values.endpoint && (isChanged('endpoint') || isChanged('endpointPort'))) {
+  const isEndpointChanged =
+    changedFields.includes('endpoint') || changedFields.includes('endpointPort');
+  if (values.endpoint && isEndpointChanged) {
     const endpoint = draft.ensureDevice(values.endpoint, DEVICE_KINDS.endpoint);
     const port = draft.ensurePort(endpoint, values.endpointPort ?? findFreePortLabel(endpoint));
     const hasEndpoint = hops.at(-1)?.deviceType === 'endpoint';

@@ -1,43 +1,49 @@
-import { NOT_MOVING } from '@/constants/csvFields';
 import { DEVICE_KINDS } from '@/constants/deviceKinds';
-import type { Port } from '@/types/entities';
+import { getStateAfterEdit } from '@/lib/rules/mappingEdits';
 import type { PortRecord, PortValues, ValueChange } from '@/types/portImport';
 
 import { applyCabling } from './applyCabling';
-import type { DraftLink, DraftPort, PlanDraft } from './PlanDraft';
-import { CABLING_FIELDS, PORT_FIELDS } from './valueChanges';
+import type { DraftDevice, DraftLink, DraftPort, PlanDraft, RecordMatch } from './PlanDraft';
+import { isCablingChange, isDestinationChange, isPortField } from './valueChanges';
 
-function applyDestination(draft: PlanDraft, link: DraftLink, values: PortValues): void {
+interface Destination {
+  owner: DraftDevice;
+  draftPort: DraftPort;
+}
+
+/** Returns undefined for a record without a destination, or one that is Not moving. */
+function ensureDestination(
+  draft: PlanDraft,
+  match: RecordMatch,
+  { destinationDevice, destinationPort }: PortValues,
+): Destination | undefined {
+  if (destinationDevice === undefined || destinationPort === undefined) return undefined;
+  const owner =
+    match.destinationDevice ?? draft.ensureDevice(destinationDevice, DEVICE_KINDS.targetSwitch);
+  return { owner, draftPort: draft.ensurePort(owner, destinationPort) };
+}
+
+/** Without a `destination`, marks the mapping Not moving. */
+function setDestination(
+  draft: PlanDraft,
+  link: DraftLink,
+  destination: Destination | undefined,
+): void {
   const { mapping, ends } = link;
-  const previousPort = draft.findPort(
-    ends.destDeviceName ?? undefined,
-    ends.destPortLabel ?? undefined,
-  );
-  if (previousPort) previousPort.link = undefined;
-
-  const { destinationDevice, destinationPort = NOT_MOVING } = values;
-  const target =
-    destinationDevice === undefined
-      ? null
-      : draft.ensureDevice(destinationDevice, DEVICE_KINDS.targetSwitch);
-  const destination = target && draft.ensurePort(target, destinationPort);
-  ends.destDeviceName = target?.device.name ?? null;
-  ends.destPortLabel = destination?.port.label ?? null;
-  if (!destination) {
-    draft.mappings.update(mapping, {
-      destPortId: null,
-      state: 'unmapped',
-      isExcluded: true,
-      excludedAt: draft.context.now,
-    });
-    return;
+  if (ends.destDeviceName !== null && ends.destPortLabel !== null) {
+    const previousPort = draft.findPort(draft.findDevice(ends.destDeviceName), ends.destPortLabel);
+    if (previousPort) previousPort.link = undefined;
   }
-  destination.link = link;
+  if (destination) destination.draftPort.link = link;
+  ends.destDeviceName = destination?.owner.device.name ?? null;
+  ends.destPortLabel = destination?.draftPort.port.label ?? null;
+
+  const destPortId = destination?.draftPort.port.id ?? null;
   draft.mappings.update(mapping, {
-    destPortId: destination.port.id,
-    state: mapping.state === 'unmapped' ? 'mapped' : mapping.state,
-    isExcluded: false,
-    excludedAt: null,
+    destPortId,
+    state: getStateAfterEdit(mapping.state, destPortId),
+    isExcluded: !destination,
+    excludedAt: destination ? null : draft.context.now,
   });
 }
 
@@ -50,31 +56,31 @@ function isFirstBaselineValue({ field, before }: ValueChange): boolean {
 export function applyRecord(
   draft: PlanDraft,
   record: PortRecord,
+  match: RecordMatch,
   changes: readonly ValueChange[],
 ): DraftPort {
-  const { values } = record;
-  const changedFields = changes.map((change) => change.field);
-  const isChanged = (field: keyof PortValues): boolean => changedFields.includes(field);
-  const owner = draft.ensureDevice(record.device, DEVICE_KINDS.currentSwitch);
+  const owner = match.sourceDevice ?? draft.ensureDevice(record.device, DEVICE_KINDS.currentSwitch);
   const source = draft.ensurePort(owner, record.port);
   const { port, link } = source;
+  const destination = ensureDestination(draft, match, record.values);
+  const destinationPort = destination?.draftPort.port;
 
-  // Only the first baseline marks uplinks, so that a later one keeps the user's correction.
-  if (record.isUplink && changes.some(isFirstBaselineValue))
-    draft.ports.update(port, { isUplink: true });
-  for (const field of PORT_FIELDS.filter(isChanged)) {
-    const fields: Partial<Port> = { [field]: values[field] };
-    draft.ports.update(port, fields);
+  for (const { field, after } of changes) {
+    if (isPortField(field)) {
+      draft.ports.setField(port, field, after);
+    } else if (field === 'assetTag') {
+      draft.devices.setField(owner.device, field, after);
+    } else if (destinationPort && field === 'destinationVlan') {
+      draft.ports.setField(destinationPort, 'vlan', after);
+    } else if (destinationPort && field === 'destinationSpeed') {
+      draft.ports.setField(destinationPort, 'speed', after);
+    }
   }
-  if (isChanged('assetTag')) draft.devices.update(owner.device, { assetTag: values.assetTag });
-  if (link && (isChanged('destinationDevice') || isChanged('destinationPort')))
-    applyDestination(draft, link, values);
-  if (link && CABLING_FIELDS.some(isChanged)) applyCabling(draft, link, values, isChanged);
-
-  const destination = draft.findPort(values.destinationDevice, values.destinationPort)?.port;
-  if (destination && isChanged('destinationVlan'))
-    draft.ports.update(destination, { vlan: values.destinationVlan });
-  if (destination && isChanged('destinationSpeed'))
-    draft.ports.update(destination, { speed: values.destinationSpeed });
+  // Only the first baseline marks uplinks, so that a later one keeps the user's correction.
+  if (record.isUplink && changes.some(isFirstBaselineValue)) {
+    draft.ports.setField(port, 'isUplink', true);
+  }
+  if (link && changes.some(isDestinationChange)) setDestination(draft, link, destination);
+  if (link && changes.some(isCablingChange)) applyCabling(draft, link, record.values, changes);
   return source;
 }

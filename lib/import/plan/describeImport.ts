@@ -5,17 +5,13 @@ import { sanitizeText } from '@/lib/rules/text';
 import type { AuditChange, AuditRecord } from '@/types/audit';
 import type { ImportSource, PlannedRow } from '@/types/portImport';
 
-import type { PlanDraft } from './PlanDraft';
+import type { DraftPort } from './PlanDraft';
 import type { ImportPlan } from './planImport';
 
 function createRowRecord(
-  draft: PlanDraft,
+  { port, link }: DraftPort,
   { record, outcome, changes }: PlannedRow,
-): AuditRecord[] {
-  const isImported = outcome === 'created' || outcome === 'updated';
-  const source = isImported && draft.findPort(record.device, record.port);
-  if (!source) return [];
-  const { port, link } = source;
+): AuditRecord {
   const auditRecord: AuditRecord =
     link?.mapping.sourcePortId === port.id
       ? { entity: 'mapping', id: link.mapping.id, label: formatMappingEnds(link.ends) }
@@ -26,21 +22,24 @@ function createRowRecord(
     );
     auditRecord.after = Object.fromEntries(changes.map(({ field, after }) => [field, after]));
   }
-  return [auditRecord];
+  return auditRecord;
 }
 
 /** Returns the audit change of a plan, or null when it writes nothing. */
 export function describeImport(
   source: ImportSource,
-  { report, draft }: ImportPlan,
+  { report, draft, acceptedRowByPort }: ImportPlan,
 ): AuditChange | null {
-  const { rowCounts, rows } = report;
+  const { rowCounts } = report;
   const importedCount = countImportedRows(report);
   if (importedCount === 0) return null;
 
-  const deviceRecords = [...draft.devices.insertedRows, ...draft.devices.updatedRows].map(
+  const records = [...draft.devices.insertedRows, ...draft.devices.updatedRows].map(
     ({ id, name }): AuditRecord => ({ entity: 'device', id, label: name }),
   );
+  acceptedRowByPort.forEach((row, draftPort) => {
+    if (row.outcome !== 'unchanged') records.push(createRowRecord(draftPort, row));
+  });
   const subject =
     source.kind === 'csv'
       ? formatCount(importedCount, 'row')
@@ -50,7 +49,7 @@ export function describeImport(
     entityId: draft.context.projectId,
     action: 'import',
     summary: `Imported ${subject} from ${sanitizeText(source.name)}`,
-    records: [...deviceRecords, ...rows.flatMap((row) => createRowRecord(draft, row))],
+    records,
     after: {
       newRows: rowCounts.created,
       updatedRows: rowCounts.updated,

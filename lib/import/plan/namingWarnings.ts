@@ -1,11 +1,14 @@
 /** Finds ports that a row adds to a switch only because it names them differently: `5` for `Gi1/0/5`. */
 
+import { quoteValue } from '@/lib/format/quoteValue';
 import { groupBy } from '@/lib/rules/groupBy';
 import { parsePortAddress } from '@/lib/rules/portLabels';
 import type { ImportSnapshot, PortRecord } from '@/types/portImport';
 
-import type { DraftDevice, PlanDraft } from './PlanDraft';
-import { quoteValue } from '../quoteValue';
+import type { DraftDevice, PlanDraft, RecordMatch } from './PlanDraft';
+
+/** Returns the warning for a record that is not yet applied, or null. */
+export type NamingCheck = (record: PortRecord, match: RecordMatch) => string | null;
 
 /** `gi#/#/#` for `gi1/0/5` */
 function getNamingStyle(labelKey: string): string {
@@ -20,11 +23,7 @@ function findUsedPlaceholderWarning(owner: DraftDevice, label: string): string |
   return `${quoteValue(label)} is added to ${owner.device.name} beside port ${number}, which is in use. If they are one port, rename port ${number} first.`;
 }
 
-/** Returns a function that gives the warning for a record that is not yet applied, or null. */
-export function createNamingCheck(
-  snapshot: ImportSnapshot,
-  draft: PlanDraft,
-): (record: PortRecord) => string | null {
+export function createNamingCheck(snapshot: ImportSnapshot, draft: PlanDraft): NamingCheck {
   const namedPorts = snapshot.ports.filter((port) => !port.isPlaceholder);
   const placeholderOwnerIds = new Set(
     snapshot.ports.filter((port) => port.isPlaceholder).map((port) => port.deviceId),
@@ -42,18 +41,17 @@ export function createNamingCheck(
     ),
   );
 
-  function findWarning(deviceName: string | undefined, label: string | undefined): string | null {
-    const owner = draft.findDevice(deviceName);
+  function findWarning(owner: DraftDevice | undefined, label: string | undefined): string | null {
     if (!owner || !label) return null;
     const naming = namingByDeviceId.get(owner.device.id);
     if (naming && !naming.styles.has(getNamingStyle(draft.getLabelKey(label)))) {
-      return `${quoteValue(label)} is added as a new port of ${deviceName}, whose ports are named like ${naming.example}.`;
+      return `${quoteValue(label)} is added as a new port of ${owner.device.name}, whose ports are named like ${naming.example}.`;
     }
     const mayRepeatPlaceholder =
-      placeholderOwnerIds.has(owner.device.id) && !draft.findPort(deviceName, label);
+      placeholderOwnerIds.has(owner.device.id) && !draft.findPort(owner, label);
     return mayRepeatPlaceholder ? findUsedPlaceholderWarning(owner, label) : null;
   }
 
-  return ({ device, port, values }) =>
-    findWarning(device, port) ?? findWarning(values.destinationDevice, values.destinationPort);
+  return ({ port, values }, { sourceDevice, destinationDevice }) =>
+    findWarning(sourceDevice, port) ?? findWarning(destinationDevice, values.destinationPort);
 }

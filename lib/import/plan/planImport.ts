@@ -3,6 +3,7 @@
 import { FIELD_LABELS, NOT_MOVING } from '@/constants/csvFields';
 import { AppError } from '@/lib/errors';
 import { formatAuditValue } from '@/lib/format/auditText';
+import { quoteValue } from '@/lib/format/quoteValue';
 import { traceCablePath } from '@/lib/rules/cableTrace';
 import { STATES_AT_DESTINATION } from '@/lib/rules/mappingTransitions';
 import { foldCase } from '@/lib/rules/text';
@@ -12,23 +13,31 @@ import type {
   ImportSnapshot,
   PlannedRow,
   PortRecord,
+  RowOutcome,
   RowRejection,
   ValueChange,
 } from '@/types/portImport';
 
 import { applyRecord } from './applyRecord';
 import { describeKind } from './deviceKinds';
-import { createNamingCheck } from './namingWarnings';
-import { PlanDraft, type DraftLink, type DraftPort, type PlanContext } from './PlanDraft';
+import { createNamingCheck, type NamingCheck } from './namingWarnings';
+import {
+  PlanDraft,
+  type DraftLink,
+  type DraftPort,
+  type PlanContext,
+  type RecordMatch,
+} from './PlanDraft';
 import { findRecordError } from './recordErrors';
 import { addWarning, resolveRecord } from './resolveRecord';
-import { CABLING_FIELDS, listValueChanges } from './valueChanges';
-import { quoteValue } from '../quoteValue';
+import { isCablingChange, isDestinationChange, listValueChanges } from './valueChanges';
 import { createRowError } from '../rowRejections';
 
 export interface ImportPlan {
   report: ImportReport;
   draft: PlanDraft;
+  /** The rows without a rejection, in order. */
+  acceptedRowByPort: ReadonlyMap<DraftPort, PlannedRow>;
 }
 
 interface PlanState {
@@ -36,8 +45,8 @@ interface PlanState {
   isBaseline: boolean;
   overwritesValues: boolean;
   switchKeys: ReadonlySet<string>;
-  acceptedRecordByPort: Map<DraftPort, PortRecord>;
-  findNamingWarning: (record: PortRecord) => string | null;
+  acceptedRowByPort: Map<DraftPort, PlannedRow>;
+  findNamingWarning: NamingCheck;
 }
 
 function describeConflict({ field, before = '', after }: ValueChange): string {
@@ -49,7 +58,7 @@ function describeConflict({ field, before = '', after }: ValueChange): string {
 
 function changesBrokenPath(link: DraftLink, changes: readonly ValueChange[]): boolean {
   return (
-    CABLING_FIELDS.some((field) => changes.some((change) => change.field === field)) &&
+    changes.some(isCablingChange) &&
     traceCablePath(link.hops, link.mapping.sourcePortId).status === 'broken'
   );
 }
@@ -84,43 +93,42 @@ function rejectRecord(record: PortRecord, rejection: RowRejection): PlannedRow {
   return { record, outcome: rejection.outcome, changes: [], rejection };
 }
 
+function getAcceptedOutcome(
+  { sourceDevice, sourcePort }: RecordMatch,
+  changes: readonly ValueChange[],
+): RowOutcome {
+  if (!sourcePort || sourceDevice?.placeholders.has(sourcePort)) return 'created';
+  return changes.length > 0 ? 'updated' : 'unchanged';
+}
+
 function planRow(state: PlanState, sourceRecord: PortRecord): PlannedRow {
   if (sourceRecord.rejection) return rejectRecord(sourceRecord, sourceRecord.rejection);
-  const { draft, acceptedRecordByPort } = state;
+  const { draft, acceptedRowByPort } = state;
+  const match = draft.matchRecord(sourceRecord);
   const record = addWarning(
-    resolveRecord(draft, sourceRecord, state.switchKeys),
-    state.findNamingWarning(sourceRecord),
+    resolveRecord(draft, sourceRecord, match, state.switchKeys),
+    state.findNamingWarning(sourceRecord, match),
   );
-  const existingPort = draft.findPort(record.device, record.port);
 
-  const earlierRecord = existingPort && acceptedRecordByPort.get(existingPort);
-  const errorMessage = earlierRecord
-    ? `Port ${record.port} is already on line ${earlierRecord.lineNumber}. Keep one row per port.`
-    : findRecordError(draft, record);
+  const earlierRow = match.sourcePort && acceptedRowByPort.get(match.sourcePort);
+  const errorMessage = earlierRow
+    ? `Port ${record.port} is already on line ${earlierRow.record.lineNumber}. Keep one row per port.`
+    : findRecordError(draft, record, match);
   if (errorMessage) return rejectRecord(record, createRowError(errorMessage));
 
-  const changes = listValueChanges(draft, record, state.isBaseline);
-  const rejection = findChangeRejection(state, existingPort?.link, changes);
+  const changes = listValueChanges(record.values, match, state.isBaseline);
+  const rejection = findChangeRejection(state, match.sourcePort?.link, changes);
   if (rejection) return rejectRecord(record, rejection);
 
-  const isNewPort =
-    !existingPort || draft.findDevice(record.device)?.placeholders.has(existingPort);
-  acceptedRecordByPort.set(applyRecord(draft, record, changes), record);
-  if (isNewPort) return { record, outcome: 'created', changes, rejection: null };
-  return {
-    record,
-    outcome: changes.length > 0 ? 'updated' : 'unchanged',
-    changes,
-    rejection: null,
-  };
+  const row = { record, outcome: getAcceptedOutcome(match, changes), changes, rejection: null };
+  acceptedRowByPort.set(applyRecord(draft, record, match, changes), row);
+  return row;
 }
 
 function createReport(rows: PlannedRow[], draft: PlanDraft): ImportReport {
   const rowCounts = { created: 0, updated: 0, unchanged: 0, skipped: 0, error: 0 };
   for (const { outcome } of rows) rowCounts[outcome] += 1;
-  const remappedRows = rows.filter(({ changes }) =>
-    changes.some(({ field }) => field === 'destinationDevice' || field === 'destinationPort'),
-  );
+  const remappedRows = rows.filter(({ changes }) => changes.some(isDestinationChange));
   const excludedRows = remappedRows.filter(
     ({ record }) => record.values.destinationPort === NOT_MOVING,
   );
@@ -167,10 +175,10 @@ export function planImport(
     isBaseline: source.kind === 'switchOutput',
     overwritesValues: choices.overwritesValues,
     switchKeys: listSwitchKeys(records),
-    acceptedRecordByPort: new Map(),
+    acceptedRowByPort: new Map(),
     findNamingWarning: createNamingCheck(snapshot, draft),
   };
   if (state.isBaseline) requireCurrentSwitch(draft, choices.deviceName);
   const rows = records.map((record) => planRow(state, record));
-  return { report: createReport(rows, draft), draft };
+  return { report: createReport(rows, draft), draft, acceptedRowByPort: state.acceptedRowByPort };
 }

@@ -4,45 +4,54 @@ import { FIELD_LABELS, NOT_MOVING } from '@/constants/csvFields';
 import { DEVICE_KINDS } from '@/constants/deviceKinds';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_PORTS_PER_DEVICE } from '@/constants/limits';
 import { formatNumber } from '@/lib/format/numbers';
+import { quoteValue } from '@/lib/format/quoteValue';
 import { formatMappingSource } from '@/lib/format/recordLabels';
 import { isSameKind, type DeviceKind } from '@/lib/rules/devices/deviceGroups';
 import { foldCase } from '@/lib/rules/text';
-import type { PortRecord } from '@/types/portImport';
+import type { PortRecord, PortValues } from '@/types/portImport';
 
 import { describeKind } from './deviceKinds';
-import type { DraftDevice, PlanDraft } from './PlanDraft';
+import type { DraftDevice, PlanDraft, RecordMatch } from './PlanDraft';
 import { CABLING_FIELDS } from './valueChanges';
 import { isPossiblePort } from '../csv/cellPatterns';
-import { quoteValue } from '../quoteValue';
 
-const NAME_FIELDS = [
+const NAME_FIELDS: ReadonlySet<keyof PortValues> = new Set([
   'speed',
   'destinationDevice',
   'destinationPort',
   'destinationSpeed',
   'assetTag',
   ...CABLING_FIELDS,
-] as const;
+]);
 
 /** A device that a row names, and the port that it uses. */
 interface DeviceReference {
   kind: DeviceKind;
   name: string;
   portLabel: string | undefined;
+  existing: DraftDevice | undefined;
 }
 
 function formatLengthError(field: keyof typeof FIELD_LABELS, maxLength: number): string {
   return `${FIELD_LABELS[field]} is too long. Use at most ${formatNumber(maxLength)} characters.`;
 }
 
-function findLengthError({ device, port, values }: PortRecord): string | null {
-  if (device.length > MAX_NAME_LENGTH) return formatLengthError('device', MAX_NAME_LENGTH);
-  if (port.length > MAX_NAME_LENGTH) return formatLengthError('port', MAX_NAME_LENGTH);
-  if ((values.description ?? '').length > MAX_NOTE_LENGTH) {
-    return formatLengthError('description', MAX_NOTE_LENGTH);
+function findNameError(field: keyof typeof FIELD_LABELS, name: string): string | null {
+  if (name.length > MAX_NAME_LENGTH) return formatLengthError(field, MAX_NAME_LENGTH);
+  return name.includes('\n') ? `${quoteValue(name)} spans several lines. Put it on one.` : null;
+}
+
+function findValueError(values: PortValues): string | null {
+  let field: keyof PortValues;
+  for (field in values) {
+    const value = values[field];
+    const message = value && NAME_FIELDS.has(field) && findNameError(field, value);
+    if (message) return message;
   }
-  const longField = NAME_FIELDS.find((field) => (values[field] ?? '').length > MAX_NAME_LENGTH);
-  return longField ? formatLengthError(longField, MAX_NAME_LENGTH) : null;
+  const { description = '' } = values;
+  return description.length > MAX_NOTE_LENGTH
+    ? formatLengthError('description', MAX_NOTE_LENGTH)
+    : null;
 }
 
 function findMissingValueError({ device, port, values }: PortRecord): string | null {
@@ -59,42 +68,44 @@ function findMissingValueError({ device, port, values }: PortRecord): string | n
   return null;
 }
 
-function findLineBreakError({ device, port, values }: PortRecord): string | null {
-  const names = [device, port, values.destinationDevice, values.destinationPort];
-  const name = names.find((text) => text?.includes('\n'));
-  return name ? `${quoteValue(name)} spans several lines. Put it on one.` : null;
-}
-
 function listDeviceReferences(
   draft: PlanDraft,
   { device, port, values }: PortRecord,
+  { sourceDevice, destinationDevice }: RecordMatch,
 ): DeviceReference[] {
-  const isTargetRow = !values.destinationPort && draft.findDevice(device)?.device.role === 'target';
+  const isTargetRow = !values.destinationPort && sourceDevice?.device.role === 'target';
   const references: DeviceReference[] = [
     {
       kind: isTargetRow ? DEVICE_KINDS.targetSwitch : DEVICE_KINDS.currentSwitch,
       name: device,
       portLabel: port,
+      existing: sourceDevice,
     },
   ];
-  if (values.destinationDevice)
+  if (values.destinationDevice) {
     references.push({
       kind: DEVICE_KINDS.targetSwitch,
       name: values.destinationDevice,
       portLabel: values.destinationPort,
+      existing: destinationDevice,
     });
-  if (values.patchPanel)
+  }
+  if (values.patchPanel) {
     references.push({
       kind: DEVICE_KINDS.patchPanel,
       name: values.patchPanel,
       portLabel: values.panelPort,
+      existing: draft.findDevice(values.patchPanel),
     });
-  if (values.endpoint)
+  }
+  if (values.endpoint) {
     references.push({
       kind: DEVICE_KINDS.endpoint,
       name: values.endpoint,
       portLabel: values.endpointPort,
+      existing: draft.findDevice(values.endpoint),
     });
+  }
   return references;
 }
 
@@ -102,47 +113,44 @@ function isFull({ portsByKey, placeholders }: DraftDevice): boolean {
   return portsByKey.size - placeholders.size >= MAX_PORTS_PER_DEVICE;
 }
 
-function findDeviceError(draft: PlanDraft, record: PortRecord): string | null {
-  const newReferences: DeviceReference[] = [];
-  for (const reference of listDeviceReferences(draft, record)) {
-    const { kind, name, portLabel } = reference;
-    const existing = draft.findDevice(name);
+function findDeviceError(draft: PlanDraft, references: readonly DeviceReference[]): string | null {
+  for (const { kind, name, portLabel, existing } of references) {
+    // A new device has the kind of the row's first reference to it.
     const actualKind =
-      existing?.device ??
-      newReferences.find((other) => foldCase(other.name) === foldCase(name))?.kind;
+      existing?.device ?? references.find((other) => foldCase(other.name) === foldCase(name))?.kind;
     if (actualKind && !isSameKind(actualKind, kind)) {
       return `${name} is ${describeKind(actualKind)}, so it cannot be ${describeKind(kind)}. Check the columns, or use another name.`;
     }
-    if (existing && isFull(existing) && !draft.findPort(name, portLabel)) {
+    if (existing && isFull(existing) && !draft.findPort(existing, portLabel)) {
       return `${name} has reached the limit of ${formatNumber(MAX_PORTS_PER_DEVICE)} ports. Use another device.`;
     }
-    if (!existing) newReferences.push(reference);
   }
   return null;
 }
 
-function findDestinationError(
-  draft: PlanDraft,
-  { device, port, values }: PortRecord,
-): string | null {
+function findDestinationError({ values }: PortRecord, match: RecordMatch): string | null {
   const { destinationDevice, destinationPort } = values;
   if (!destinationDevice || !destinationPort) return null;
-  const destination = draft.findPort(destinationDevice, destinationPort);
-  if (!destination && !/\d/.test(destinationPort) && !isPossiblePort(destinationPort)) {
+  if (!match.destinationPort && !/\d/.test(destinationPort) && !isPossiblePort(destinationPort)) {
     return `Destination ${quoteValue(destinationPort)} is not a port. Enter a port or “${NOT_MOVING}”.`;
   }
-  const link = destination?.link;
-  if (!link || link === draft.findPort(device, port)?.link) return null;
+  const link = match.destinationPort?.link;
+  if (!link || link === match.sourcePort?.link) return null;
   return `Port already mapped from ${formatMappingSource(link.ends)}. Choose a destination other than ${destinationPort}.`;
 }
 
 /** Returns the first reason why the row cannot be imported, or null. */
-export function findRecordError(draft: PlanDraft, record: PortRecord): string | null {
+export function findRecordError(
+  draft: PlanDraft,
+  record: PortRecord,
+  match: RecordMatch,
+): string | null {
   return (
     findMissingValueError(record) ??
-    findLengthError(record) ??
-    findLineBreakError(record) ??
-    findDeviceError(draft, record) ??
-    findDestinationError(draft, record)
+    findNameError('device', record.device) ??
+    findNameError('port', record.port) ??
+    findValueError(record.values) ??
+    findDeviceError(draft, listDeviceReferences(draft, record, match)) ??
+    findDestinationError(record, match)
   );
 }

@@ -1,11 +1,11 @@
 /** Removes the values of a row that cannot apply to this project, and says so in its warning. */
 
+import { quoteValue } from '@/lib/format/quoteValue';
 import { foldCase } from '@/lib/rules/text';
 import type { PortRecord, PortValues } from '@/types/portImport';
 
-import type { PlanDraft } from './PlanDraft';
+import type { DraftPort, PlanDraft, RecordMatch } from './PlanDraft';
 import { CABLING_FIELDS } from './valueChanges';
-import { quoteValue } from '../quoteValue';
 
 export function addWarning(record: PortRecord, warning: string | null): PortRecord {
   if (warning === null) return record;
@@ -50,9 +50,8 @@ function resolveFarEnd(
 }
 
 /** An endpoint beyond a far-end switch would break the path. */
-function resolveSwitchLink(draft: PlanDraft, record: PortRecord): PortRecord {
+function resolveSwitchLink(record: PortRecord, source: DraftPort | undefined): PortRecord {
   if (record.values.endpoint === undefined) return record;
-  const source = draft.findPort(record.device, record.port);
   const switchHop = source?.link?.hops.find(
     (hop) => hop.deviceType === 'switch' && hop.portId !== source.port.id,
   );
@@ -73,16 +72,17 @@ function resolvePanel(record: PortRecord): PortRecord {
 export function resolveRecord(
   draft: PlanDraft,
   record: PortRecord,
+  { sourceDevice, sourcePort }: RecordMatch,
   switchKeys: ReadonlySet<string>,
 ): PortRecord {
-  const isTargetRow = draft.findDevice(record.device)?.device.role === 'target';
+  const isTargetRow = sourceDevice?.device.role === 'target';
   const cabledRecord = isTargetRow
     ? omitValues(
         record,
         CABLING_FIELDS,
         'Cabling is left out: it belongs to a current switch’s port.',
       )
-    : resolvePanel(resolveSwitchLink(draft, resolveFarEnd(draft, record, switchKeys)));
+    : resolvePanel(resolveSwitchLink(resolveFarEnd(draft, record, switchKeys), sourcePort));
   if (record.values.destinationDevice !== undefined) return cabledRecord;
   return omitValues(
     cabledRecord,

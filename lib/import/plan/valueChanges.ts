@@ -5,12 +5,12 @@ import { summarizeCablePath } from '@/lib/rules/cablePathSummary';
 import { normalizePortLabel } from '@/lib/rules/portLabels';
 import { foldCase } from '@/lib/rules/text';
 import { compareVlans } from '@/lib/rules/vlans';
-import type { PortRecord, PortValues, ValueChange } from '@/types/portImport';
+import type { PortValues, ValueChange } from '@/types/portImport';
 
-import type { DraftLink, PlanDraft } from './PlanDraft';
+import type { DraftLink, RecordMatch } from './PlanDraft';
 
 /** The values that are columns of the same name on the row's own port. */
-export const PORT_FIELDS = [
+const PORT_FIELDS = [
   'linkState',
   'vlan',
   'voiceVlan',
@@ -35,6 +35,21 @@ const MIN_TRUNCATED_LENGTH = 7;
 type Field = keyof PortValues;
 type StoredValues = Partial<Record<Field, string | null>>;
 
+const PORT_FIELD_SET: ReadonlySet<Field> = new Set(PORT_FIELDS);
+const CABLING_FIELD_SET: ReadonlySet<Field> = new Set(CABLING_FIELDS);
+
+export function isPortField(field: Field): field is (typeof PORT_FIELDS)[number] {
+  return PORT_FIELD_SET.has(field);
+}
+
+export function isCablingChange({ field }: ValueChange): boolean {
+  return CABLING_FIELD_SET.has(field);
+}
+
+export function isDestinationChange({ field }: ValueChange): boolean {
+  return field === 'destinationDevice' || field === 'destinationPort';
+}
+
 function readLinkValues({ mapping, ends, hops }: DraftLink): StoredValues {
   const path = summarizeCablePath(hops, mapping.sourcePortId);
   return {
@@ -48,27 +63,33 @@ function readLinkValues({ mapping, ends, hops }: DraftLink): StoredValues {
   };
 }
 
-function readStoredValues(draft: PlanDraft, { device, port, values }: PortRecord): StoredValues {
-  const source = draft.findPort(device, port);
-  const destination = draft.findPort(values.destinationDevice, values.destinationPort)?.port;
+function readStoredValues({
+  sourceDevice,
+  sourcePort,
+  destinationPort,
+}: RecordMatch): StoredValues {
   const otherValues = {
-    assetTag: draft.findDevice(device)?.device.assetTag,
-    destinationVlan: destination?.vlan,
-    destinationSpeed: destination?.speed,
+    assetTag: sourceDevice?.device.assetTag,
+    destinationVlan: destinationPort?.port.vlan,
+    destinationSpeed: destinationPort?.port.speed,
   };
-  if (!source) return otherValues;
-  return Object.assign(otherValues, source.port, source.link && readLinkValues(source.link));
+  if (!sourcePort) return otherValues;
+  const { port, link } = sourcePort;
+  return Object.assign(otherValues, port, link && readLinkValues(link));
 }
 
-/** Switch output collapses runs of spaces. */
-function getTextKey(text: string): string {
-  return foldCase(text).replace(/ {2,}/g, ' ');
+/** Switch output collapses runs of spaces, and text from a web page has no-break spaces. */
+function normalizeDescription(text: string): string {
+  return foldCase(text).replace(/\s+/g, ' ');
+}
+
+function getComparisonKey(field: Field, value: string): string {
+  if (field === 'description') return normalizeDescription(value);
+  return field.endsWith('Port') ? normalizePortLabel(value) : foldCase(value);
 }
 
 function isSameValue(field: Field, left: string, right: string): boolean {
-  if (left === right) return true;
-  const getKey = field.endsWith('Port') ? normalizePortLabel : getTextKey;
-  return getKey(left) === getKey(right);
+  return left === right || getComparisonKey(field, left) === getComparisonKey(field, right);
 }
 
 /** Returns whether `vague` agrees with `precise` but says less: `trunk` for a list, `auto` for 1G. */
@@ -81,21 +102,25 @@ function isLessPrecise(field: Field, vague: string, precise: string): boolean {
 function isTruncation(field: Field, shortText: string, longText: string): boolean {
   if (field !== 'description') return false;
   const stem = shortText.replace(/\.\.\.$/, '');
-  return stem.length >= MIN_TRUNCATED_LENGTH && getTextKey(longText).startsWith(getTextKey(stem));
+  return (
+    stem.length >= MIN_TRUNCATED_LENGTH &&
+    normalizeDescription(longText).startsWith(normalizeDescription(stem))
+  );
 }
 
-/** Lists the values of `record` that add to or contradict the stored ones. */
+/** Lists the `values` of a record that add to or contradict the stored ones. */
 export function listValueChanges(
-  draft: PlanDraft,
-  record: PortRecord,
+  values: PortValues,
+  match: RecordMatch,
   isBaseline: boolean,
 ): ValueChange[] {
-  const storedValues = readStoredValues(draft, record);
+  const storedValues = readStoredValues(match);
   // Only switch output truncates descriptions, and it always gives a link state.
   const mayStoredBeTruncated = Boolean(storedValues.linkState);
   const changes: ValueChange[] = [];
-  for (const field of Object.keys(record.values) as Field[]) {
-    const after = record.values[field];
+  let field: Field;
+  for (field in values) {
+    const after = values[field];
     if (after === undefined) continue;
     const before = storedValues[field] ?? undefined;
     if (before === undefined) {

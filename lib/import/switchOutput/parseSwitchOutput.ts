@@ -5,7 +5,7 @@ import type { SwitchOutput } from '@/types/switchOutput';
 
 import { mergeCommandOutputs } from './mergeCommandOutputs';
 import { scanCommands } from './scanCommands';
-import { requireImportSize } from '../readTextFile';
+import { requireImportSize } from '../importLimits';
 
 /** Parses a terminal log into one result per switch that printed a recognized table. */
 export function parseTerminalLog(text: string): SwitchOutput[] {

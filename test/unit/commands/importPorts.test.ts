@@ -55,6 +55,26 @@ describe('a first import', () => {
     ]);
   });
 
+  it('stores the destination’s VLAN and speed on the target port', async () => {
+    await importLines(context, [`${HEADER},New VLAN,New speed`, 'a,1,10,b,1,110,2.5G']);
+
+    expect(await readMappings()).toMatchObject([
+      { vlan: '10', speed: null, destVlan: '110', destSpeed: '2500' },
+    ]);
+  });
+
+  it('does not copy the source’s VLAN to the target port', async () => {
+    await importRows(['a,1,10,b,1']);
+
+    expect(await readMappings()).toMatchObject([{ destVlan: null }]);
+  });
+
+  it('stores an asset tag on the device', async () => {
+    await importLines(context, ['Switch,Port,Tag', 'a,1,SW-0042', 'a,2,SW-0042']);
+
+    expect(await readRows(context, 'devices')).toMatchObject([{ assetTag: 'SW-0042' }]);
+  });
+
   it('lists the devices and mappings in one audit entry', async () => {
     await importRows(['a,1,,b,7']);
 
@@ -128,6 +148,21 @@ describe('an invalid row', () => {
     });
   });
 
+  it.each([
+    ['Endpoint', 201, 'Endpoint is too long. Use at most 200 characters.'],
+    ['Description', 10_001, 'Description is too long. Use at most 10,000 characters.'],
+  ])('names the limit when its %s has %i characters', async (header, length, message) => {
+    const report = await importLines(context, [`Port,${header}`, `1,${'x'.repeat(length)}`]);
+
+    expect(report.rows[0].rejection.message).toBe(message);
+  });
+
+  it.each(['Endpoint', 'Cable label'])('names its %s that spans two lines', async (header) => {
+    const report = await importLines(context, [`Port,${header}`, '1,"PC\nPhone"']);
+
+    expect(report.rows[0].rejection.message).toContain('spans several lines');
+  });
+
   it('creates nothing', async () => {
     await importRows(['a,1,,b,1', 'c,2,,b,1']);
 
@@ -156,6 +191,32 @@ describe('importing again', () => {
     await importRows(['a,1,10,b,1']);
 
     expect(await readMappings()).toMatchObject([{ vlan: '10', destPortLabel: '1' }]);
+  });
+
+  it('keeps the first spelling of a port', async () => {
+    await importRows(['a,Gi0/1,,,']);
+
+    await importRows(['a,GigabitEthernet0/1,10,,']);
+
+    expect(await readPortLabels()).toEqual(['Gi0/1']);
+  });
+
+  it('skips a row whose description differs only in its spaces', async () => {
+    await importLines(context, ['Port,Description', '1,Desk\u00A01']);
+
+    const report = await importLines(context, ['Port,Description', '1,Desk 1']);
+
+    expect(report.rows[0].outcome).toBe('unchanged');
+  });
+
+  it('audits only the changed rows, with their earlier values', async () => {
+    await importRows(['a,1,10,,', 'a,2,10,,']);
+
+    await importRows(['a,1,10,,', 'a,2,20,,'], OVERWRITE);
+
+    expect((await readLastAuditEntry(context)).payload.records).toMatchObject([
+      { label: 'a 2', before: { vlan: '10' }, after: { vlan: '20' } },
+    ]);
   });
 
   it('erases nothing with an empty cell', async () => {

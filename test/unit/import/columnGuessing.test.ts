@@ -216,6 +216,16 @@ describe('the tag column', () => {
     expect(readLines(ASSET_TAG_LINES)[0].assetTag).toBe('T-1');
   });
 
+  it('is the asset tag when the devices share a column with their ports', () => {
+    const lines = ['Switch / Port,Tag', 'a / 1,T-1', 'a / 2,T-1', 'b / 1,T-2'];
+
+    expect(readLines(lines)[0].assetTag).toBe('T-1');
+  });
+
+  it('is the asset tag when only a logical interface lacks it', () => {
+    expect(readLines([...ASSET_TAG_LINES, 'b,Vlan1,'])[0].assetTag).toBe('T-1');
+  });
+
   it('is the cable label when it differs between the rows of a device', () => {
     expect(readLines([...ASSET_TAG_LINES, 'b,2,T-3'])[0].cableLabel).toBe('T-1');
   });

@@ -7,6 +7,7 @@ import { readTextFile } from '@/lib/import/readTextFile';
 import { createRequest, importLines, readLines } from '@/test/factories/imports';
 import { createTestProject, createTestStore } from '@/test/factories/store';
 import { createPickedFile } from '@/test/fakes/pickedFile';
+import { createMutatedText } from '@/test/support/mutatedText';
 
 const CLEAN_TEXT = 'Switch,Port,VLAN,Description\nsw,Gi0/1,10,Café\nsw,Gi0/2,"10,20,30",Uplink\n';
 
@@ -97,17 +98,12 @@ it('imports a mutated file or refuses it with a message for the user', async () 
     'skip',
     '9'.repeat(400),
   );
-  const mutation = fc.tuple(
-    fc.nat(originalText.length),
-    fc.nat(6),
-    fc.string({ unit: token, maxLength: 3 }),
-  );
-  const property = fc.asyncProperty(fc.array(mutation, { maxLength: 6 }), async (mutations) => {
-    const text = mutations.reduce(
-      (mutated, [index, deleteCount, insertion]) =>
-        mutated.slice(0, index) + insertion + mutated.slice(index + deleteCount),
-      originalText,
-    );
+  const mutatedText = createMutatedText([originalText], {
+    insertedText: fc.string({ unit: token, maxLength: 3 }),
+    maxDeleteCount: 6,
+    maxEditCount: 6,
+  });
+  const property = fc.asyncProperty(mutatedText, async (text) => {
     const context = await createTestProject({}, store);
     await importLines(context, text).catch((error) => expect(error).toBeInstanceOf(AppError));
   });

@@ -37,6 +37,18 @@ it.each(['1-Jan', 'Jan-13', '01/01/2005', '2001-01-05', '1.1.2005', '38353'])(
   },
 );
 
+it('rejects a panel port that was turned into a date', () => {
+  const [row] = readLines(['Port,Patch panel,Panel port', 'Gi0/1,PP-A,12-Jan']);
+
+  expect(row.message).toContain('Panel port “12-Jan” was turned into a date');
+});
+
+it.each(['1-12', '30101'])('accepts the panel port %s', (panelPort) => {
+  const [row] = readLines(['Port,Patch panel,Panel port', `Gi0/1,PP-A,${panelPort}`]);
+
+  expect(row).toEqual({ device: 'old-1', port: 'Gi0/1', patchPanel: 'PP-A', panelPort });
+});
+
 it.each(['1-24', 'Gi0/1-4', 'Gi0/1 - Gi0/4', '"Gi0/1,Gi0/2"'])(
   'rejects %s as several ports',
   (port) => {

@@ -17,6 +17,8 @@ describe('normalizePortLabel', () => {
     ['Gi1/0/1', 'GigabitEthernet1/0/01'],
     ['Gi0/1', 'g0/1'],
     ['Te1/1/1', 'TenGigabitEthernet1/1/1'],
+    ['Tw1/0/1', 'TwoGigabitEthernet1/0/1'],
+    ['Fi1/0/1', 'FiveGigabitEthernet1/0/1'],
     ['Twe1/0/1', 'TwentyFiveGigE1/0/1'],
     ['Et1', 'Ethernet1'],
     ['1', '01'],

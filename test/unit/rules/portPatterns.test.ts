@@ -4,6 +4,7 @@ import { AppError } from '@/lib/errors';
 import { getNewDeviceValues, previewPorts } from '@/lib/rules/devices/deviceForm';
 import { expandPortPattern } from '@/lib/rules/devices/portPatterns';
 import { listFaceplateSections } from '@/lib/rules/faceplateGeometry';
+import { createMutatedText } from '@/test/support/mutatedText';
 
 const SEED = 20270109;
 const LIMIT_MESSAGE = 'A device can have at most 5,000 ports.';
@@ -33,21 +34,12 @@ it.each([
 });
 
 it('gives a drawable result or a message for any mutated pattern', () => {
-  const validPattern = fc.constantFrom('Gi[1-2]/0/[1-48]', 'Fa0/[1-24], Gi0/[1,2]', '[A-D][01-24]');
-  const edit = fc.record({
-    index: fc.nat(20),
-    deletedCount: fc.nat(2),
+  const validPatterns = ['Gi[1-2]/0/[1-48]', 'Fa0/[1-24], Gi0/[1,2]', '[A-D][01-24]'];
+  const mutatedPattern = createMutatedText(validPatterns, {
     insertedText: fc.string({ unit: fc.constantFrom(...'[]-,/:;. 019aZ\0é'), maxLength: 3 }),
+    maxDeleteCount: 2,
+    maxEditCount: 4,
   });
-  const mutatedPattern = fc
-    .tuple(validPattern, fc.array(edit, { maxLength: 4 }))
-    .map(([pattern, edits]) =>
-      edits.reduce(
-        (text, { index, deletedCount, insertedText }) =>
-          text.slice(0, index) + insertedText + text.slice(index + deletedCount),
-        pattern,
-      ),
-    );
 
   const property = fc.property(mutatedPattern, (portPattern) => {
     const values = { ...getNewDeviceValues({}), portSource: 'pattern', portPattern };

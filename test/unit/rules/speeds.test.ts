@@ -13,6 +13,8 @@ describe('normalizeSpeed', () => {
     'Full/1000',
     'a-1000/a-full',
     'Auto-1000',
+    'auto 1000',
+    '1000 (auto)',
     'GbE',
     '1000base-t',
     '1000BASE-T (1GE)',
@@ -43,6 +45,10 @@ describe('normalizeSpeed', () => {
 
   it.each(['', '-', '0', '0 bps'])('reads %j as blank', (cell) => {
     expect(normalizeSpeed(cell)).toBeNull();
+  });
+
+  it.each(['Auto', 'Auto negotiate', 'auto/auto', 'Auto/Full'])('reads %j as auto', (cell) => {
+    expect(normalizeSpeed(cell)).toBe('auto');
   });
 
   it('keeps an unrecognized speed as text', () => {

@@ -13,6 +13,7 @@ describe('parseVlanCell', () => {
     ['Data (10)', '10'],
     ['Floor 2 (VLAN 20)', '20'],
     ['111 (HMI2)', '111'],
+    ['20 (2nd floor)', '20'],
     ['10 - Floor 2', '10'],
     ['20 Voice', '20'],
     ['10:20:250', '10,20,250'],
@@ -45,6 +46,22 @@ describe('parseVlanCell', () => {
 
   it.each(['Voice-Over-IP', 'HMI2', '2nd floor'])('asks for the number of %j', (name) => {
     expect(parseVlanCell(name)).toMatchObject({ status: 'name_only', name });
+  });
+
+  it('reads every VLAN listed singly as one range', () => {
+    const cell = Array.from({ length: 4094 }, (_, index) => index + 1).join(', ');
+
+    expect(parseVlanCell(cell).vlan).toBe('1-4094');
+  });
+
+  it('names the limit of a longer list', () => {
+    expect(parseVlanCell('1,'.repeat(200_000)).message).toContain('at most 25,000 characters');
+  });
+
+  it('shortens a long value so that the remedy stays visible', () => {
+    expect(parseVlanCell('x'.repeat(500)).message).toBe(
+      `VLAN “${'x'.repeat(60)}…” has no number. Use a number from 1 to 4094.`,
+    );
   });
 });
 

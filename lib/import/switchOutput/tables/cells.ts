@@ -1,6 +1,6 @@
 /** Normalizes the cells that status tables share. A word that is no value, like `unconf`, is null. */
 
-import { getSpeedMbps, normalizeSpeed } from '@/lib/rules/speeds';
+import { isRecognizedSpeed, normalizeSpeed } from '@/lib/rules/speeds';
 import { parseVlanCell } from '@/lib/rules/vlans';
 import type { LinkState } from '@/types/entities';
 
@@ -17,7 +17,7 @@ export function parseVlanColumn(cellText: string): string | null {
 
 export function parseSpeedColumn(cellText: string): string | null {
   const speed = normalizeSpeed(cellText);
-  return speed === 'auto' || getSpeedMbps(speed) !== null ? speed : null;
+  return isRecognizedSpeed(speed) ? speed : null;
 }
 
 export function parseDescriptionColumn(cellText: string): string | null {

@@ -7,6 +7,7 @@ import {
   CISCO_STATUS_HEADER,
   createCiscoLog,
 } from '@/test/factories/switchOutput';
+import { createMutatedText } from '@/test/support/mutatedText';
 
 const RUN_OPTIONS = { seed: 20270116, numRuns: 1_000 };
 const LOGS = [
@@ -48,13 +49,7 @@ const insertedText = fc.oneof(
     '99999',
   ),
 );
-const edits = fc.array(fc.tuple(fc.nat(), fc.nat(12), insertedText), { maxLength: 8 });
-const mutatedLog = fc.tuple(fc.constantFrom(...LOGS), edits).map(([log, logEdits]) =>
-  logEdits.reduce((text, [position, deleteCount, insertion]) => {
-    const index = position % (text.length + 1);
-    return text.slice(0, index) + insertion + text.slice(index + deleteCount);
-  }, log),
-);
+const mutatedLog = createMutatedText(LOGS, { insertedText, maxDeleteCount: 12, maxEditCount: 8 });
 
 function assertForEveryOutput(assertOutput) {
   fc.assert(

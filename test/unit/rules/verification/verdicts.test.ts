@@ -115,6 +115,15 @@ describe('miswired cables', () => {
     expect(verdicts).toEqual(['link_only', 'link_only']);
   });
 
+  it('finds a cable in a trunk that is another cable’s destination', () => {
+    const [verdict] = listVerdicts(
+      [{ macs: [1] }, { expectedVlan: 'trunk' }],
+      [DOWN, { vlan: 'trunk', macs: [1] }],
+    );
+
+    expect(verdict).toBe('port_mismatch');
+  });
+
   it('finds the endpoint of an unmapped port on a destination', () => {
     const unmapped = { macs: [2], state: 'unmapped', destDeviceName: null, destPortLabel: null };
 
