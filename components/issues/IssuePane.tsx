@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
+import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
-import { Divider } from '@/components/ui/Divider';
 import { Row } from '@/components/ui/Flex';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
-import { SPACING } from '@/constants/dimensions';
 import { useIssue } from '@/hooks/issues/useIssue';
 import { useIssueActions } from '@/hooks/issues/useIssueActions';
 import type { Issue } from '@/types/entities';
@@ -18,13 +16,12 @@ function LoadedIssuePane({ issue }: { issue: Issue }): ReactElement {
     <>
       <IssueDetails key={issue.id} issue={issue} />
       {actions && (
-        <>
-          <Divider />
-          <Row style={styles.actions}>
+        <BottomBar isInPane>
+          <Row>
             <Button {...actions.editAction} isLarge />
             <Button {...actions.statusAction} variant="filled" isLarge isFlexible />
           </Row>
-        </>
+        </BottomBar>
       )}
     </>
   );
@@ -36,5 +33,3 @@ export function IssuePane({ issueId }: { issueId: string }): ReactElement {
     <QueryBoundary query={query}>{(issue) => <LoadedIssuePane issue={issue} />}</QueryBoundary>
   );
 }
-
-const styles = StyleSheet.create({ actions: { padding: SPACING.lg } });

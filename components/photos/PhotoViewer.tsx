@@ -3,15 +3,16 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
-import { Screen } from '@/components/ui/Screen';
-import type { HeaderAction } from '@/components/ui/ScreenHeader';
+import { ScreenHeader, type HeaderAction } from '@/components/ui/ScreenHeader';
 import { PaletteContext } from '@/components/ui/styling';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { SPACING } from '@/constants/dimensions';
 import { DARK_PALETTE } from '@/constants/palette';
 import { usePhotoZoom } from '@/hooks/photos/usePhotoZoom';
 import { formatFullDateTime } from '@/lib/format/dates';
@@ -101,35 +102,36 @@ export function PhotoViewer({ photos, initialPhoto, onClose }: PhotoViewerProps)
   );
 
   return (
-    <View
+    <SafeAreaView
       role="dialog"
       aria-modal
       aria-label="Photo viewer"
       onAccessibilityEscape={onClose}
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, styles.viewer]}
     >
       <StatusBar style="light" />
       <PaletteContext value={DARK_PALETTE}>
-        <Screen
+        <ScreenHeader
           title={title}
           summary={photo.takenAt ? formatFullDateTime(photo.takenAt) : 'Not saved yet'}
           leading={<IconButton label="Close" icon="close" onPress={onClose} />}
           actions={photo.onDelete ? [deleteAction] : []}
-          footer={footer}
-        >
-          <GestureDetector gesture={zoom.gesture}>
-            <View collapsable={false} onLayout={zoom.measureViewport} style={styles.viewport}>
-              <Animated.View style={[StyleSheet.absoluteFill, zoom.imageStyle]}>
-                <PhotoImage uri={photo.uri} />
-              </Animated.View>
-            </View>
-          </GestureDetector>
-        </Screen>
+        />
+        <GestureDetector gesture={zoom.gesture}>
+          <View collapsable={false} onLayout={zoom.measureViewport} style={styles.viewport}>
+            <Animated.View style={[StyleSheet.absoluteFill, zoom.imageStyle]}>
+              <PhotoImage uri={photo.uri} />
+            </Animated.View>
+          </View>
+        </GestureDetector>
+        <View style={styles.footer}>{footer}</View>
       </PaletteContext>
-    </View>
+    </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
+  viewer: { backgroundColor: DARK_PALETTE.page },
+  footer: { padding: SPACING.md },
   viewport: { flex: 1, overflow: 'hidden', backgroundColor: DARK_PALETTE.inverse },
 });

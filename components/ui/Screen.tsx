@@ -3,8 +3,7 @@ import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BORDER_WIDTH, SPACING } from '@/constants/dimensions';
-
+import { BottomBar } from './BottomBar';
 import { Button } from './Button';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { createStyleHook } from './styling';
@@ -37,8 +36,8 @@ export function Screen({ footer, children, ...headerProps }: ScreenProps): React
       <ScreenHeader {...headerProps} />
       <View style={styles.body}>{children}</View>
       {bottomBar && (
-        <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.bottomBar}>
-          {bottomBar}
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <BottomBar>{bottomBar}</BottomBar>
         </KeyboardStickyView>
       )}
     </View>
@@ -48,10 +47,4 @@ export function Screen({ footer, children, ...headerProps }: ScreenProps): React
 const useStyles = createStyleHook((palette) => ({
   screen: { flex: 1, backgroundColor: palette.page },
   body: { flex: 1 },
-  bottomBar: {
-    padding: SPACING.md,
-    borderTopWidth: BORDER_WIDTH,
-    borderTopColor: palette.separator,
-    backgroundColor: palette.page,
-  },
 }));

@@ -14,14 +14,17 @@ import { useToastStore } from './toastStore';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
-/** Keeps the toast clear of a screen's bottom bar. */
-const BOTTOM_OFFSET = 96;
+/** Without a bottom bar, a screen can still end in one row of large buttons. */
+const MIN_CLEARANCE = 88;
 
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
   const hideToast = useToastStore((state) => state.hideToast);
+  const clearance = useToastStore(({ bottomBars }) =>
+    Math.max(MIN_CLEARANCE, ...bottomBars.map(({ height }) => height)),
+  );
 
   useEffect(() => {
     if (!toast) return;
@@ -39,7 +42,7 @@ export function ToastHost(): ReactElement | null {
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
       pointerEvents={action ? 'box-none' : 'none'}
-      style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      style={[styles.host, { bottom: insets.bottom + clearance + SPACING.sm }]}
     >
       <InversePanel role="status" style={styles.toast}>
         <Icon

@@ -15,6 +15,10 @@ interface ToastState {
   /** Replaces the visible toast and announces it to a screen reader. */
   showToast: (toast: ToastMessage) => void;
   hideToast: () => void;
+  /** The bars on screen, which the toast must not cover. */
+  bottomBars: readonly { height: number }[];
+  /** Returns the function that unregisters the bar. */
+  registerBottomBar: (height: number) => () => void;
 }
 
 export function createToastStore(): StoreApi<ToastState> {
@@ -25,6 +29,13 @@ export function createToastStore(): StoreApi<ToastState> {
       set({ toast });
     },
     hideToast: () => set({ toast: null }),
+    bottomBars: [],
+    registerBottomBar(height) {
+      const bar = { height };
+      set(({ bottomBars }) => ({ bottomBars: [...bottomBars, bar] }));
+      return () =>
+        set(({ bottomBars }) => ({ bottomBars: bottomBars.filter((other) => other !== bar) }));
+    },
   }));
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { Divider } from '@/components/ui/Divider';
+import { BottomBar } from '@/components/ui/BottomBar';
 import { SPACING } from '@/constants/dimensions';
 import type { MappingDetail } from '@/lib/queries/mappingDetail';
 
@@ -23,12 +23,9 @@ export function MappingDetailPane({ detail, hasActions }: MappingDetailPaneProps
         <MappingRecords mapping={mapping} />
       </ScrollView>
       {hasActions && (
-        <>
-          <Divider />
-          <View style={styles.actions}>
-            <MappingDetailActions mapping={mapping} />
-          </View>
-        </>
+        <BottomBar isInPane>
+          <MappingDetailActions mapping={mapping} />
+        </BottomBar>
       )}
     </>
   );
@@ -36,5 +33,4 @@ export function MappingDetailPane({ detail, hasActions }: MappingDetailPaneProps
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.lg, padding: SPACING.lg },
-  actions: { padding: SPACING.lg, paddingTop: SPACING.md },
 });
