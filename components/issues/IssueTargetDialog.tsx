@@ -1,14 +1,12 @@
 import { useState, type ReactElement } from 'react';
 
-import { PickerBody } from '@/components/mappings/pickers/PickerBody';
-import { DialogCard } from '@/components/ui/dialogs/DialogCard';
 import type { CloseDialog } from '@/components/ui/dialogs/dialogStore';
+import { PickerDialog } from '@/components/ui/dialogs/PickerDialog';
 import { EmptyState, NoResultsState } from '@/components/ui/EmptyState';
 import { SegmentedControl } from '@/components/ui/forms/ChoiceField';
 import { SearchField } from '@/components/ui/forms/SearchField';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { ISSUE_TARGETS } from '@/constants/issueTargets';
 import { usePickerSearch } from '@/hooks/mappings/usePickerSearch';
@@ -54,6 +52,7 @@ export function IssueTargetDialog({
     }
     return (
       <VirtualList
+        key={targetType}
         data={options}
         keyExtractor={({ target }) => target.targetId}
         onEndReached={loadMore}
@@ -70,13 +69,13 @@ export function IssueTargetDialog({
     );
   }
 
-  const list = (
-    <PickerBody key={targetType}>
-      <QueryBoundary query={query}>{renderOptions}</QueryBoundary>
-    </PickerBody>
-  );
   return (
-    <DialogCard title="Link the issue to" list={list} onCancel={() => close(null)}>
+    <PickerDialog
+      title="Link the issue to"
+      query={query}
+      renderOptions={renderOptions}
+      onCancel={() => close(null)}
+    >
       <SegmentedControl
         label="Kind of item"
         options={TYPE_OPTIONS}
@@ -84,6 +83,6 @@ export function IssueTargetDialog({
         onChange={setTargetType}
       />
       <SearchField label="Search" value={searchText} onChangeText={setSearchText} />
-    </DialogCard>
+    </PickerDialog>
   );
 }

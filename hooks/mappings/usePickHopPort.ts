@@ -1,5 +1,5 @@
 import type { PickableDeviceKind } from '@/constants/deviceKinds';
-import { getFirstFreePort } from '@/lib/queries/rangePorts';
+import { getFirstFreePort } from '@/lib/queries/pickerOptions';
 import type { PickedPort } from '@/types/portReference';
 
 import { useProject } from '../useProject';

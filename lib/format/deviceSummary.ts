@@ -21,3 +21,8 @@ export function formatDeviceSummary(device: Device): string {
 export function formatDeviceKind({ type, role }: Pick<Device, 'type' | 'role'>): string {
   return role === 'none' ? DEVICE_TYPE_LABELS[type] : `${DEVICE_ROLE_LABELS[role]} switch`;
 }
+
+/** "Target switch · C9300-48P · SW-0042", for a list that mixes kinds of devices. */
+export function formatDeviceOption(device: Device): string {
+  return joinSummary([formatDeviceKind(device), device.model, device.assetTag]);
+}

@@ -1,5 +1,5 @@
 import { LINK_STATE_LABELS, MAPPING_STATE_LABELS } from '@/constants/labels';
-import { summarizeCablePath } from '@/lib/rules/cablePathSummary';
+import { summarizeCablePath, type CablePathSummary } from '@/lib/rules/cablePathSummary';
 import { formatSpeed } from '@/lib/rules/speeds';
 import { describeVlan } from '@/lib/rules/vlans';
 import type { PathHop } from '@/types/cablePath';
@@ -14,7 +14,7 @@ import {
   joinSummary,
 } from './recordLabels';
 
-type MappingWithEndpoint = MappingRow & { endpointName: string | null };
+type MappingWithPath = MappingRow & CablePathSummary;
 
 export function listMacAddresses({ macAddresses }: Pick<MappingRow, 'macAddresses'>): string[] {
   return macAddresses ? macAddresses.split(' ') : [];
@@ -29,12 +29,20 @@ export function describeMissingDestination(
 }
 
 /** "Desk 3-41 · VLAN 110 · 1G" */
-export function formatMappingSummary(mapping: MappingWithEndpoint): string {
+export function formatMappingSummary(mapping: MappingWithPath): string {
   const { description, endpointName, vlan, speed } = mapping;
   return joinSummary([
     description ?? endpointName,
     vlan && describeVlan(vlan),
     speed && formatSpeed(speed),
+  ]);
+}
+
+/** "P-0162 · PP-C 06", or an empty string without a cable label or a panel. */
+export function formatCabling({ cableLabel, panelName, panelPortLabel }: CablePathSummary): string {
+  return joinSummary([
+    cableLabel,
+    panelName && panelPortLabel && formatPortReference(panelName, panelPortLabel),
   ]);
 }
 
@@ -48,7 +56,7 @@ export function formatBaselineSummary(mapping: MappingRow): string {
 }
 
 /** "old-1 Gi1/0/5 to new-1 Gi1/0/5, Mapped, Desk 5 · VLAN 110", for a screen reader. */
-export function formatMappingAccessibilityLabel(mapping: MappingWithEndpoint): string {
+export function formatMappingAccessibilityLabel(mapping: MappingWithPath): string {
   const source = formatMappingSource(mapping);
   const destination = formatMappingDestination(mapping);
   return [
@@ -57,6 +65,7 @@ export function formatMappingAccessibilityLabel(mapping: MappingWithEndpoint): s
       : `${source}, ${describeMissingDestination(mapping)}`,
     MAPPING_STATE_LABELS[mapping.state],
     formatMappingSummary(mapping),
+    formatCabling(mapping),
     formatBaselineSummary(mapping),
   ]
     .filter(Boolean)

@@ -1,18 +1,20 @@
-import { DEVICE_TYPE_LABELS, STEP_STATE_LABELS } from '@/constants/labels';
+import { STEP_STATE_LABELS } from '@/constants/labels';
 import { containsAllWords } from '@/lib/database/predicates';
 import type { Database } from '@/lib/database/schema';
+import { formatDeviceOption } from '@/lib/format/deviceSummary';
 import { formatMappingSource, joinSummary } from '@/lib/format/recordLabels';
 import { EMPTY_MAPPING_FILTER } from '@/lib/rules/mappingSearch';
 import { splitSearchWords } from '@/lib/rules/text';
 import type { IssueTarget } from '@/types/entities';
 import type { Page } from '@/types/page';
 
+import { listDeviceOptions } from './pickerOptions';
 import { listPortMapRows } from './portMap';
 
 export interface IssueTargetOption {
   target: IssueTarget;
   label: string;
-  description: string | null;
+  description: string;
 }
 
 /** Lists the records of one type that match `searchText`, for linking an issue to one of them. */
@@ -22,7 +24,6 @@ export async function listIssueTargetOptions(
   { targetType, searchText }: { targetType: IssueTarget['targetType']; searchText: string },
   page: Page,
 ): Promise<IssueTargetOption[]> {
-  const words = splitSearchWords(searchText);
   switch (targetType) {
     case 'mapping': {
       const filter = { ...EMPTY_MAPPING_FILTER, searchText };
@@ -30,25 +31,15 @@ export async function listIssueTargetOptions(
       return mappings.map((mapping) => ({
         target: { targetType, targetId: mapping.id },
         label: formatMappingSource(mapping),
-        description: mapping.description,
+        description: joinSummary([mapping.description ?? mapping.endpointName, mapping.cableLabel]),
       }));
     }
     case 'device': {
-      const devices = await database
-        .selectFrom('devices')
-        .select(['id', 'name', 'type', 'model', 'assetTag'])
-        .where('projectId', '=', projectId)
-        .where(containsAllWords(['name', 'model', 'assetTag'], words))
-        // Descending order puts switches first, then patch panels, then endpoints.
-        .orderBy('type', 'desc')
-        .orderBy('sortKey')
-        .limit(page.limit)
-        .offset(page.offset)
-        .execute();
+      const devices = await listDeviceOptions(database, projectId, { searchText }, page);
       return devices.map((device) => ({
         target: { targetType, targetId: device.id },
         label: device.name,
-        description: joinSummary([DEVICE_TYPE_LABELS[device.type], device.model, device.assetTag]),
+        description: formatDeviceOption(device),
       }));
     }
     case 'step': {
@@ -56,7 +47,7 @@ export async function listIssueTargetOptions(
         .selectFrom('checklistSteps')
         .select(['id', 'title', 'order', 'state'])
         .where('projectId', '=', projectId)
-        .where(containsAllWords(['title'], words))
+        .where(containsAllWords(['title'], splitSearchWords(searchText)))
         .orderBy('order')
         .limit(page.limit)
         .offset(page.offset)

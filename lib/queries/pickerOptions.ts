@@ -3,9 +3,12 @@
 import type { PickableDeviceKind } from '@/constants/deviceKinds';
 import { containsAllWords } from '@/lib/database/predicates';
 import type { Database } from '@/lib/database/schema';
+import { AppError } from '@/lib/errors';
+import { createPickedPort } from '@/lib/rules/cablePathEdits';
 import { foldCase, splitSearchWords } from '@/lib/rules/text';
 import type { Device } from '@/types/entities';
 import type { Page } from '@/types/page';
+import type { PickedPort } from '@/types/portReference';
 import type { PortStatus } from '@/types/portStatus';
 
 import { getDevice } from './devices';
@@ -18,27 +21,31 @@ export interface PortOptions {
   hasOtherDevices: boolean;
 }
 
-/** Searches by name or asset tag. A device with exactly that name comes first. */
+/**
+ * Searches by name, model or asset tag. A device with exactly that name comes first. Without a
+ * `deviceKind`, the order is current, target and other switches, then panels, then endpoints.
+ */
 export function listDeviceOptions(
   database: Database,
   projectId: string,
-  { type, role, searchText }: PickableDeviceKind & { searchText: string },
+  { deviceKind, searchText }: { deviceKind?: PickableDeviceKind; searchText: string },
   page: Page,
 ): Promise<Device[]> {
-  return database
+  const searchQuery = database
     .selectFrom('devices')
     .selectAll()
     .where('projectId', '=', projectId)
-    .where('role', '=', role)
-    .where('type', '=', type)
-    .where(containsAllWords(['name', 'assetTag'], splitSearchWords(searchText)))
+    .where(containsAllWords(['name', 'model', 'assetTag'], splitSearchWords(searchText)))
     .$if(searchText !== '', (query) =>
       query.orderBy((builder) => builder('nameKey', '=', foldCase(searchText)), 'desc'),
-    )
-    .orderBy('sortKey')
-    .offset(page.offset)
-    .limit(page.limit)
-    .execute();
+    );
+  const kindQuery = deviceKind
+    ? searchQuery.where('role', '=', deviceKind.role).where('type', '=', deviceKind.type)
+    : searchQuery
+        .orderBy('type', 'desc')
+        .orderBy((builder) => builder('role', '=', 'none'))
+        .orderBy('role');
+  return kindQuery.orderBy('sortKey').offset(page.offset).limit(page.limit).execute();
 }
 
 /**
@@ -57,7 +64,7 @@ export async function findPortOptions(
   const [firstDevice, secondDevice] = await listDeviceOptions(
     database,
     projectId,
-    { ...deviceKind, searchText: '' },
+    { deviceKind, searchText: '' },
     { offset: 0, limit: 2 },
   );
   if (!firstDevice) return null;
@@ -65,4 +72,16 @@ export async function findPortOptions(
   const device = await getDevice(database, projectId, deviceId ?? port?.deviceId ?? firstDevice.id);
   const ports = await listPortStatuses(database, projectId, [device.id]);
   return { device, ports, hasOtherDevices: secondDevice !== undefined };
+}
+
+/** Returns the first port of a device that no path uses, or else its first port. */
+export async function getFirstFreePort(
+  database: Database,
+  projectId: string,
+  device: Device,
+): Promise<PickedPort> {
+  const ports = await listPortStatuses(database, projectId, [device.id]);
+  const port = ports.find(({ mappingId }) => mappingId === null) ?? ports[0];
+  if (!port) throw new AppError('not_found', `${device.name} has no ports. Edit it to add some.`);
+  return createPickedPort(device, port);
 }

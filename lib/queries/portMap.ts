@@ -1,13 +1,16 @@
 import { belongsToProject, isInList } from '@/lib/database/predicates';
 import type { Database } from '@/lib/database/schema';
 import { requireRecord } from '@/lib/errors';
+import { summarizeCablePath, type CablePathSummary } from '@/lib/rules/cablePathSummary';
+import { groupBy } from '@/lib/rules/groupBy';
 import type { MappingFilter } from '@/lib/rules/mappingSearch';
-import type { Device, Mapping } from '@/types/entities';
+import type { Mapping } from '@/types/entities';
 import type { MappingRow } from '@/types/mappingRow';
 import type { Page } from '@/types/page';
 
+import { listCableHops } from './cablePaths';
 import { matchesStateFilter, queryFilteredMappings } from './mappingFilter';
-import { ENDPOINT_NAME, MAPPING_ROW_COLUMNS, queryMappings } from './mappingRows';
+import { MAPPING_ROW_COLUMNS, queryMappings } from './mappingRows';
 
 /** A current switch with counts over all of its ports, whatever the filter. */
 export interface SwitchGroup {
@@ -17,8 +20,7 @@ export interface SwitchGroup {
   mappedCount: number;
 }
 
-export interface PortMapRow extends MappingRow {
-  endpointName: string | null;
+export interface PortMapRow extends MappingRow, CablePathSummary {
   group: SwitchGroup;
 }
 
@@ -46,15 +48,22 @@ export async function listPortMapRows(
   page: Page,
 ): Promise<PortMapRow[]> {
   const rows = await queryFilteredMappings(database, projectId, filter)
-    .select([...MAPPING_ROW_COLUMNS, ENDPOINT_NAME.as('endpointName')])
+    .select(MAPPING_ROW_COLUMNS)
     .offset(page.offset)
     .limit(page.limit)
     .execute();
   const deviceIds = new Set(rows.map((row) => row.sourceDeviceId));
   const groups = await listSwitchGroups(database, projectId, [...deviceIds]);
   const groupByDeviceId = new Map(groups.map((group) => [group.deviceId, group]));
+  const hops = await listCableHops(
+    database,
+    projectId,
+    rows.map((row) => row.id),
+  );
+  const hopsByMappingId = groupBy(hops, (hop) => hop.mappingId);
   return rows.map((row) => ({
     ...row,
+    ...summarizeCablePath(hopsByMappingId.get(row.id) ?? [], row.sourcePortId),
     group: requireRecord(groupByDeviceId.get(row.sourceDeviceId), 'switch'),
   }));
 }
@@ -80,23 +89,6 @@ export async function countUndecidedPorts(database: Database, projectId: string)
     .where(matchesStateFilter('undecided'))
     .executeTakeFirstOrThrow();
   return count;
-}
-
-/** Lists the switches and panels, and `selectedDeviceId` even if it is an endpoint. */
-export function listFilterDevices(
-  database: Database,
-  projectId: string,
-  selectedDeviceId: string | null,
-): Promise<Pick<Device, 'id' | 'name' | 'type' | 'role'>[]> {
-  return database
-    .selectFrom('devices')
-    .select(['id', 'name', 'type', 'role'])
-    .where('projectId', '=', projectId)
-    .where((builder) => builder('type', '!=', 'endpoint').or('id', '=', selectedDeviceId))
-    .orderBy((builder) => builder('role', '=', 'none'))
-    .orderBy('role')
-    .orderBy('sortKey')
-    .execute();
 }
 
 export function listMappingStates(

@@ -1,20 +1,15 @@
-import { sql } from 'kysely';
-
 import type { Database } from '@/lib/database/schema';
-import { AppError, requireRecord, ValidationError } from '@/lib/errors';
-import { createPickedPort, getSourcePort } from '@/lib/rules/cablePathEdits';
+import { requireRecord, ValidationError } from '@/lib/errors';
+import { createPickedPort } from '@/lib/rules/cablePathEdits';
 import { groupBy } from '@/lib/rules/groupBy';
 import { NOT_A_SOURCE_MESSAGE } from '@/lib/rules/mappingEdits';
 import { listPortRun } from '@/lib/rules/portRuns';
 import type { RangeFields, RangePorts } from '@/lib/rules/rangeConnection';
 import type { Device } from '@/types/entities';
-import type { PickedPort } from '@/types/portReference';
 import type { PortStatus } from '@/types/portStatus';
 
 import { listCableHops, listPortUsages } from './cablePaths';
 import { getDevice } from './devices';
-import { hasHopWhere } from './mappingFilter';
-import { MAPPING_ROW_COLUMNS, queryMappingsInOrder } from './mappingRows';
 import { listPickedPorts } from './pickedPorts';
 import { listPortStatuses } from './portStatuses';
 
@@ -68,49 +63,5 @@ export async function getRangePorts(
       ...source,
       hops: hopsByMappingId.get(source.mappingId) ?? [],
     })),
-  };
-}
-
-/** Returns the first port of a device that no path uses, or else its first port. */
-export async function getFirstFreePort(
-  database: Database,
-  projectId: string,
-  device: Device,
-): Promise<PickedPort> {
-  const ports = await listPortStatuses(database, projectId, [device.id]);
-  const port = ports.find(({ mappingId }) => mappingId === null) ?? ports[0];
-  if (!port) throw new AppError('not_found', `${device.name} has no ports. Edit it to add some.`);
-  return createPickedPort(device, port);
-}
-
-/** Returns the first access port of a current switch whose path has no panel. */
-async function findFirstUnpatchedSource(
-  database: Database,
-  projectId: string,
-): Promise<PickedPort | null> {
-  const mapping = await queryMappingsInOrder(database, projectId)
-    .select(MAPPING_ROW_COLUMNS)
-    .where('sourcePort.isUplink', '=', false)
-    .where((builder) => builder.not(hasHopWhere(sql`hopDevice.type = 'patch_panel'`)))
-    .limit(1)
-    .executeTakeFirst();
-  return mapping ? getSourcePort(mapping) : null;
-}
-
-export interface RangeDefaults {
-  panelPort: PickedPort | null;
-  sourcePort: PickedPort | null;
-}
-
-/** Suggests where a range starts: where the recorded cabling ends. */
-export async function getRangeDefaults(
-  database: Database,
-  projectId: string,
-  panelId: string | null,
-): Promise<RangeDefaults> {
-  const panel = panelId === null ? null : await getDevice(database, projectId, panelId);
-  return {
-    panelPort: panel && (await getFirstFreePort(database, projectId, panel)),
-    sourcePort: await findFirstUnpatchedSource(database, projectId),
   };
 }

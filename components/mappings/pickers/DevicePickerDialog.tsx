@@ -2,15 +2,14 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { DialogCard } from '@/components/ui/dialogs/DialogCard';
 import type { CloseDialog } from '@/components/ui/dialogs/dialogStore';
+import { PickerDialog } from '@/components/ui/dialogs/PickerDialog';
 import { EmptyState, NoResultsState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Flex';
 import { SearchField } from '@/components/ui/forms/SearchField';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { DEVICE_TYPE_ICONS } from '@/constants/appearance';
 import type { PickableDeviceKind } from '@/constants/deviceKinds';
@@ -22,8 +21,6 @@ import { listDeviceOptions } from '@/lib/queries/pickerOptions';
 import { formatDeviceLocation } from '@/lib/rules/deviceLocation';
 import { foldCase } from '@/lib/rules/text';
 import type { Device } from '@/types/entities';
-
-import { PickerBody } from './PickerBody';
 
 type CreateDevice = (name: string, portCount: number) => Promise<Device>;
 
@@ -83,13 +80,13 @@ export function DevicePickerDialog({
   const { query, searchText, setSearchText, loadMore } = usePickerSearch(
     [projectId, 'deviceOptions', deviceKind],
     (database, text, page) =>
-      listDeviceOptions(database, projectId, { ...deviceKind, searchText: text }, page),
+      listDeviceOptions(database, projectId, { deviceKind, searchText: text }, page),
   );
   const icon = DEVICE_TYPE_ICONS[deviceKind.type];
   const name = searchText.trim();
   const isNewName = name !== '' && query.data?.[0]?.nameKey !== foldCase(name);
 
-  function renderResults(devices: Device[]): ReactElement {
+  function renderOptions(devices: Device[]): ReactElement {
     if (devices.length === 0 && !onCreate)
       return <NoResultsState onClear={() => setSearchText('')} />;
     if (devices.length === 0) {
@@ -126,14 +123,11 @@ export function DevicePickerDialog({
   }
 
   return (
-    <DialogCard
+    <PickerDialog
       title={`Choose the ${deviceKind.noun}`}
       onCancel={() => close(null)}
-      list={
-        <PickerBody>
-          <QueryBoundary query={query}>{renderResults}</QueryBoundary>
-        </PickerBody>
-      }
+      query={query}
+      renderOptions={renderOptions}
     >
       <SearchField
         label="Device name"
@@ -144,6 +138,6 @@ export function DevicePickerDialog({
       {onCreate && isNewName && (
         <CreateButtons name={name} deviceKind={deviceKind} onCreate={onCreate} onCreated={close} />
       )}
-    </DialogCard>
+    </PickerDialog>
   );
 }

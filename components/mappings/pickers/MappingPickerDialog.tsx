@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { DialogCard } from '@/components/ui/dialogs/DialogCard';
 import type { CloseDialog } from '@/components/ui/dialogs/dialogStore';
+import { PickerDialog } from '@/components/ui/dialogs/PickerDialog';
 import { EmptyState, NoResultsState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/forms/SearchField';
-import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { usePickerSearch } from '@/hooks/mappings/usePickerSearch';
 import { listPortMapRows, type PortMapRow } from '@/lib/queries/portMap';
 import { EMPTY_MAPPING_FILTER } from '@/lib/rules/mappingSearch';
 import type { MappingRow } from '@/types/mappingRow';
 
-import { PickerBody } from './PickerBody';
 import { CompactMappingRow } from '../table/CompactMappingRow';
 import { MappingList } from '../table/MappingList';
 
@@ -29,7 +27,7 @@ export function MappingPickerDialog({
     listPortMapRows(database, projectId, { ...EMPTY_MAPPING_FILTER, searchText }, page),
   );
 
-  function renderResults(mappings: PortMapRow[]): ReactElement {
+  function renderOptions(mappings: PortMapRow[]): ReactElement {
     if (mappings.length > 0) {
       return (
         <MappingList
@@ -51,14 +49,11 @@ export function MappingPickerDialog({
   }
 
   return (
-    <DialogCard
+    <PickerDialog
       title={title}
       onCancel={() => close(null)}
-      list={
-        <PickerBody>
-          <QueryBoundary query={search.query}>{renderResults}</QueryBoundary>
-        </PickerBody>
-      }
+      query={search.query}
+      renderOptions={renderOptions}
     >
       <SearchField
         label="Search ports"
@@ -66,6 +61,6 @@ export function MappingPickerDialog({
         value={search.searchText}
         onChangeText={search.setSearchText}
       />
-    </DialogCard>
+    </PickerDialog>
   );
 }

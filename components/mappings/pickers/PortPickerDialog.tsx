@@ -3,12 +3,11 @@ import { useState, type ReactElement } from 'react';
 
 import { PortGrid } from '@/components/devices/PortGrid';
 import { AppText } from '@/components/ui/AppText';
-import { DialogCard } from '@/components/ui/dialogs/DialogCard';
 import type { CloseDialog } from '@/components/ui/dialogs/dialogStore';
+import { PickerDialog } from '@/components/ui/dialogs/PickerDialog';
 import { useDialogs } from '@/components/ui/dialogs/useDialogs';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PickerField } from '@/components/ui/forms/PickerField';
-import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { DEVICE_TYPE_ICONS } from '@/constants/appearance';
 import type { PickableDeviceKind } from '@/constants/deviceKinds';
 import { useServices } from '@/hooks/useServices';
@@ -20,7 +19,6 @@ import type { Device } from '@/types/entities';
 import type { PickedPort } from '@/types/portReference';
 
 import { DevicePickerDialog } from './DevicePickerDialog';
-import { PickerBody } from './PickerBody';
 
 export interface PortPickerOptions {
   title: string;
@@ -91,7 +89,7 @@ export function PortPickerDialog(props: PortPickerDialogProps): ReactElement {
     );
   }
 
-  function renderGrid(options: PortOptions | null): ReactElement {
+  function renderOptions(options: PortOptions | null): ReactElement {
     const icon = DEVICE_TYPE_ICONS[deviceKind.type];
     if (!options) {
       return (
@@ -119,16 +117,13 @@ export function PortPickerDialog(props: PortPickerDialogProps): ReactElement {
   }
 
   return (
-    <DialogCard
+    <PickerDialog
       title={props.title}
       onCancel={() => close(null)}
-      list={
-        <PickerBody>
-          <QueryBoundary query={query}>{renderGrid}</QueryBoundary>
-        </PickerBody>
-      }
+      query={query}
+      renderOptions={renderOptions}
     >
       {query.data && renderDevice(query.data)}
-    </DialogCard>
+    </PickerDialog>
   );
 }

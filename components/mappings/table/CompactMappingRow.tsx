@@ -5,11 +5,16 @@ import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { MAPPING_STATE_APPEARANCE } from '@/constants/appearance';
-import { formatMappingSummary } from '@/lib/format/mappingText';
+import {
+  formatBaselineSummary,
+  formatCabling,
+  formatMappingSummary,
+} from '@/lib/format/mappingText';
+import { joinSummary } from '@/lib/format/recordLabels';
 
 import { MappingStateBadge } from '../MappingStateBadge';
 import { PortName } from '../PortName';
-import { BaselineCell, DestinationCell } from './MappingCells';
+import { CellCaption, DestinationCell } from './MappingCells';
 import { MappingRowFrame, type MappingRowProps } from './MappingRowFrame';
 
 /** A mapping on stacked lines, for widths at which the table's columns do not fit. */
@@ -32,10 +37,10 @@ export function CompactMappingRow(props: MappingRowProps): ReactElement {
             <AppText variant="secondary" numberOfLines={1}>
               {formatMappingSummary(mapping) || 'No description'}
             </AppText>
-            <BaselineCell mapping={mapping} />
           </Column>
           <MappingStateBadge state={mapping.state} />
         </Row>
+        <CellCaption text={joinSummary([formatCabling(mapping), formatBaselineSummary(mapping)])} />
       </Column>
     </MappingRowFrame>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
-import { describeMissingDestination, formatBaselineSummary } from '@/lib/format/mappingText';
+import { describeMissingDestination } from '@/lib/format/mappingText';
 import type { MappingRow } from '@/types/mappingRow';
 
 import { PortName } from '../PortName';
@@ -18,13 +18,12 @@ export function DestinationCell({ mapping }: { mapping: MappingRow }): ReactElem
   );
 }
 
-/** The source port's link state and MAC addresses, where they are known. */
-export function BaselineCell({ mapping }: { mapping: MappingRow }): ReactElement | null {
-  const summary = formatBaselineSummary(mapping);
-  if (summary === '') return null;
+/** A small line under a cell's value. Renders nothing for an empty `text`. */
+export function CellCaption({ text }: { text: string }): ReactElement | null {
+  if (text === '') return null;
   return (
     <AppText variant="caption" tone="secondaryText" numberOfLines={1}>
-      {summary}
+      {text}
     </AppText>
   );
 }

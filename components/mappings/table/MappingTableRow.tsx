@@ -4,29 +4,41 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Flex';
 import { SPACING } from '@/constants/dimensions';
+import { formatBaselineSummary, formatCabling } from '@/lib/format/mappingText';
+import type { PortMapRow } from '@/lib/queries/portMap';
 import { formatSpeed } from '@/lib/rules/speeds';
 import { formatVlan } from '@/lib/rules/vlans';
 
 import { MappingStateBadge } from '../MappingStateBadge';
 import { PortName } from '../PortName';
-import { BaselineCell, DestinationCell } from './MappingCells';
+import { CellCaption, DestinationCell } from './MappingCells';
 import { MappingRowFrame, type MappingRowProps } from './MappingRowFrame';
 
 const COLUMN_NAMES = ['source', 'destination', 'description', 'vlan', 'speed', 'state'] as const;
 const MONOSPACE_CHARACTER_WIDTH = 8;
 const MIN_SOURCE_WIDTH = 88;
+const CABLING_WIDTH = 116;
 const MAX_SOURCE_WIDTH = 176;
 const CHECKBOX_WIDTH = 24;
 
 export type ColumnStyles = Record<(typeof COLUMN_NAMES)[number], ViewStyle>;
 
-/** Sizes the source column for labels of `sourceLabelLength` characters. */
-export function createColumnStyles(sourceLabelLength: number, fontScale: number): ColumnStyles {
-  const labelWidth = sourceLabelLength * MONOSPACE_CHARACTER_WIDTH;
+function getSourceWidth(mapping: PortMapRow): number {
+  const labelWidth = mapping.sourcePortLabel.length * MONOSPACE_CHARACTER_WIDTH;
+  return mapping.panelName === null ? labelWidth : Math.max(labelWidth, CABLING_WIDTH);
+}
+
+/** Sizes the source column for the widest source of `mappings`. */
+export function createColumnStyles(
+  mappings: readonly PortMapRow[],
+  fontScale: number,
+): ColumnStyles {
+  const sourceWidth = mappings.reduce(
+    (maxWidth, mapping) => Math.max(maxWidth, getSourceWidth(mapping)),
+    MIN_SOURCE_WIDTH,
+  );
   return {
-    source: {
-      width: Math.min(Math.max(labelWidth, MIN_SOURCE_WIDTH), MAX_SOURCE_WIDTH) * fontScale,
-    },
+    source: { width: Math.min(sourceWidth, MAX_SOURCE_WIDTH) * fontScale },
     destination: { flex: 1, minWidth: 0 },
     description: { flex: 1.1, minWidth: 0 },
     vlan: { width: 48 * fontScale },
@@ -76,13 +88,14 @@ export function MappingTableRow({
     <MappingRowFrame {...rowProps} stripeTone={rowProps.isActive ? 'accent' : null}>
       <View style={columnStyles.source}>
         <PortName portLabel={mapping.sourcePortLabel} />
+        <CellCaption text={formatCabling(mapping)} />
       </View>
       <View style={columnStyles.destination}>
         <DestinationCell mapping={mapping} />
       </View>
       <View style={columnStyles.description}>
         {description !== null && <CellText text={description} />}
-        <BaselineCell mapping={mapping} />
+        <CellCaption text={formatBaselineSummary(mapping)} />
       </View>
       <View style={columnStyles.vlan}>
         <CellText text={mapping.vlan && formatVlan(mapping.vlan)} />

@@ -1,20 +1,17 @@
 import type { ReactElement } from 'react';
 
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import type { MenuAction } from '@/components/ui/dialogs/MenuDialog';
-import { useDialogs } from '@/components/ui/dialogs/useDialogs';
 import { Column, Row } from '@/components/ui/Flex';
-import { IconButton } from '@/components/ui/IconButton';
-import { useLayout } from '@/components/ui/useLayout';
-import { DEVICE_TYPE_ICONS, MAPPING_STATE_APPEARANCE } from '@/constants/appearance';
+import { MAPPING_STATE_APPEARANCE } from '@/constants/appearance';
 import { MAPPING_STATE_LABELS } from '@/constants/labels';
 import type { Tone } from '@/constants/palette';
 import { useProjectQuery } from '@/hooks/useProjectQuery';
-import { formatDeviceKind } from '@/lib/format/deviceSummary';
 import { formatNumber } from '@/lib/format/numbers';
-import { countUndecidedPorts, listFilterDevices } from '@/lib/queries/portMap';
+import { countUndecidedPorts } from '@/lib/queries/portMap';
 import type { MappingFilter, MappingStateFilter } from '@/lib/rules/mappingSearch';
 import type { MappingCounts } from '@/lib/rules/progress';
+
+import { DeviceFilterButton } from './DeviceFilterButton';
 
 interface StateOption {
   state: MappingStateFilter;
@@ -71,58 +68,20 @@ function StateChips({
   );
 }
 
-function DeviceFilterButton({ filter, onChange }: FilterProps): ReactElement {
-  const dialogs = useDialogs();
-  const { isPhone } = useLayout();
-  const { data: devices = [] } = useProjectQuery(
-    ['filterDevices', filter.deviceId],
-    (database, projectId) => listFilterDevices(database, projectId, filter.deviceId),
-    { keepsPreviousData: true },
-  );
-  const selectedDevice = devices.find((device) => device.id === filter.deviceId);
-
-  function createChoice(deviceId: string | null): Pick<MenuAction, 'isSelected' | 'onPress'> {
-    return {
-      isSelected: deviceId === filter.deviceId,
-      onPress: () => onChange({ ...filter, deviceId }),
-    };
-  }
-
-  function showDeviceMenu(): void {
-    const deviceActions = devices.map((device) => ({
-      label: device.name,
-      description: formatDeviceKind(device),
-      icon: DEVICE_TYPE_ICONS[device.type],
-      ...createChoice(device.id),
-    }));
-    dialogs.showMenu({
-      title: 'Filter by device',
-      actions: [
-        { label: 'All devices', icon: 'ethernet', ...createChoice(null) },
-        ...deviceActions,
-      ],
-    });
-  }
-
-  if (isPhone && !selectedDevice)
-    return <IconButton label="All devices" icon="filter-variant" onPress={showDeviceMenu} />;
-  return (
-    <Chip
-      label={selectedDevice?.name ?? 'All devices'}
-      trailingIcon="chevron-down"
-      onPress={showDeviceMenu}
-    />
-  );
-}
-
 export function PortMapFilters({
   counts,
-  ...filterProps
+  filter,
+  onChange,
 }: FilterProps & { counts: MappingCounts | undefined }): ReactElement {
   return (
     <Row>
-      <Column isFlexible>{counts && <StateChips counts={counts} {...filterProps} />}</Column>
-      <DeviceFilterButton {...filterProps} />
+      <Column isFlexible>
+        {counts && <StateChips counts={counts} filter={filter} onChange={onChange} />}
+      </Column>
+      <DeviceFilterButton
+        deviceId={filter.deviceId}
+        onChange={({ deviceId }) => onChange({ ...filter, deviceId })}
+      />
     </Row>
   );
 }

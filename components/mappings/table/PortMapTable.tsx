@@ -34,11 +34,7 @@ export function PortMapTable({
   const [width, measureWidth] = useMeasuredWidth();
   const fontScale = Math.min(dimensions.fontScale, MAX_FONT_SCALE);
   const hasColumns = (width ?? dimensions.width) >= MIN_TABLE_WIDTH * fontScale;
-  const sourceLabelLength = listProps.mappings.reduce(
-    (maxLength, mapping) => Math.max(maxLength, mapping.sourcePortLabel.length),
-    0,
-  );
-  const columnStyles = createColumnStyles(sourceLabelLength, fontScale);
+  const columnStyles = createColumnStyles(listProps.mappings, fontScale);
 
   function toggleMapping(mapping: PortMapRow): void {
     toggleId(mapping.id);

@@ -56,6 +56,17 @@ it('counts all ports of a switch whatever the filter', async () => {
   expect(row.group).toMatchObject({ deviceName: 'old-1', portCount: 4, mappedCount: 1 });
 });
 
+it('summarizes the cable path of a row', async () => {
+  const [row] = await listRows({ searchText: 'Gi1/0/3' });
+
+  expect(row).toMatchObject({
+    endpointName: 'Lobby camera',
+    panelName: 'PP-A',
+    panelPortLabel: '1',
+    cableLabel: 'P-0105',
+  });
+});
+
 it.each([
   'Gi1/0/2',
   'gi 1/0/2',
