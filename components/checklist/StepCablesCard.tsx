@@ -51,12 +51,7 @@ export function StepCablesCard({ step }: { step: StepRow }): ReactElement {
               cables.map((cable) => (
                 <Fragment key={cable.id}>
                   <Divider />
-                  <CableRow
-                    cable={cable}
-                    onPress={(mappingId) =>
-                      openLink({ screen: 'MappingDetail', params: { mappingId } })
-                    }
-                  />
+                  <CableRow cable={cable} />
                 </Fragment>
               ))
             }

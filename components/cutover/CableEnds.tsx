@@ -8,7 +8,8 @@ import { useLayout } from '@/components/ui/useLayout';
 import { useMeasuredWidth } from '@/components/ui/useMeasuredWidth';
 import { TEXT_VARIANTS } from '@/constants/typography';
 import { formatStandalonePort, joinSummary } from '@/lib/format/recordLabels';
-import type { LocatedCable } from '@/lib/queries/cutoverCables';
+
+import type { CableRoute, RouteEnd } from './cableRoute';
 
 /** The width of a monospace character, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.61;
@@ -22,23 +23,14 @@ function getLabelPrefix(portLabel: string): string {
 }
 
 interface CableEndProps {
-  instruction: string;
-  deviceName: string;
-  portLabel: string;
-  location: string | null;
+  end: RouteEnd;
   isCompact: boolean;
   /** Gives a prefix such as `GigabitEthernet` its own line, so that the numbers stay large. */
   hasPrefixLine: boolean;
 }
 
-function CableEnd({
-  instruction,
-  deviceName,
-  portLabel,
-  location,
-  isCompact,
-  hasPrefixLine,
-}: CableEndProps): ReactElement {
+function CableEnd({ end, isCompact, hasPrefixLine }: CableEndProps): ReactElement {
+  const { heading, deviceName, portLabel, location } = end;
   const { fontScale } = useWindowDimensions();
   const [width, measureWidth] = useMeasuredWidth();
   const prefix = hasPrefixLine ? getLabelPrefix(portLabel) : '';
@@ -54,11 +46,11 @@ function CableEnd({
     <Column
       isFlexible
       accessible
-      aria-label={joinSummary([`${instruction} ${deviceName} ${portLabel}`, location])}
+      aria-label={joinSummary([`${heading} ${deviceName} ${portLabel}`, location])}
       onLayout={measureWidth}
       style={styles.end}
     >
-      <AppText variant="label">{instruction}</AppText>
+      <AppText variant="label">{heading}</AppText>
       <AppText isMonospace variant={isCompact ? 'body' : 'title'} style={styles.deviceName}>
         {deviceName}
       </AppText>
@@ -75,36 +67,19 @@ function CableEnd({
   );
 }
 
-interface CableEndsProps {
-  cable: LocatedCable;
-  /** Shows the move from the destination back to the source. */
-  isReversed?: boolean;
-}
-
 /** Where to unplug a cable and where to plug it in. Nothing here is truncated. */
-export function CableEnds({ cable, isReversed }: CableEndsProps): ReactElement {
+export function CableEnds({ from, to }: CableRoute): ReactElement {
   const { isPhone, isShort } = useLayout();
   const isCompact = isPhone || isShort;
-  const source = {
-    deviceName: cable.sourceDeviceName,
-    portLabel: cable.sourcePortLabel,
-    location: cable.sourceLocation,
-  };
-  const destination = {
-    deviceName: cable.destDeviceName ?? '',
-    portLabel: cable.destPortLabel ?? '',
-    location: cable.destLocation,
-  };
-  const [fromEnd, toEnd] = isReversed ? [destination, source] : [source, destination];
-  const hasPrefixLine = [source, destination].some(
+  const hasPrefixLine = [from, to].some(
     ({ portLabel }) => getLabelPrefix(portLabel).length > MAX_INLINE_PREFIX_LENGTH,
   );
   const layout = { isCompact, hasPrefixLine };
   return (
     <Row gap={isCompact ? 'sm' : 'lg'}>
-      <CableEnd instruction="Unplug from" {...layout} {...fromEnd} />
+      <CableEnd end={from} {...layout} />
       <Icon name="arrow-right" tone="accent" size={isCompact ? 22 : 36} />
-      <CableEnd instruction="Plug into" {...layout} {...toEnd} />
+      <CableEnd end={to} {...layout} />
     </Row>
   );
 }

@@ -10,29 +10,21 @@ import type { LocatedCable } from '@/lib/queries/cutoverCables';
 
 import { CableEnds } from './CableEnds';
 import { CableFacts } from './CableFacts';
+import type { CableRoute, RouteEnd } from './cableRoute';
 
 interface CableGuideProps {
   cable: LocatedCable;
+  route: CableRoute;
   header: ReactElement;
 }
 
-/** Returns `cable` with the port that holds it now as its source. */
-function applyOccupiedPort(cable: LocatedCable): LocatedCable {
-  const port = cable.occupiedPort;
-  if (!port) return cable;
-  return {
-    ...cable,
-    sourceDeviceId: port.deviceId,
-    sourceDeviceName: port.deviceName,
-    sourcePortId: port.portId,
-    sourcePortLabel: port.portLabel,
-    sourceLocation: port.location,
-  };
+function EndFaceplate({ deviceId, portId }: RouteEnd): ReactElement | null {
+  if (deviceId === null) return null;
+  return <Faceplate isDimmed deviceId={deviceId} markedPortId={portId} />;
 }
 
 /** One cable's ends, in large type and on both faceplates. */
-export function CableGuide({ cable: storedCable, header }: CableGuideProps): ReactElement {
-  const cable = applyOccupiedPort(storedCable);
+export function CableGuide({ cable, route, header }: CableGuideProps): ReactElement {
   const { isPhone } = useLayout();
   const facts = <CableFacts cable={cable} isEndpointHidden={isPhone} />;
   return (
@@ -41,14 +33,12 @@ export function CableGuide({ cable: storedCable, header }: CableGuideProps): Rea
         {header}
         {isPhone && facts}
       </Column>
-      <CableEnds cable={cable} />
+      <CableEnds {...route} />
       {cable.note !== null && <Notice tone="info" icon="note-text-outline" message={cable.note} />}
       {!isPhone && facts}
       <Column gap="sm">
-        <Faceplate isDimmed deviceId={cable.sourceDeviceId} markedPortId={cable.sourcePortId} />
-        {cable.destDeviceId !== null && (
-          <Faceplate isDimmed deviceId={cable.destDeviceId} markedPortId={cable.destPortId} />
-        )}
+        <EndFaceplate {...route.from} />
+        <EndFaceplate {...route.to} />
       </Column>
     </ScrollView>
   );

@@ -5,17 +5,20 @@ import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { MAPPING_STATE_APPEARANCE } from '@/constants/appearance';
 import { MAPPING_STATE_LABELS, VERDICT_LABELS } from '@/constants/labels';
+import { useOpenLink } from '@/hooks/useAppNavigation';
 import { formatMappingEnds, joinSummary } from '@/lib/format/recordLabels';
 import type { MappingRow } from '@/types/mappingRow';
 
 interface CableRowProps {
   cable: MappingRow;
-  onPress: (mappingId: string) => void;
+  /** Defaults to opening the cable's details. */
+  onPress?: (mappingId: string) => void;
   leading?: ReactNode;
   /** Buttons that replace the state badge. */
   controls?: ReactNode;
   /** Shows the move from the destination back to the source. */
   isReversed?: boolean;
+  isSelected?: boolean;
 }
 
 /** A cable in a list of the cutover or of a step. */
@@ -25,13 +28,20 @@ export function CableRow({
   leading,
   controls,
   isReversed,
+  isSelected,
 }: CableRowProps): ReactElement {
+  const openLink = useOpenLink();
   const { state, verdict, description, sourcePortLabel, destPortLabel } = cable;
   const portLabels = isReversed
     ? [destPortLabel, sourcePortLabel]
     : [sourcePortLabel, destPortLabel];
   const stateLabel = MAPPING_STATE_LABELS[state];
   const isStateNamed = Boolean(controls) && state !== 'moved';
+
+  function openCable(mappingId: string): void {
+    openLink({ screen: 'MappingDetail', params: { mappingId } });
+  }
+
   return (
     <ListRow
       isMultiline
@@ -51,7 +61,8 @@ export function CableRow({
       leading={leading}
       trailing={!controls && <MappingStateBadge state={state} />}
       controls={controls}
-      onPress={() => onPress(cable.id)}
+      isSelected={isSelected}
+      onPress={() => (onPress ?? openCable)(cable.id)}
     />
   );
 }

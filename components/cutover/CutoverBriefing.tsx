@@ -20,6 +20,7 @@ import { listReadinessChecks } from '@/lib/rules/cutoverReadiness';
 
 import { CableEnds } from './CableEnds';
 import { CableFacts } from './CableFacts';
+import { getMoveRoute } from './cableRoute';
 
 function ReadinessCard(): ReactElement {
   const openLink = useOpenLink();
@@ -74,7 +75,7 @@ export function CutoverBriefing({ cableCount }: { cableCount: number }): ReactEl
       </InversePanel>
       {firstCable && (
         <Card title="First cable" layout="padded">
-          <CableEnds cable={firstCable} />
+          <CableEnds {...getMoveRoute(firstCable)} />
           <CableFacts cable={firstCable} />
         </Card>
       )}

@@ -10,10 +10,9 @@ import { useCableCommands } from '@/hooks/cutover/useCableCommands';
 import { useCutoverLinks } from '@/hooks/cutover/useCutoverLinks';
 import { useIsCutoverActive } from '@/hooks/cutover/useIsCutoverActive';
 import { useLoadCables } from '@/hooks/cutover/useLoadCables';
-import { useOpenLink } from '@/hooks/useAppNavigation';
 import { usePagedProjectQuery } from '@/hooks/useProjectQuery';
 import { formatCount } from '@/lib/format/numbers';
-import { listQueuedCables } from '@/lib/queries/cutoverLists';
+import { listCablesToVerify, listQueuedCables } from '@/lib/queries/cutoverLists';
 import type { CableReference, QueueState } from '@/types/cutover';
 
 import { InlineResult } from './InlineResult';
@@ -34,7 +33,6 @@ const EMPTY_TEXTS: Record<QueueState, { title: string; message: string }> = {
 /** Every cable in `state`, each with its next action. */
 export function QueueList({ state }: { state: QueueState }): ReactElement {
   const dialogs = useDialogs();
-  const openLink = useOpenLink();
   const commands = useCableCommands();
   const loadCables = useLoadCables();
   const { cutoverAction } = useCutoverLinks();
@@ -66,13 +64,7 @@ export function QueueList({ state }: { state: QueueState }): ReactElement {
               keyExtractor={(cable) => cable.id}
               onEndReached={query.loadNextPage}
               renderItem={({ item }) => (
-                <QueueRow
-                  cable={item}
-                  commands={isCutoverActive ? commands : null}
-                  onPress={(mappingId) =>
-                    openLink({ screen: 'MappingDetail', params: { mappingId } })
-                  }
-                />
+                <QueueRow cable={item} commands={isCutoverActive ? commands : null} />
               )}
             />
           )
@@ -86,7 +78,7 @@ export function QueueList({ state }: { state: QueueState }): ReactElement {
           label="Pass all"
           icon="check-all"
           isDisabled={commands.isGuarded}
-          onPress={() => loadCables(['moved'], confirmAndPass)}
+          onPress={() => loadCables(listCablesToVerify, confirmAndPass)}
         />
       )}
     </Column>

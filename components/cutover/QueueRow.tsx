@@ -28,7 +28,8 @@ interface QueueRowProps {
   cable: MappingRow;
   /** Shared by the whole list, whose rows shift after each action. Null hides the buttons. */
   commands: CableCommands | null;
-  onPress: (mappingId: string) => void;
+  /** Defaults to opening the cable's details. */
+  onPress?: (mappingId: string) => void;
 }
 
 export function QueueRow({ cable, commands, onPress }: QueueRowProps): ReactElement {

@@ -87,8 +87,9 @@ export function useCableCommands(onChanged?: CablesChangedListener): CableComman
   }
 
   function undoCableRollback(cable: CableReference): void {
-    guardWrite(undoRollbackCommand.execute(cable.id), () =>
-      reportOutcome(applyState([cable], 'moved'), 'marked moved again'),
+    guardWrite(
+      undoRollbackCommand.execute({ mappingId: cable.id, previousState: cable.state }),
+      () => reportResult(`${formatSubject([cable])} no longer rolled back`),
     );
   }
 

@@ -1,20 +1,19 @@
 import { useProject } from '@/hooks/useProject';
 import { useServices } from '@/hooks/useServices';
 import { useShowError } from '@/hooks/useShowError';
-import { listCablesInStates } from '@/lib/queries/cutoverLists';
+import type { Database } from '@/lib/database/schema';
 import type { CableReference } from '@/types/cutover';
-import type { MappingState } from '@/types/entities';
 
 type LoadCables = (
-  states: readonly MappingState[],
+  listCables: (database: Database, projectId: string) => Promise<CableReference[]>,
   onLoaded: (cables: CableReference[]) => Promise<void>,
 ) => void;
 
-/** Returns a function that reads every cable in `states`, for an action on a whole paged list. */
+/** Returns a function that reads all cables of a paged list, for an action on the whole list. */
 export function useLoadCables(): LoadCables {
   const { database } = useServices();
   const projectId = useProject().id;
   const showError = useShowError();
-  return (states, onLoaded) =>
-    void listCablesInStates(database, projectId, states).then(onLoaded).catch(showError);
+  return (listCables, onLoaded) =>
+    void listCables(database, projectId).then(onLoaded).catch(showError);
 }

@@ -1,5 +1,6 @@
 /** The technician's actions on cables. Each applies to all of its mappings or to none. */
 
+import { listReassignedCables } from '@/lib/queries/occupiedPort';
 import { parseInput, reasonSchema } from '@/lib/rules/inputSchemas';
 import { RETEST_ACTIONS, UNDO_MOVE_ACTIONS } from '@/lib/rules/mappingTransitions';
 import type { AuditAction, AuditChange, AuditRecord } from '@/types/audit';
@@ -64,6 +65,23 @@ export function verifyMappings(
   });
 }
 
+/**
+ * A cable that "Use another port" left in its previous destination is `mapped`, so its only legal
+ * route to `rolled_back` is through `moved`. Returns `mappings` in their new states.
+ */
+async function markReassignedCablesMoved(
+  scope: CommandScope,
+  mappings: readonly ExpectedMapping[],
+): Promise<ExpectedMapping[]> {
+  const cables = await listReassignedCables(scope.transaction, scope.project.id);
+  const reassignedIds = new Set(cables.map((cable) => cable.id));
+  await transitionMappings(scope, {
+    mappings: mappings.filter(({ id }) => reassignedIds.has(id)),
+    actions: ['mark_moved'],
+  });
+  return mappings.map(({ id, state }) => ({ id, state: reassignedIds.has(id) ? 'moved' : state }));
+}
+
 /** Records that the cables are back in their source ports. */
 export function rollBackMappings(
   context: ProjectContext,
@@ -72,25 +90,7 @@ export function rollBackMappings(
   return runProjectCommand(context, async (scope) => {
     const reason = parseInput(reasonSchema, input.reason);
     const records = await transitionMappings(scope, {
-      mappings: input.mappings,
-      actions: ['roll_back'],
-      rollback: { kind: 'physical', reason },
-    });
-    const audit = buildAuditChange(scope, 'roll_back', records);
-    return { result: undefined, audit: audit && { ...audit, after: { reason } } };
-  });
-}
-
-/** Rolls back a cable from `listReassignedCables`. The only legal route is through `moved`. */
-export function rollBackReassignedCable(context: ProjectContext, mappingId: string): Promise<void> {
-  return runProjectCommand(context, async (scope) => {
-    const reason = 'Backed out before moving to the other port';
-    await transitionMappings(scope, {
-      mappings: [{ id: mappingId, state: 'mapped' }],
-      actions: ['mark_moved'],
-    });
-    const records = await transitionMappings(scope, {
-      mappings: [{ id: mappingId, state: 'moved' }],
+      mappings: await markReassignedCablesMoved(scope, input.mappings),
       actions: ['roll_back'],
       rollback: { kind: 'physical', reason },
     });

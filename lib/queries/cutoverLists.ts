@@ -21,6 +21,7 @@ import {
   queryMappings,
   type MappingQuery,
 } from './mappingRows';
+import { listReassignedCables } from './occupiedPort';
 
 /** The pace follows the most recent moves. */
 const PACE_BATCH_COUNT = 30;
@@ -87,7 +88,7 @@ export function listBackOutCables(
     .execute();
 }
 
-export function listCablesInStates(
+function listCablesInStates(
   database: Database,
   projectId: string,
   states: readonly MappingState[],
@@ -95,6 +96,22 @@ export function listCablesInStates(
   return queryMappingsInStates(database, projectId, states)
     .select(CABLE_REFERENCE_COLUMNS)
     .execute();
+}
+
+export function listCablesToVerify(
+  database: Database,
+  projectId: string,
+): Promise<CableReference[]> {
+  return listCablesInStates(database, projectId, ['moved']);
+}
+
+/** Lists every cable that a back-out has to move. */
+export async function listCablesInTargetSwitches(
+  database: Database,
+  projectId: string,
+): Promise<CableReference[]> {
+  const movedCables = await listCablesInStates(database, projectId, STATES_AT_DESTINATION);
+  return movedCables.concat(await listReassignedCables(database, projectId));
 }
 
 export function listCablesByIds(

@@ -7,10 +7,7 @@ import type { MappingRow } from '@/types/mappingRow';
 import type { PickedPort } from '@/types/portReference';
 
 import { MAPPING_ROW_COLUMNS, orderBySourcePort, queryMappings } from './mappingRows';
-
-export interface ReassignedCable extends MappingRow {
-  occupiedPort: PickedPort;
-}
+import { listPickedPorts } from './pickedPorts';
 
 /**
  * Returns the previous destination that still holds the cable after "Use another port", or null
@@ -23,34 +20,28 @@ export async function findOccupiedPort(
 ): Promise<PickedPort | null> {
   if (mapping.state !== 'mapped') return null;
   // A physical rollback returns the cable to its source. An undo or a retest does not move it.
-  const portId = database
+  const rollback = await database
     .selectFrom('rollbacks')
     .select('occupiedPortId')
     .where(belongsToProject('rollbacks', projectId))
     .where('mappingId', '=', mapping.id)
     .where((builder) => builder('kind', '=', 'physical').or('occupiedPortId', 'is not', null))
     .orderBy(sql`rollbacks.rowid`, 'desc')
-    .limit(1);
-  const port = await database
-    .selectFrom('ports')
-    .innerJoin('devices', 'devices.id', 'ports.deviceId')
-    .select([
-      'ports.id as portId',
-      'ports.label as portLabel',
-      'ports.deviceId',
-      'devices.name as deviceName',
-      'devices.type as deviceType',
-    ])
-    .where('ports.id', '=', sql<string>`${portId}`)
+    .limit(1)
     .executeTakeFirst();
+  if (!rollback?.occupiedPortId) return null;
+  const [port] = await listPickedPorts(database, projectId, [rollback.occupiedPortId]);
   return port ?? null;
 }
 
-/** Lists the cables that are `mapped` again but still in their previous destination. */
+/**
+ * Lists the cables that are `mapped` again but still in their previous destination. Each row has
+ * that port as its destination.
+ */
 export async function listReassignedCables(
   database: Database,
   projectId: string,
-): Promise<ReassignedCable[]> {
+): Promise<MappingRow[]> {
   const mappingIds = database
     .selectFrom('rollbacks')
     .select('mappingId')
@@ -60,10 +51,17 @@ export async function listReassignedCables(
     .select(MAPPING_ROW_COLUMNS)
     .where('mappings.id', 'in', mappingIds)
     .execute();
-  const cables: ReassignedCable[] = [];
+  const cables: MappingRow[] = [];
   for (const mapping of mappings) {
-    const occupiedPort = await findOccupiedPort(database, projectId, mapping);
-    if (occupiedPort) cables.push({ ...mapping, occupiedPort });
+    const port = await findOccupiedPort(database, projectId, mapping);
+    if (!port) continue;
+    cables.push({
+      ...mapping,
+      destDeviceId: port.deviceId,
+      destDeviceName: port.deviceName,
+      destPortId: port.portId,
+      destPortLabel: port.portLabel,
+    });
   }
   return cables;
 }

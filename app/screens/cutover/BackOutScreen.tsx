@@ -1,45 +1,64 @@
 import type { ReactElement } from 'react';
 
 import { BackOutList } from '@/components/cutover/BackOutList';
+import { BackOutPane } from '@/components/cutover/BackOutPane';
+import { BackOutWorkspace } from '@/components/cutover/BackOutWorkspace';
+import { CablePane } from '@/components/cutover/CablePane';
 import { InlineResultProvider } from '@/components/cutover/InlineResult';
-import { ReassignedCableList } from '@/components/cutover/ReassignedCableList';
 import { ProjectScreen } from '@/components/navigation/ProjectScreen';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
-import { useMappingCounts } from '@/hooks/useMappingCounts';
-import { usePagedProjectQuery, useProjectQuery } from '@/hooks/useProjectQuery';
+import { FixedBody } from '@/components/ui/ScreenBody';
+import { useBackOutCables } from '@/hooks/cutover/useBackOutCables';
+import { useBackOutCommands } from '@/hooks/cutover/useBackOutCommands';
+import { useCutoverLinks } from '@/hooks/cutover/useCutoverLinks';
 import { formatCount } from '@/lib/format/numbers';
-import { listBackOutCables } from '@/lib/queries/cutoverLists';
-import { listReassignedCables } from '@/lib/queries/occupiedPort';
-import { countCablesAtDestination } from '@/lib/rules/mappingTransitions';
+import type { MappingRow } from '@/types/mappingRow';
+
+interface BackOutBodyProps {
+  cables: MappingRow[];
+  onEndReached: () => void;
+}
+
+function BackOutBody({ cables, onEndReached }: BackOutBodyProps): ReactElement {
+  const { rollbacksAction, cutoverAction } = useCutoverLinks();
+  const commands = useBackOutCommands();
+  const [nextCable] = cables;
+  if (!nextCable) {
+    return (
+      <CablePane buttons={null}>
+        <EmptyState
+          icon="undo-variant"
+          title="Nothing to move back"
+          message="Every cable is in its port on the current switch."
+          actions={[cutoverAction, rollbacksAction]}
+        />
+      </CablePane>
+    );
+  }
+  return (
+    <BackOutWorkspace
+      cablePane={<BackOutPane mappingId={nextCable.id} commands={commands} />}
+      listPane={<BackOutList cables={cables} onEndReached={onEndReached} />}
+    />
+  );
+}
 
 export function BackOutScreen(): ReactElement {
-  const counts = useMappingCounts().data;
-  const query = usePagedProjectQuery(['backOutCables'], listBackOutCables);
-  const reassignedQuery = useProjectQuery(['reassignedCables'], listReassignedCables);
-  const reassignedCount = reassignedQuery.data?.length ?? 0;
+  const query = useBackOutCables();
+  const { cableCount } = query;
   return (
     <ProjectScreen
       title="Back out"
-      summary={
-        counts &&
-        `${formatCount(countCablesAtDestination(counts) + reassignedCount, 'cable')}, last moved first`
-      }
+      summary={cableCount === undefined ? null : `${formatCount(cableCount, 'cable')} to move back`}
       helpTopicId="cutover"
     >
       <InlineResultProvider>
-        <QueryBoundary query={query}>
-          {([nextCable, ...followingCables]) =>
-            nextCable ? (
-              <BackOutList
-                nextCableId={nextCable.id}
-                followingCables={followingCables}
-                onEndReached={query.loadNextPage}
-              />
-            ) : (
-              <ReassignedCableList query={reassignedQuery} />
-            )
-          }
-        </QueryBoundary>
+        <FixedBody>
+          <QueryBoundary query={query}>
+            {(cables) => <BackOutBody cables={cables} onEndReached={query.loadNextPage} />}
+          </QueryBoundary>
+        </FixedBody>
       </InlineResultProvider>
     </ProjectScreen>
   );

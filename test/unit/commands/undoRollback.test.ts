@@ -12,7 +12,7 @@ async function createRollback() {
 it('leaves the cable waiting for a check', async () => {
   const { context, mappingId } = await createRollback();
 
-  await undoRollback(context, mappingId);
+  await undoRollback(context, { mappingId, previousState: 'verified' });
 
   expect(await readStates(context, 'mappings')).toEqual(['moved']);
 });
@@ -20,7 +20,7 @@ it('leaves the cable waiting for a check', async () => {
 it('counts the rollback as a correction', async () => {
   const { context, mappingId } = await createRollback();
 
-  await undoRollback(context, mappingId);
+  await undoRollback(context, { mappingId, previousState: 'verified' });
 
   expect(await getRollbackCounts(context.database, context.projectId)).toEqual({
     physical: 0,
@@ -31,5 +31,7 @@ it('counts the rollback as a correction', async () => {
 it('rejects a cable that is not rolled back', async () => {
   const { context, mappingIds } = await createTestCutover(['mapped']);
 
-  await expect(undoRollback(context, mappingIds[0])).rejects.toThrow('nothing was changed');
+  await expect(
+    undoRollback(context, { mappingId: mappingIds[0], previousState: 'moved' }),
+  ).rejects.toThrow('nothing was changed');
 });

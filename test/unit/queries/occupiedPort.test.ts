@@ -5,10 +5,11 @@ import {
   rollBackMappings,
   undoMappings,
 } from '@/lib/commands/cutover';
+import { undoRollback } from '@/lib/commands/undoRollback';
 import { getLocatedCable } from '@/lib/queries/cutoverCables';
 import { getMappingDetail } from '@/lib/queries/mappingDetail';
 import { createTraceDiagram } from '@/lib/rules/traceDiagram';
-import { createTestCutover } from '@/test/factories/cutover';
+import { createTestCutover, readStates } from '@/test/factories/cutover';
 
 let context;
 let mappingId;
@@ -59,6 +60,20 @@ describe('a moved cable that is given another port', () => {
     await markMappingsMoved(context, selectMapping('mapped'));
 
     await undoMappings(context, selectMapping('moved'));
+
+    expect(await readOccupiedPort()).toMatchObject({ portLabel: 'Te1/0/1' });
+  });
+
+  it('can be rolled back without moving to the other port', async () => {
+    await rollBackMappings(context, { ...selectMapping('mapped'), reason: 'Out of time' });
+
+    expect(await readStates(context, 'mappings')).toEqual(['rolled_back']);
+  });
+
+  it('is in its previous destination again when that rollback is undone', async () => {
+    await rollBackMappings(context, { ...selectMapping('mapped'), reason: 'Out of time' });
+
+    await undoRollback(context, { mappingId, previousState: 'mapped' });
 
     expect(await readOccupiedPort()).toMatchObject({ portLabel: 'Te1/0/1' });
   });

@@ -1,5 +1,6 @@
 /** Projects that are built through the real commands, so that they satisfy every invariant. */
 
+import { changeDestination } from '@/lib/commands/changeDestination';
 import { markMappingsMoved, rollBackMappings, verifyMappings } from '@/lib/commands/cutover';
 import { createDevice } from '@/lib/commands/devices';
 import { createIssue } from '@/lib/commands/issues';
@@ -43,14 +44,20 @@ export async function createPlannedProject(store?) {
   return context;
 }
 
-/** Has a mapping in every state. */
+/** Has a mapping in every state, and one whose cable is in a previous destination. */
 export async function createProjectInCutover(store?) {
   const context = await createPlannedProject(store);
   await startCutover(context);
-  await markMappingsMoved(context, { mappings: (await readRows(context, 'mappings')).slice(0, 4) });
-  const [, second, third, fourth] = await readRows(context, 'mappings');
+  await markMappingsMoved(context, { mappings: (await readRows(context, 'mappings')).slice(0, 5) });
+  const [, second, third, fourth, fifth] = await readRows(context, 'mappings');
   await verifyMappings(context, { mappings: [second], isPassed: true });
   await verifyMappings(context, { mappings: [third], isPassed: false });
   await rollBackMappings(context, { mappings: [fourth], reason: 'No link' });
+  const sparePort = (await readRows(context, 'ports')).find(({ label }) => label === 'Gi1/0/9');
+  await changeDestination(context, {
+    mapping: fifth,
+    destPortId: sparePort.id,
+    isPreviousPortFaulty: false,
+  });
   return context;
 }

@@ -27,7 +27,14 @@ const STATE_CHANGES_BY_COMMAND = {
   unmapMappings: ['mapped > unmapped', 'rolled_back > unmapped'],
   markMappingsMoved: ['mapped > moved'],
   verifyMappings: ['moved > verified', 'moved > failed'],
-  rollBackMappings: ['moved > rolled_back', 'verified > rolled_back', 'failed > rolled_back'],
+  rollBackMappings: [
+    'moved > rolled_back',
+    'verified > rolled_back',
+    'failed > rolled_back',
+    'mapped > rolled_back',
+  ],
+  rollBackReassignedCable: ['mapped > rolled_back'],
+  undoRollback: ['rolled_back > moved', 'rolled_back > mapped'],
   retryMappings: ['rolled_back > mapped'],
   retestMappings: ['failed > moved'],
   undoMappings: ['moved > mapped', 'verified > moved', 'failed > moved'],
@@ -102,6 +109,16 @@ function expectLegalStateChanges(change) {
   }
 }
 
+function expectOnlyReassignedCablesToSkipTheMove(change) {
+  const reassignedIds = change.before.rollbacks
+    .filter((rollback) => rollback.occupiedPortId)
+    .map((rollback) => rollback.mappingId);
+  for (const [before, after] of listMappingPairs(change)) {
+    if (before.state !== 'mapped' || after.state !== 'rolled_back') continue;
+    expect(reassignedIds).toContain(before.id);
+  }
+}
+
 function expectMovedCablesToKeepDestinations(change) {
   for (const [before, after] of listMappingPairs(change)) {
     if (!STATES_AT_DESTINATION.includes(after.state)) continue;
@@ -138,6 +155,7 @@ export function expectValidRows(rows) {
 /** `change` is `{ commandName, before, after }` of a command that changed at least one row. */
 export function expectValidChange(change) {
   expectLegalStateChanges(change);
+  expectOnlyReassignedCablesToSkipTheMove(change);
   expectMovedCablesToKeepDestinations(change);
   expectUnmappedCablesToLeaveSteps(change);
   expectOneAppendedAuditEntry(change);

@@ -29,6 +29,7 @@ import {
   updateStep,
 } from '@/lib/commands/steps';
 import { transitionStep } from '@/lib/commands/transitionSteps';
+import { undoRollback } from '@/lib/commands/undoRollback';
 import { applyVerdicts, passUndecidedMappings } from '@/lib/commands/verdicts';
 import { STATES_AT_DESTINATION } from '@/lib/rules/mappingTransitions';
 import { importLines } from '@/test/factories/imports';
@@ -145,6 +146,16 @@ export const PROJECT_COMMANDS = {
     rollBackMappings(context, {
       ...pickSelection(picker, STATES_AT_DESTINATION),
       reason: pickText(picker),
+    }),
+  rollBackReassignedCable(context, picker) {
+    const { mappingId } = picker.pickRow('rollbacks', { kind: 'correction' });
+    const mappings = [{ id: mappingId, state: 'mapped' }];
+    return rollBackMappings(context, { mappings, reason: pickText(picker) });
+  },
+  undoRollback: (context, { pickId, pickValue }) =>
+    undoRollback(context, {
+      mappingId: pickId('mappings', { state: 'rolled_back' }),
+      previousState: pickValue('moved', 'verified', 'mapped'),
     }),
   retryMappings: (context, picker) => retryMappings(context, pickSelection(picker, 'rolled_back')),
   retestMappings: (context, picker) => retestMappings(context, pickSelection(picker, 'failed')),

@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Flex';
+import { useLayout } from '@/components/ui/useLayout';
+import { SPACING } from '@/constants/dimensions';
+
+import { InlineResult } from './InlineResult';
+
+interface CablePaneProps {
+  buttons: ReactNode;
+  children: ReactNode;
+}
+
+/** The card of one cable. Its last result and buttons are inside it, or under it on a phone. */
+export function CablePane({ buttons, children }: CablePaneProps): ReactElement {
+  const { isPhone, isShort } = useLayout();
+  const isCompact = isPhone || isShort;
+  const controls = (
+    <Column style={!isCompact && styles.controls}>
+      <InlineResult />
+      {buttons}
+    </Column>
+  );
+  return (
+    <Column isFlexible>
+      <Card style={styles.card}>
+        <Column isFlexible>
+          {children}
+          {!isCompact && controls}
+        </Column>
+      </Card>
+      {isCompact && controls}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+  controls: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+});
