@@ -1,5 +1,6 @@
 import { AppError } from '@/lib/errors';
 import { getProject } from '@/lib/queries/projects';
+import { createIdSequence } from '@/lib/rules/idSequence';
 import { operatorNameSchema, parseInput } from '@/lib/rules/inputSchemas';
 import { getReadOnlyReason } from '@/lib/rules/projects';
 import type { AuditChange } from '@/types/audit';
@@ -39,7 +40,7 @@ export function runProjectCommand<Result>(
       project,
       operator: parseInput(operatorNameSchema, context.operator),
       now: context.clock.getNow().toISOString(),
-      createId: context.crypto.createId,
+      createId: createIdSequence(context.crypto.createId),
     };
     const { result, audit } = await execute(scope);
     if (audit) await appendAuditEntry(scope, context.crypto, audit);

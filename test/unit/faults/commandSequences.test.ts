@@ -68,7 +68,7 @@ function selectProjectContent(snapshot, projectId) {
 async function createSystem() {
   const store = await createTestStore();
   let idCount = 0;
-  store.crypto.createId = () => `id-${(idCount += 1)}`;
+  store.crypto.createId = () => `id-${(idCount += 1)}-ffff`;
   return {
     contexts: [await createPlannedProject(store), await createProjectInCutover(store)],
     initialSnapshot: await readStoreSnapshot(store),
