@@ -11,6 +11,7 @@ import {
 } from '@/lib/rules/signOffFindings';
 import type { CryptoService } from '@/lib/services/crypto';
 import type { AuditChainStatus } from '@/types/audit';
+import type { Comparison } from '@/types/comparison';
 import { FAILING_VERDICTS, type Project } from '@/types/entities';
 
 import { verifyAuditChain } from './auditChainStatus';
@@ -26,6 +27,7 @@ export interface SignOffReview {
   blockers: SignOffFinding[];
   warnings: SignOffFinding[];
   chainStatus: AuditChainStatus;
+  comparison: Comparison;
 }
 
 type PlanCounts = Pick<SignOffWarningFacts, 'mismatchCount' | 'brokenPathCount'>;
@@ -91,8 +93,7 @@ async function getWorkCounts(database: Database, project: Project): Promise<Work
   };
 }
 
-async function getPlanCounts(database: Database, projectId: string): Promise<PlanCounts> {
-  const comparison = await getComparison(database, projectId);
+function countPlanFindings(comparison: Comparison): PlanCounts {
   return {
     mismatchCount:
       countFindings(comparison, 'vlan_mismatch') + countFindings(comparison, 'speed_mismatch'),
@@ -109,17 +110,19 @@ export async function getSignOffReview(
   const project = await getProject(database, projectId);
   const blockers = await getSignOffBlockers(database, projectId);
   const chainStatus = await verifyAuditChain(database, crypto, projectId);
+  const comparison = await getComparison(database, projectId);
   const warnings = listSignOffWarnings({
     hasMappings: blockers.mappingCounts.withDestination > 0,
     hasCutoverStarted: project.cutoverStartedAt !== null,
     brokenAtSeq: chainStatus.brokenAtSeq,
     ...(await getWorkCounts(database, project)),
-    ...(await getPlanCounts(database, projectId)),
+    ...countPlanFindings(comparison),
   });
   return {
     blockerCount: blockers.totalCount,
     blockers: listSignOffBlockers(blockers),
     warnings,
     chainStatus,
+    comparison,
   };
 }

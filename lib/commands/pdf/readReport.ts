@@ -16,7 +16,6 @@ import { layOutVerification } from '@/lib/export/report/sections/verification';
 import { listAuditEntries } from '@/lib/queries/auditEntries';
 import { listCableHops } from '@/lib/queries/cablePaths';
 import { listCheckedMappings } from '@/lib/queries/checkedMappings';
-import { getComparison } from '@/lib/queries/comparison';
 import { listDevices } from '@/lib/queries/devices';
 import { getIssueCounts, listIssues } from '@/lib/queries/issues';
 import { getMappingCounts } from '@/lib/queries/mappingCounts';
@@ -60,7 +59,7 @@ async function readSection(
       return layOutSummary({ mappingCounts, equipment, ports });
     }
     case 'comparison':
-      return layOutComparison(await getComparison(database, projectId));
+      return layOutComparison(review.comparison);
     case 'portMap': {
       const mappings = await listMappingRows(database, projectId);
       return layOutPortMap(attachCablePaths(mappings, await listCableHops(database, projectId)));

@@ -8,11 +8,14 @@ const CHUNK_ROW_COUNT = 500;
 
 export type CsvCell = string | number | null | undefined;
 
+type CsvRow = readonly CsvCell[];
+
 export interface CsvDocument {
   /** What the file holds, for its name: "Port map". */
   contentName: string;
   headers: readonly string[];
-  rows: readonly (readonly CsvCell[])[];
+  /** Iterated once. */
+  rows: Iterable<CsvRow>;
 }
 
 /** A header and the function that gives its cell. */
@@ -23,14 +26,13 @@ export function createCsvDocument<Item>(
   columns: readonly CsvColumnDefinition<Item>[],
   items: readonly Item[],
 ): CsvDocument {
-  return {
-    contentName,
-    headers: columns.map(([header]) => header),
-    rows: items.map((item) => columns.map(([, getCell]) => getCell(item))),
-  };
+  function* generateRows(): Generator<CsvRow> {
+    for (const item of items) yield columns.map(([, getCell]) => getCell(item));
+  }
+  return { contentName, headers: columns.map(([header]) => header), rows: generateRows() };
 }
 
-function formatLines(rows: CsvDocument['rows']): string {
+function formatLines(rows: readonly CsvRow[]): string {
   const escapedRows = rows.map((row) => row.map((cell) => escapeFormula(String(cell ?? ''))));
   // A spreadsheet that also splits at semicolons or tabs would otherwise start a new cell there.
   const quotes = (cell: string): boolean => /[;\t]/.test(cell);
@@ -41,7 +43,12 @@ function formatLines(rows: CsvDocument['rows']): string {
 export function* encodeCsvChunks({ headers, rows }: CsvDocument): Generator<Uint8Array> {
   const encoder = new TextEncoder();
   yield encoder.encode(BYTE_ORDER_MARK + formatLines([headers]));
-  for (let offset = 0; offset < rows.length; offset += CHUNK_ROW_COUNT) {
-    yield encoder.encode(formatLines(rows.slice(offset, offset + CHUNK_ROW_COUNT)));
+  const pendingRows: CsvRow[] = [];
+  for (const row of rows) {
+    pendingRows.push(row);
+    if (pendingRows.length === CHUNK_ROW_COUNT) {
+      yield encoder.encode(formatLines(pendingRows.splice(0)));
+    }
   }
+  if (pendingRows.length > 0) yield encoder.encode(formatLines(pendingRows));
 }
