@@ -1,14 +1,12 @@
 import { insertRows } from '@/lib/database/bulkWrites';
-import { isInList } from '@/lib/database/predicates';
-import { AppError } from '@/lib/errors';
 import { formatMappingEnds } from '@/lib/format/recordLabels';
-import { MAPPING_END_COLUMNS, queryMappings } from '@/lib/queries/mappingRows';
 import { getStepProgress } from '@/lib/queries/steps';
 import type { AuditRecord } from '@/types/audit';
 import type { StepDraft } from '@/types/checklist';
 import type { ChecklistStep, StepMapping } from '@/types/entities';
 
 import type { CommandScope } from './context';
+import { requireMappings } from './mappings/requireMappings';
 
 interface InsertedSteps {
   steps: ChecklistStep[];
@@ -22,16 +20,10 @@ export function createStepRecord(step: Pick<ChecklistStep, 'id' | 'title'>): Aud
 
 /** Returns an audit record for each mapping. Throws if one is not in the project. */
 export async function requireMappingRecords(
-  { transaction, project }: CommandScope,
+  scope: CommandScope,
   mappingIds: readonly string[],
 ): Promise<AuditRecord[]> {
-  const mappings = await queryMappings(transaction, project.id)
-    .select(['mappings.id', ...MAPPING_END_COLUMNS])
-    .where(isInList('mappings.id', mappingIds))
-    .execute();
-  if (mappings.length < new Set(mappingIds).size) {
-    throw new AppError('not_found', 'A selected cable no longer exists.');
-  }
+  const mappings = await requireMappings(scope, mappingIds);
   return mappings.map((mapping) => ({
     entity: 'mapping',
     id: mapping.id,

@@ -2,10 +2,8 @@
 
 import { MAPPING_STATE_LABELS } from '@/constants/labels';
 import { insertRows, updateRows } from '@/lib/database/bulkWrites';
-import { hasIdInList } from '@/lib/database/predicates';
 import { AppError } from '@/lib/errors';
 import { formatMappingEnds, formatMappingSource } from '@/lib/format/recordLabels';
-import { MAPPING_END_COLUMNS, queryMappings } from '@/lib/queries/mappingRows';
 import { groupBy } from '@/lib/rules/groupBy';
 import { parseInput, reasonSchema } from '@/lib/rules/inputSchemas';
 import {
@@ -15,9 +13,9 @@ import {
 } from '@/lib/rules/mappingTransitions';
 import type { AuditRecord } from '@/types/audit';
 import type { IsoDateTime, Mapping, MappingState, RollbackKind } from '@/types/entities';
-import type { MappingEnds } from '@/types/mappingRow';
 
 import type { CommandScope } from './context';
+import { requireMappings, type StoredMapping } from './mappings/requireMappings';
 
 /** A mapping and the state that the caller last saw, so that a repeated command is rejected. */
 export type ExpectedMapping = Pick<Mapping, 'id' | 'state'>;
@@ -30,8 +28,6 @@ export interface MappingTransition<Item = ExpectedMapping> {
   rollback?: { kind: RollbackKind; reason: string };
 }
 
-type StoredMapping = ExpectedMapping & MappingEnds;
-
 function createStateError(mapping: StoredMapping): AppError {
   const stateLabel = MAPPING_STATE_LABELS[mapping.state].toLowerCase();
   return new AppError(
@@ -41,17 +37,11 @@ function createStateError(mapping: StoredMapping): AppError {
 }
 
 async function loadExpectedMappings(
-  { transaction, project }: CommandScope,
+  scope: CommandScope,
   expectedMappings: readonly ExpectedMapping[],
 ): Promise<StoredMapping[]> {
   const expectedStateById = new Map(expectedMappings.map(({ id, state }) => [id, state]));
-  const mappings = await queryMappings(transaction, project.id)
-    .select(['mappings.id', 'mappings.state', ...MAPPING_END_COLUMNS])
-    .where(hasIdInList('mappings', [...expectedStateById.keys()]))
-    .execute();
-  if (mappings.length < expectedStateById.size) {
-    throw new AppError('not_found', 'A selected cable no longer exists.');
-  }
+  const mappings = await requireMappings(scope, [...expectedStateById.keys()]);
   const staleMapping = mappings.find(({ id, state }) => state !== expectedStateById.get(id));
   if (staleMapping) throw createStateError(staleMapping);
   return mappings;
@@ -99,7 +89,7 @@ async function insertRollbacks(
 export async function writeMappingTransition(
   scope: CommandScope,
   { mappings, actions, rollback }: MappingTransition<StoredMapping>,
-  otherColumnsById?: ReadonlyMap<string, Partial<Mapping>>,
+  otherColumnsById?: ReadonlyMap<string, Partial<Mapping> & { id: string }>,
 ): Promise<void> {
   if (actions.includes('mark_moved') && scope.project.status !== 'in_cutover') {
     throw new AppError('invalid_state', 'Start the cutover before moving cables.');
@@ -108,8 +98,8 @@ export async function writeMappingTransition(
     const state = getStateAfterActions(fromState, actions);
     if (state === null) throw createStateError(group[0]);
     const stateColumns = getStateColumns(fromState, state, scope.now);
-    const rows = group.map(({ id }) => ({ id, ...stateColumns, ...otherColumnsById?.get(id) }));
-    await updateRows(scope.transaction, 'mappings', scope.project.id, rows);
+    const rows = group.map(({ id }) => otherColumnsById?.get(id) ?? { id });
+    await updateRows(scope.transaction, 'mappings', scope.project.id, rows, stateColumns);
   }
   if (actions.includes('roll_back')) await insertRollbacks(scope, mappings, rollback);
 }
@@ -125,14 +115,12 @@ export async function transitionMappings(
   return [...groupBy(mappings, (mapping) => mapping.state)].flatMap(([fromState, group]) => {
     const before = { state: fromState };
     const after = { state: getStateAfterActions(fromState, transition.actions) };
-    return group.map((mapping): AuditRecord => {
-      return {
-        entity: 'mapping',
-        id: mapping.id,
-        label: formatMappingEnds(mapping),
-        before,
-        after,
-      };
-    });
+    return group.map((mapping): AuditRecord => ({
+      entity: 'mapping',
+      id: mapping.id,
+      label: formatMappingEnds(mapping),
+      before,
+      after,
+    }));
   });
 }

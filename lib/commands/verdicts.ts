@@ -1,5 +1,5 @@
 import { updateRows } from '@/lib/database/bulkWrites';
-import { belongsToProject, hasIdInList } from '@/lib/database/predicates';
+import { belongsToProject, isInList } from '@/lib/database/predicates';
 import { AppError } from '@/lib/errors';
 import { formatCount } from '@/lib/format/numbers';
 import { formatMappingEnds } from '@/lib/format/recordLabels';
@@ -34,7 +34,7 @@ async function requireUnchangedStates(
       .selectFrom('mappings')
       .select(({ fn }) => fn.countAll<number>().as('count'))
       .where(belongsToProject('mappings', project.id))
-      .where(hasIdInList('mappings', mappingIds))
+      .where(isInList('id', mappingIds))
       .where('state', '=', state)
       .executeTakeFirstOrThrow();
     if (count < mappingIds.length) {

@@ -54,22 +54,28 @@ export async function insertRows<Table extends keyof Tables>(
   }
 }
 
-/** Sets different values on each row, matched by `id`. All rows must have the same fields. */
+/**
+ * Sets `commonFields` and then its own fields on each row, matched by `id`. All of `rows` must have
+ * the same fields.
+ */
 export async function updateRows<Table extends UpdatableTable>(
   transaction: Database,
   table: Table,
   projectId: string,
   rows: readonly (Partial<Tables[Table]> & { id: string })[],
+  commonFields: Partial<Tables[Table]> = {},
 ): Promise<void> {
   const [firstRow] = rows;
   if (!firstRow) return;
-  const changedColumns = listColumns(rows).filter((column) => column !== 'id');
-  // A value that all rows share is sent once.
-  const sharedColumns = changedColumns.filter((column) =>
-    rows.every((row) => row[column] === firstRow[column]),
+  const varyingColumns = listColumns(rows).filter(
+    (column) => column !== 'id' && rows.some((row) => row[column] !== firstRow[column]),
   );
-  const sharedValues = sharedColumns.map((column) => firstRow[column]);
-  const varyingColumns = changedColumns.filter((column) => !sharedColumns.includes(column));
+  // A value that all rows share is sent once.
+  const firstFields = { ...commonFields, ...firstRow };
+  const sharedColumns = listColumns([firstFields]).filter(
+    (column) => column !== 'id' && !varyingColumns.includes(column),
+  );
+  const sharedValues = sharedColumns.map((column) => firstFields[column]);
   const assignments = [
     ...sharedColumns.map((column) => `"${column}" = ?`),
     ...varyingColumns.map((column, index) => `"${column}" = changes.column${index + 2}`),

@@ -8,15 +8,6 @@ export function isInList(column: string, values: readonly string[]): RawBuilder<
 }
 
 /**
- * Matches rows by id and visits them in storage order. Ids are random, so `isInList` would read
- * another page for each row of a bulk command.
- */
-export function hasIdInList(table: string, ids: readonly string[]): RawBuilder<SqlBool> {
-  const rowIds = sql`SELECT rowid FROM ${sql.table(table)} WHERE ${isInList('id', ids)}`;
-  return sql`${sql.ref(`${table}.rowid`)} IN (${rowIds})`;
-}
-
-/**
  * Scopes a query that has a more selective condition, such as a list of ids. The unary plus stops
  * the planner, which has no statistics, from scanning the whole project through its index.
  */

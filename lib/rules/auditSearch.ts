@@ -22,14 +22,19 @@ function joinReadableText(records: readonly Omit<AuditRecord, 'entity' | 'id'>[]
     valueObjects.add(before).add(after);
   }
   for (const values of valueObjects) addValueTexts(texts, values);
-  return Array.from(texts).join(' ').toLowerCase();
+  return Array.from(texts).join(' ');
+}
+
+function joinDistinctWords(text: string, separator: string | RegExp): string {
+  return Array.from(new Set(text.split(separator))).join(' ');
 }
 
 /** Builds `AuditPayload.searchText`. A query word has no spaces, so repeated words add nothing. */
 export function buildSearchText(operator: string, change: AuditChange): string {
   const { summary, before, after, records } = change;
   const text = joinReadableText([{ label: `${summary} ${operator}`, before, after }, ...records]);
-  return Array.from(new Set(text.split(WORD_SEPARATOR))).join(' ');
+  // Splitting at spaces first leaves little text for the much slower regular expression.
+  return joinDistinctWords(joinDistinctWords(text, ' ').toLowerCase(), WORD_SEPARATOR);
 }
 
 export interface RecordFocus {
@@ -45,7 +50,7 @@ export function sortRecordsByRelevance(
   function calculateScore(record: AuditRecord): number {
     if (record.id === recordId) return searchWords.length + 1;
     if (searchWords.length === 0) return 0;
-    const text = joinReadableText([record]);
+    const text = joinReadableText([record]).toLowerCase();
     return searchWords.filter((word) => text.includes(word)).length;
   }
 

@@ -78,9 +78,5 @@ export function getExclusionColumns(
   return { isExcluded, excludedAt: isExcluded ? now : null };
 }
 
-/** The columns of a mapping that has just been given `destPortId`. */
-export function getMappedColumns(
-  destPortId: string,
-): Pick<Mapping, 'destPortId' | 'state' | 'isExcluded' | 'excludedAt'> {
-  return { destPortId, state: 'mapped', isExcluded: false, excludedAt: null };
-}
+/** The columns of a mapping that has just been given a destination. */
+export const MAPPED_COLUMNS = { state: 'mapped', isExcluded: false, excludedAt: null } as const;

@@ -151,14 +151,20 @@ function assignPositions<Item>(sortedPorts: readonly ParsedPort<Item>[]): Positi
   });
 }
 
+function findFirstMember(ports: readonly ParsedPort<unknown>[]): MemberAddress | null {
+  let firstMember: MemberAddress | null = null;
+  for (const { member } of ports) {
+    if (member && (!firstMember || member.number < firstMember.number)) firstMember = member;
+  }
+  return firstMember;
+}
+
 /** Groups the ports of one device. A port whose label names no member belongs to the first. */
 export function groupPortsByMember<Item extends LayoutPort>(
   ports: readonly Item[],
 ): StackMember<Item>[] {
   const parsedPorts = parsePorts(ports);
-  const [firstMember = STANDALONE_MEMBER] = parsedPorts
-    .flatMap(({ member }) => member ?? [])
-    .sort((left, right) => left.number - right.number);
+  const firstMember = findFirstMember(parsedPorts) ?? STANDALONE_MEMBER;
   const groups = groupBy(parsedPorts, ({ member }) => (member ?? firstMember).number);
 
   return Array.from(groups.values(), (group) => {

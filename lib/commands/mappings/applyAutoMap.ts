@@ -11,7 +11,7 @@ import {
   type AutoMapAssignment,
 } from '@/lib/rules/autoMap/planAutoMap';
 import { parseInput } from '@/lib/rules/inputSchemas';
-import { getExclusionColumns, getMappedColumns } from '@/lib/rules/mappingEdits';
+import { getExclusionColumns, MAPPED_COLUMNS } from '@/lib/rules/mappingEdits';
 import type { AuditRecord } from '@/types/audit';
 import type { AutoMapSource } from '@/types/autoMap';
 
@@ -86,14 +86,17 @@ export function applyAutoMap(context: ProjectContext, input: AutoMapInput): Prom
     const excludedPorts = options.excludesRemaining ? plan.remainingPorts : [];
     const mappedRows = plan.assignments.map(({ source, target }) => ({
       id: source.mappingId,
-      ...getMappedColumns(target.id),
+      destPortId: target.id,
     }));
-    const excludedRows = excludedPorts.map(({ mappingId }) => ({
-      id: mappingId,
-      ...getExclusionColumns(true, now),
-    }));
-    await updateRows(transaction, 'mappings', project.id, mappedRows);
-    await updateRows(transaction, 'mappings', project.id, excludedRows);
+    const excludedRows = excludedPorts.map(({ mappingId }) => ({ id: mappingId }));
+    await updateRows(transaction, 'mappings', project.id, mappedRows, MAPPED_COLUMNS);
+    await updateRows(
+      transaction,
+      'mappings',
+      project.id,
+      excludedRows,
+      getExclusionColumns(true, now),
+    );
 
     const summary = summarizeAutoMap(mappedRows.length, excludedRows.length, targetDeviceName);
     const records = [

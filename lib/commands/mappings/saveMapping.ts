@@ -13,8 +13,8 @@ import {
   areHopsEqual,
   areMappingFieldsEqual,
   getExclusionColumns,
-  getMappedColumns,
   getStateAfterEdit,
+  MAPPED_COLUMNS,
   mappingInputSchema,
   type MappingFields,
   type MappingInput,
@@ -142,7 +142,7 @@ async function writeTransfer(
     await writeMapping(scope, mapping, { ...fields, destPortId: null });
   }
   await updateRows(transaction, 'mappings', project.id, [
-    { id: mappingId, ...getMappedColumns(destPortId) },
+    { id: mappingId, destPortId, ...MAPPED_COLUMNS },
   ]);
 }
 

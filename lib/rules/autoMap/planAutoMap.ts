@@ -65,12 +65,13 @@ export function planAutoMap(
     ({ port }) => port.state === 'unmapped' && isInScope(port),
   );
   const findTarget = createTargetFinder(targetPorts, candidates[0]?.memberIndex ?? 0, options);
-  const sourceByTargetId = new Map<string, AutoMapSource>();
+  const sourceByTarget = new Map<AutoMapTarget, AutoMapSource>();
   const assignments: AutoMapAssignment[] = [];
   const problems: AutoMapProblem[] = [];
 
-  function describeConflict({ id, label, mappedFrom, isFaulty }: AutoMapTarget): string | null {
-    const earlierSource = sourceByTargetId.get(id);
+  function describeConflict(target: AutoMapTarget): string | null {
+    const { label, mappedFrom, isFaulty } = target;
+    const earlierSource = sourceByTarget.get(target);
     if (earlierSource) return `${label} goes to ${formatAutoMapSource(earlierSource)}`;
     if (mappedFrom !== null) return `${label} is already mapped from ${mappedFrom}`;
     return isFaulty ? `${label} is marked faulty` : null;
@@ -89,7 +90,7 @@ export function planAutoMap(
     } else if (conflictMessage) {
       problems.push({ source, kind: 'conflict', message: conflictMessage });
     } else {
-      sourceByTargetId.set(target.id, source);
+      sourceByTarget.set(target, source);
       assignments.push({ source, target });
     }
   }

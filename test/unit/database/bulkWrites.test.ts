@@ -45,6 +45,25 @@ it('updates a value that all rows share together with one that differs', async (
   expect(await readRows(context, 'ports')).toMatchObject(changes);
 });
 
+it('sets the common fields that a row does not override', async () => {
+  const context = await createTestProject();
+  const { ports } = await insertDevice(context, { ports: ['1', '2'] });
+  const changes = [
+    { id: ports[0].id, vlan: '10' },
+    { id: ports[1].id, vlan: '20' },
+  ];
+
+  await updateRows(context.database, 'ports', context.projectId, changes, {
+    vlan: '1',
+    speed: '100',
+  });
+
+  expect(await readRows(context, 'ports')).toMatchObject([
+    { vlan: '10', speed: '100' },
+    { vlan: '20', speed: '100' },
+  ]);
+});
+
 it('does not update a row of another project', async () => {
   const context = await createTestProject();
   const { ports } = await insertDevice(context);
