@@ -2,7 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listProjects } from '@/lib/queries/projects';
 import { createTestProject, readLastAuditEntry } from '@/test/factories/store';
-import { confirmOperator, fillField, pressButton, renderApp } from '@/test/support/renderApp';
+import {
+  confirmOperator,
+  fillField,
+  pressButton,
+  renderApp,
+  renderProject,
+  TABLET_SIZE,
+} from '@/test/support/renderApp';
 
 async function chooseProjectAction(label) {
   await pressButton('Actions for Floor 3 refresh');
@@ -94,6 +101,28 @@ describe('operator prompt', () => {
 
     await screen.findByText('Archived Floor 3 refresh');
     expect(await readLastAuditEntry(context)).toMatchObject({ operator: 'Relief crew' });
+  });
+
+  it('is not shown again for the second write of a launch', async () => {
+    const context = await renderApp(await createTestProject());
+    await chooseProjectAction('Archive');
+    await confirmOperator();
+    await fireEvent.press(await screen.findByRole('radio', { name: 'Archived 1' }));
+
+    await chooseProjectAction('Restore');
+
+    await screen.findByText('Restored Floor 3 refresh');
+    expect(await readLastAuditEntry(context)).toMatchObject({ action: 'restore' });
+  });
+
+  it('changes the operator from the drawer', async () => {
+    await renderProject(await createTestProject(), 'Home', { size: TABLET_SIZE });
+    await pressButton('Change operator: Night shift');
+    await fillField('Operator', 'Relief crew');
+
+    await pressButton('Continue');
+
+    expect(await screen.findByLabelText('Change operator: Relief crew')).toBeOnTheScreen();
   });
 
   it('writes nothing when canceled', async () => {

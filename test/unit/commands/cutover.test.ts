@@ -1,7 +1,7 @@
 import { changeDestination } from '@/lib/commands/changeDestination';
 import { markMappingsMoved, retestMappings, rollBackMappings } from '@/lib/commands/cutover';
 import { createTestCutover, readStates } from '@/test/factories/cutover';
-import { insertStep } from '@/test/factories/records';
+import { insertHops, insertStep } from '@/test/factories/records';
 import {
   createTestProject,
   readLastAuditEntry,
@@ -29,6 +29,24 @@ describe('markMappingsMoved', () => {
     await markMappingsMoved(context, { mappings });
 
     expect(await readStates(context, 'checklistSteps')).toEqual([expectedState]);
+  });
+
+  it('accepts a cable whose path is broken', async () => {
+    const { context, mappings } = await createTestCutover(['mapped']);
+    await insertHops(context, mappings[0].id, [{ portId: null }]);
+
+    await markMappingsMoved(context, { mappings });
+
+    expect(await readStates(context, 'mappings')).toEqual(['moved']);
+  });
+
+  it('is accepted after the window has ended', async () => {
+    const windowEnd = '2027-01-16T21:00:00.000Z';
+    const { context, mappings } = await createTestCutover(['mapped'], { windowEnd });
+
+    await markMappingsMoved(context, { mappings });
+
+    expect(await readStates(context, 'mappings')).toEqual(['moved']);
   });
 
   it('starts only the first of the steps that link the cable', async () => {
@@ -91,6 +109,16 @@ describe('rollBackMappings', () => {
     await expect(rollBackMappings(context, { mappings, reason })).rejects.toThrow(
       'Enter a reason.',
     );
+  });
+
+  it('keeps the destination', async () => {
+    const { context, mappings } = await createTestCutover(['moved']);
+
+    await rollBackMappings(context, { mappings, reason: 'No link' });
+
+    expect(await readRows(context, 'mappings')).toMatchObject([
+      { state: 'rolled_back', destPortId: mappings[0].destPortId },
+    ]);
   });
 
   it('gives every cable of a selection the one reason', async () => {

@@ -1,6 +1,8 @@
+import { rollBackMappings } from '@/lib/commands/cutover';
 import { deleteDevice } from '@/lib/commands/deleteDevice';
 import { getDeviceDependents } from '@/lib/queries/deviceDependents';
 import { describeDeletion } from '@/lib/rules/devices/deviceDeletion';
+import { createTestCutover } from '@/test/factories/cutover';
 import {
   insertDevice,
   insertHops,
@@ -102,5 +104,16 @@ it('keeps an issue with the label of the deleted device', async () => {
 
   expect(await readRows(context, 'issues')).toMatchObject([
     { targetId: null, targetLabel: 'PP-A' },
+  ]);
+});
+
+it('keeps a rollback with the label of the deleted mapping', async () => {
+  const { context, current, mappings } = await createTestCutover(['moved']);
+  await rollBackMappings(context, { mappings, reason: 'No link' });
+
+  await deleteDevice(context, current.id);
+
+  expect(await readRows(context, 'rollbacks')).toMatchObject([
+    { mappingId: null, mappingLabel: 'old-1 Gi1/0/1 → new-1 Te1/0/1' },
   ]);
 });

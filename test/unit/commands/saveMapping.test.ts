@@ -1,5 +1,7 @@
+import { createIssue } from '@/lib/commands/issues';
 import { saveMapping } from '@/lib/commands/mappings/saveMapping';
-import { insertDevice, insertPlan, insertStep } from '@/test/factories/records';
+import { addPhoto } from '@/lib/commands/photos';
+import { insertDevice, insertPlan, insertStep, updateRecord } from '@/test/factories/records';
 import { createTestProject, readLastAuditEntry, readRows } from '@/test/factories/store';
 
 let context;
@@ -21,6 +23,15 @@ describe('destination', () => {
     expect(await readRows(context, 'mappings')).toMatchObject([
       { state: 'mapped', destPortId: target.ports[1].id },
     ]);
+  });
+
+  it('copies no value from the source port', async () => {
+    const { mappings, target } = await insertPlan(context, ['unmapped']);
+    await updateRecord(context, 'ports', mappings[0].sourcePortId, { vlan: '10', speed: '1000' });
+
+    await saveChanges(mappings[0], { destPortId: target.ports[0].id });
+
+    expect(await readRows(context, 'ports')).toContainEqual(target.ports[0]);
   });
 
   it('records the change by label', async () => {
@@ -162,6 +173,24 @@ describe('state', () => {
     const { mappings } = await insertPlan(context, ['verified']);
 
     await saveChanges(mappings[0], { note: '  ' });
+
+    expect(await readRows(context, 'mappings')).toEqual(mappings);
+  });
+
+  it('keeps a verified mapping that gets a photo', async () => {
+    const { mappings } = await insertPlan(context, ['verified']);
+    const owner = { ownerType: 'mapping', ownerId: mappings[0].id };
+
+    await addPhoto(context, { owner, uri: 'file:///camera/photo.heic' });
+
+    expect(await readRows(context, 'mappings')).toEqual(mappings);
+  });
+
+  it('keeps a verified mapping that gets an issue', async () => {
+    const { mappings } = await insertPlan(context, ['verified']);
+    const target = { targetType: 'mapping', targetId: mappings[0].id };
+
+    await createIssue(context, { title: 'Worn cable', severity: 'low', target });
 
     expect(await readRows(context, 'mappings')).toEqual(mappings);
   });
