@@ -20,10 +20,12 @@ function listBundledSources(platform: string): string[] {
 
 for (const platform of ['ios', 'android']) {
   const sources = listBundledSources(platform);
-  if (!sources.includes('/app/App.tsx'))
+  if (!sources.includes('/app/App.tsx')) {
     throw new Error(`The ${platform} source map does not list /app/App.tsx`);
+  }
   const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE.test(source));
-  if (forbiddenSources.length > 0)
+  if (forbiddenSources.length > 0) {
     throw new Error(`The ${platform} bundle contains ${forbiddenSources.join(', ')}`);
+  }
   console.log(`${platform}: ${sources.length} modules, none from dev/, test/ or scripts/`);
 }

@@ -12,6 +12,7 @@ import { getSpeedMbps } from '@/lib/rules/speeds';
 import type { ImportSnapshot, PlannedRow } from '@/types/portImport';
 
 import { readTextSource } from './readTextSource';
+import { runScript } from './runScript';
 
 const USAGE = 'Usage: npm run inspect:import -- FILE [--device NAME]';
 const EMPTY_SNAPSHOT: ImportSnapshot = {
@@ -57,7 +58,4 @@ async function inspectImport(): Promise<void> {
   console.log(JSON.stringify(result, null, 2));
 }
 
-inspectImport().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-});
+runScript(inspectImport);

@@ -11,6 +11,7 @@ import type { TextSource } from '@/types/textSource';
 import type { VerdictResult, VerificationPlan } from '@/types/verification';
 
 import { readTextSource } from './readTextSource';
+import { runScript } from './runScript';
 import { createScratchProject } from './scratchProject';
 
 const USAGE =
@@ -61,7 +62,4 @@ async function inspectVerification(): Promise<void> {
   console.log(JSON.stringify(rows, null, 2));
 }
 
-inspectVerification().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-});
+runScript(inspectVerification);

@@ -1,4 +1,4 @@
-/** Renders the app's icons from constants/logo.ts. Run `npx tsx scripts/renderIcons.ts`. */
+/** Renders the app's icons from constants/logo.ts. */
 
 import { writeFile } from 'node:fs/promises';
 

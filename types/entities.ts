@@ -180,7 +180,7 @@ export const ISSUE_STATUSES = ['open', 'resolved'] as const;
 export type IssueStatus = (typeof ISSUE_STATUSES)[number];
 
 export const ISSUE_TARGET_TYPES = ['mapping', 'device', 'step', 'none'] as const;
-export type IssueTargetType = (typeof ISSUE_TARGET_TYPES)[number];
+type IssueTargetType = (typeof ISSUE_TARGET_TYPES)[number];
 
 export interface IssueTarget {
   targetType: Exclude<IssueTargetType, 'none'>;

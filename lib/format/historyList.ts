@@ -53,7 +53,8 @@ export function describeEntryContext(
       ? containsAnyWord(joinSummary([change.before, change.after]), hiddenWords)
       : change.fieldName === 'reason',
   );
-  if (changes.length > 0)
+  if (changes.length > 0) {
     return createExcerpt(joinSummary(changes.map(formatFieldChange)), hiddenWords);
+  }
   return hiddenWords.length > 0 ? `Its records mention ${hiddenWords.join(', ')}` : null;
 }

@@ -59,8 +59,9 @@ export function describeSections({
     Cutover: describeCutover(project, now),
     History: formatCount(overview.auditEntryCount, 'entry', 'entries'),
   };
-  if (project.status !== 'planning')
+  if (project.status !== 'planning') {
     summaries.Home = `${calculateProgressPercent(mappingCounts)}% verified`;
+  }
   if (switchCount + panelCount > 0) {
     summaries.Devices = joinSummary([
       formatCount(switchCount, 'switch', 'switches'),
@@ -71,8 +72,9 @@ export function describeSections({
   if (mappingCounts.total > 0) {
     summaries.PortMap = `${formatNumber(mappingCounts.withDestination)} of ${formatNumber(mappingCounts.total)} mapped`;
   }
-  if (stepCount > 0)
+  if (stepCount > 0) {
     summaries.Checklist = `${formatNumber(overview.doneStepCount)} of ${formatCount(stepCount, 'step')}`;
+  }
   if (openIssueCount > 0) summaries.Issues = `${formatNumber(openIssueCount)} open`;
   if (project.signedBy !== null) summaries.SignOff = `Signed by ${project.signedBy}`;
   else if (blockerCount) summaries.SignOff = formatCount(blockerCount, 'blocker');

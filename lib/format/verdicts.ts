@@ -36,8 +36,9 @@ export function getResultBadge(result: VerdictResult): Appearance & { label: str
   const { verdict } = result;
   const outcome = getVerdictOutcome(result);
   const { tone } = OUTCOME_APPEARANCE[outcome];
-  if (outcome === 'not_moved')
+  if (outcome === 'not_moved') {
     return { ...MAPPING_STATE_APPEARANCE.mapped, label: 'Not moved yet' };
+  }
   const isUnmarkedPass = outcome === 'undecided' && verdict === 'passed';
   const label = isUnmarkedPass ? 'In place, not marked moved' : VERDICT_LABELS[verdict];
   return { label, tone, icon: VERDICT_APPEARANCE[verdict].icon };

@@ -1,8 +1,6 @@
-import { MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_ROW_COUNT } from '@/constants/limits';
+import { BYTES_PER_MB, MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_ROW_COUNT } from '@/constants/limits';
 import { AppError } from '@/lib/errors';
 import { formatNumber } from '@/lib/format/numbers';
-
-const BYTES_PER_MB = 1024 * 1024;
 
 function createLimitError(problem: string): AppError {
   return new AppError('limit_exceeded', `${problem} Split it into smaller files.`);

@@ -16,8 +16,9 @@ export function getSourcePort(mapping: MappingRow): PickedPort {
 export function getDestinationPort(mapping: MappingRow): PickedPort | null {
   const { destPortId: portId, destPortLabel: portLabel } = mapping;
   const { destDeviceId: deviceId, destDeviceName: deviceName } = mapping;
-  if (portId === null || portLabel === null || deviceId === null || deviceName === null)
+  if (portId === null || portLabel === null || deviceId === null || deviceName === null) {
     return null;
+  }
   return { portId, portLabel, deviceId, deviceName, deviceType: 'switch' };
 }
 

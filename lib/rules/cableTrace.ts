@@ -2,10 +2,10 @@
 
 import type { PathHop } from '@/types/cablePath';
 
-export type CableBreakReason =
+type CableBreakReason =
   'port_deleted' | 'port_repeated' | 'source_not_at_end' | 'invalid_start' | 'inner_hop_not_panel';
 
-export interface CableBreak {
+interface CableBreak {
   /** The 0-based index of the hop at which the path breaks. */
   hopIndex: number;
   reason: CableBreakReason;

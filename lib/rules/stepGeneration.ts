@@ -17,7 +17,7 @@ export type StepGrouping = 'block' | 'panel' | 'switch' | 'mapping';
 
 const BLOCK_PORT_COUNT = 12;
 
-export interface PlannedCable extends MappingEnds, Pick<MappingRow, 'id' | 'isUplink'> {
+interface PlannedCable extends MappingEnds, Pick<MappingRow, 'id' | 'isUplink'> {
   panelName: string | null;
 }
 

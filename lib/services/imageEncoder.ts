@@ -1,4 +1,4 @@
-export interface EncodedJpeg {
+interface EncodedJpeg {
   base64: string;
   width: number;
   height: number;

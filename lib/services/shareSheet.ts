@@ -1,6 +1,6 @@
 import type { ExportFile } from './fileStore';
 
-export type ExportMimeType = 'text/csv' | 'application/pdf' | 'application/zip';
+type ExportMimeType = 'text/csv' | 'application/pdf' | 'application/zip';
 
 export interface ShareSheet {
   /** Resolves when the sheet closes; the platforms do not report a cancellation. */

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { generateSteps } from '@/lib/commands/addSteps';
@@ -17,7 +16,8 @@ import { requireRecord } from '@/lib/errors';
 import { readProjectFile } from '@/lib/import/projectFile/readProjectFile';
 import { listDevices } from '@/lib/queries/devices';
 import { listMappingRows } from '@/lib/queries/mappingRows';
-import type { PickedFile } from '@/lib/services/filePicker';
+
+import { openPickedFile } from '../openPickedFile';
 
 export const CABLE_COUNT = 300;
 export const FIRST_FILE_NAME = 'first.patchover';
@@ -40,12 +40,7 @@ async function listMappingIds(context: ProjectContext): Promise<string[]> {
 }
 
 async function openProjectFile(context: ProjectContext, path: string): Promise<void> {
-  const bytes = await readFile(path);
-  const file: PickedFile = {
-    name: path,
-    byteCount: bytes.length,
-    readBytes: async (offset, length) => bytes.subarray(offset, offset + length),
-  };
+  const file = await openPickedFile(path);
   await importProjectFile(context, await readProjectFile(file, context.crypto));
 }
 

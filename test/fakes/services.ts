@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { nodeCrypto } from '@/scripts/nodeCrypto';
 
 import { createFakeFileStore } from './fileStore';
 import { createFakeScanner } from './scanner';
@@ -23,10 +23,7 @@ function createFakeClock() {
 export function createFakeServices() {
   return {
     clock: createFakeClock(),
-    crypto: {
-      createId: () => randomUUID(),
-      hashText: async (text) => createHash('sha256').update(text).digest('hex'),
-    },
+    crypto: { ...nodeCrypto },
     DateTimePicker: jest.fn(() => null),
     filePicker: { pickFile: jest.fn().mockResolvedValue(null) },
     fileStore: createFakeFileStore(),

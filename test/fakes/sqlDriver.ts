@@ -1,22 +1,19 @@
-import { Database } from 'node-sqlite3-wasm';
+import { openWasmSqlDriver } from '@/scripts/wasmSqlDriver';
 
-/** In-memory SQLite that starts with foreign keys off, as on a phone. `statements` logs each call. */
-export function createFakeSqlDriver(fileName = ':memory:') {
-  const connection = new Database(fileName);
-  connection.exec('PRAGMA foreign_keys = OFF');
+/** Real SQLite, in memory unless `filePath` is given. `statements` logs each call. */
+export function createFakeSqlDriver(filePath?) {
+  const { executeStatement, executeScript, close } = openWasmSqlDriver(filePath);
   const statements: string[] = [];
   return {
     statements,
-    async executeStatement(sql, parameters) {
+    executeStatement(sql, parameters) {
       statements.push(sql);
-      return connection.all(sql, parameters);
+      return executeStatement(sql, parameters);
     },
-    async executeScript(sql) {
+    executeScript(sql) {
       statements.push(sql);
-      connection.exec(sql);
+      return executeScript(sql);
     },
-    async close() {
-      connection.close();
-    },
+    close,
   };
 }

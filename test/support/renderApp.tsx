@@ -5,7 +5,7 @@ import { App } from '@/app/App';
 import { savePreferences } from '@/lib/commands/preferences';
 import { createTestStore } from '@/test/factories/store';
 
-export const PHONE_SIZE = { width: 390, height: 844 };
+const PHONE_SIZE = { width: 390, height: 844 };
 export const TABLET_SIZE = { width: 1194, height: 834 };
 
 /** Mounts the app on `store`, or on a fresh install. */

@@ -3,7 +3,13 @@
 import { isLogicalInterface } from '@/lib/rules/portLabels';
 import { getSpeedMbps, normalizeSpeed } from '@/lib/rules/speeds';
 import { foldCase } from '@/lib/rules/text';
-import type { ImportChoices, SpeedField, SpeedUnit, TagMeaning } from '@/types/portImport';
+import type {
+  ColumnMapping,
+  ImportChoices,
+  SpeedField,
+  SpeedUnit,
+  TagMeaning,
+} from '@/types/portImport';
 
 import { countMatches } from './cellPatterns';
 import { createCellReader } from './cellReader';
@@ -46,6 +52,21 @@ export function getSpeedUnit(
   return choices.speedUnits[field] ?? guess?.unit ?? null;
 }
 
+function hasOneTagPerDevice({ dataRows }: CsvTable, columnMapping: ColumnMapping): boolean {
+  const readCells = createCellReader(columnMapping);
+  const tagKeyByDeviceKey = new Map<string, string>();
+  for (const { cells } of dataRows) {
+    const { device = '', port = '', tag = '' } = readCells(cells);
+    // A row that is not imported often has no tag.
+    if (tag === '' && (port === '' || isLogicalInterface(port))) continue;
+    const deviceKey = foldCase(device);
+    const tagKey = foldCase(tag);
+    if ((tagKeyByDeviceKey.get(deviceKey) ?? tagKey) !== tagKey) return false;
+    tagKeyByDeviceKey.set(deviceKey, tagKey);
+  }
+  return true;
+}
+
 /** A tag is the device's asset tag when it is the same on all rows of each device. */
 export function getTagMeaning(
   table: CsvTable,
@@ -57,15 +78,5 @@ export function getTagMeaning(
     return 'cableLabel';
   }
 
-  const readCells = createCellReader(choices.columnMapping);
-  const tagKeyByDeviceKey = new Map<string, string>();
-  for (const { cells } of table.dataRows) {
-    const { device = '', port = '', tag = '' } = readCells(cells);
-    // A row that is not imported often has no tag.
-    if (tag === '' && (port === '' || isLogicalInterface(port))) continue;
-    const [deviceKey, tagKey] = [foldCase(device), foldCase(tag)];
-    if ((tagKeyByDeviceKey.get(deviceKey) ?? tagKey) !== tagKey) return 'cableLabel';
-    tagKeyByDeviceKey.set(deviceKey, tagKey);
-  }
-  return 'assetTag';
+  return hasOneTagPerDevice(table, choices.columnMapping) ? 'assetTag' : 'cableLabel';
 }

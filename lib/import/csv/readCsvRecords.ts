@@ -61,8 +61,9 @@ function readVlans(texts: FieldTexts, parseVlan: VlanParser, record: PortRecord)
       record.rejection ??= { outcome: 'error', message: prefix + result.message, vlanName };
     }
   }
-  if (record.values.allowedVlans === 'trunk')
+  if (record.values.allowedVlans === 'trunk') {
     record.values.allowedVlans = `${MIN_VLAN_ID}-${MAX_VLAN_ID}`;
+  }
 }
 
 /** Returns the VLAN that a port with a blank VLAN cell has by its mode, or by its tagged VLANs. */

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { fillField, pickFile, pressButton } from './actions';
 
 /** A drawing of a patch panel, larger than the stored photo size. */
-export const PHOTO_FILE = {
+const PHOTO_FILE = {
   name: 'panel.svg',
   mimeType: 'image/svg+xml',
   buffer: Buffer.from(`
