@@ -54,6 +54,10 @@ const NETWORK_METHOD = {
     'Identifier[name=/^(downloadFileAsync|createDownloadTask|createUploadTask|upload|openURL|sendBeacon)$/]',
   message: 'The app makes no network calls.',
 };
+const UNGUARDED_PUSH = {
+  selector: 'MemberExpression[object.name="navigation"][property.name="push"]',
+  message: 'A double tap would push the screen twice. Use useOpenLink.',
+};
 const COLOR_LITERAL = {
   selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\(|hsla?\\()/i]',
   message: 'Colors belong in constants/palette.ts.',
@@ -124,7 +128,13 @@ module.exports = defineConfig([
           })),
         },
       ],
-      'no-restricted-syntax': ['error', ...HERMES_GAPS, NETWORK_METHOD, COLOR_LITERAL],
+      'no-restricted-syntax': [
+        'error',
+        ...HERMES_GAPS,
+        NETWORK_METHOD,
+        UNGUARDED_PUSH,
+        COLOR_LITERAL,
+      ],
     },
   },
   { files: ['constants/*[pP]alette.ts'], rules: { 'no-restricted-syntax': 'off' } },

@@ -80,7 +80,7 @@ export type RouteProps<Name extends keyof AppRoutes> = NativeStackScreenProps<Ap
 
 /** A destination as data, which pure code can return. `useOpenLink` navigates to it. */
 export type ScreenLink = {
-  [Name in keyof ProjectRoutes]: undefined extends ProjectRoutes[Name]
-    ? { screen: Name; params?: ProjectRoutes[Name] }
-    : { screen: Name; params: ProjectRoutes[Name] };
-}[keyof ProjectRoutes];
+  [Name in keyof AppRoutes]: undefined extends AppRoutes[Name]
+    ? { screen: Name; params?: AppRoutes[Name] }
+    : { screen: Name; params: AppRoutes[Name] };
+}[keyof AppRoutes];

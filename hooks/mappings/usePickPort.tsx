@@ -5,13 +5,13 @@ import {
 import { useDialogs } from '@/components/ui/dialogs/useDialogs';
 import type { PickedPort } from '@/types/portReference';
 
-import { useAppNavigation } from '../useAppNavigation';
+import { useOpenLink } from '../useAppNavigation';
 import { useProject } from '../useProject';
 
 /** Returns a function that opens a port grid. It resolves to null on cancel. */
 export function usePickPort(): (options: PortPickerOptions) => Promise<PickedPort | null> {
   const dialogs = useDialogs();
-  const navigation = useAppNavigation();
+  const openLink = useOpenLink();
   const projectId = useProject().id;
   return (options) => {
     const { type, role } = options.deviceKind;
@@ -19,7 +19,9 @@ export function usePickPort(): (options: PortPickerOptions) => Promise<PickedPor
       <PortPickerDialog
         {...options}
         projectId={projectId}
-        onAddDevice={() => navigation.push('DeviceEditor', { defaults: { type, role } })}
+        onAddDevice={() =>
+          openLink({ screen: 'DeviceEditor', params: { defaults: { type, role } } })
+        }
         close={close}
       />
     ));

@@ -4,7 +4,13 @@ import { BackHandler, Platform } from 'react-native';
 
 import { insertIssue, insertPlan } from '@/test/factories/records';
 import { createTestProject } from '@/test/factories/store';
-import { confirmOperator, fillField, pressButton, renderProject } from '@/test/support/renderApp';
+import {
+  confirmOperator,
+  fillField,
+  pressButton,
+  renderApp,
+  renderProject,
+} from '@/test/support/renderApp';
 
 let context;
 
@@ -24,12 +30,34 @@ describe('a double tap', () => {
     });
   }
 
-  beforeEach(async () => {
+  async function renderIssueList() {
     await insertIssue(context, { title: 'Bent latch' });
     await renderProject(context, 'Issues');
+  }
+
+  it('opens one dialog', async () => {
+    await renderApp(context);
+    await doubleTapButton('Actions for Floor 3 refresh');
+
+    await pressButton('Cancel');
+
+    expect(screen.queryByText('Duplicate as empty')).toBeNull();
+  });
+
+  it('opens one help topic', async () => {
+    await renderApp(context);
+    await pressButton('More actions');
+    await pressButton('Help');
+    await doubleTapButton(/^Port map, /);
+    await screen.findByRole('heading', { name: 'Auto-map' });
+
+    await pressButton('Back');
+
+    expect(screen.queryByRole('heading', { name: 'Auto-map' })).toBeNull();
   });
 
   it('opens one screen', async () => {
+    await renderIssueList();
     await doubleTapButton(/Bent latch/);
     await screen.findByRole('button', { name: 'Resolve' });
 
@@ -39,6 +67,7 @@ describe('a double tap', () => {
   });
 
   it('closes one screen', async () => {
+    await renderIssueList();
     await pressButton(/Bent latch/);
     await screen.findByRole('button', { name: 'Resolve' });
 

@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Screen } from '@/components/ui/Screen';
 import { useLayout } from '@/components/ui/useLayout';
 import { HELP_TOPICS } from '@/constants/help';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useAppNavigation, useOpenLink } from '@/hooks/useAppNavigation';
 import type { HelpTopicId } from '@/types/help';
 import type { RouteProps } from '@/types/navigation';
 
@@ -30,9 +30,9 @@ function SideBySideHelp({ topicId = 'overview' }: { topicId?: HelpTopicId }): Re
 }
 
 function StackedHelp({ topicId }: { topicId?: HelpTopicId }): ReactElement {
-  const navigation = useAppNavigation();
+  const openLink = useOpenLink();
   if (topicId) return <HelpArticle topic={HELP_TOPICS[topicId]} />;
-  return <HelpIndex onSelect={(id) => navigation.push('Help', { topicId: id })} />;
+  return <HelpIndex onSelect={(id) => openLink({ screen: 'Help', params: { topicId: id } })} />;
 }
 
 export function HelpScreen({ route }: RouteProps<'Help'>): ReactElement {

@@ -7,25 +7,32 @@ import { useProvidedValue } from '../useProvidedValue';
 /** Closes the dialog and resolves its promise. Null means that the user dismissed it. */
 export type CloseDialog<Result> = (result: Result | null) => void;
 
+type DialogElement = ReactElement<{ title?: string }>;
+
 interface OpenDialog {
   id: number;
-  content: ReactElement;
+  content: DialogElement;
   dismiss: () => void;
 }
 
 export interface DialogState {
   /** The last dialog is the visible one. */
   dialogs: OpenDialog[];
+  /** Resolves to null at once if the same dialog is already visible, as after a double tap. */
   openDialog: <Result>(
-    render: (close: CloseDialog<Result>) => ReactElement,
+    render: (close: CloseDialog<Result>) => DialogElement,
   ) => Promise<Result | null>;
+}
+
+function isSameDialog(first: DialogElement, second: DialogElement | undefined): boolean {
+  return first.type === second?.type && first.props.title === second.props.title;
 }
 
 export function createDialogStore(): StoreApi<DialogState> {
   let nextId = 1;
-  return createStore((set) => ({
+  return createStore((set, get) => ({
     dialogs: [],
-    openDialog: <Result>(render: (close: CloseDialog<Result>) => ReactElement) =>
+    openDialog: <Result>(render: (close: CloseDialog<Result>) => DialogElement) =>
       new Promise<Result | null>((resolve) => {
         const id = nextId++;
         function close(result: Result | null): void {
@@ -33,6 +40,10 @@ export function createDialogStore(): StoreApi<DialogState> {
           resolve(result);
         }
         const dialog = { id, content: render(close), dismiss: () => close(null) };
+        if (isSameDialog(dialog.content, get().dialogs.at(-1)?.content)) {
+          resolve(null);
+          return;
+        }
         Keyboard.dismiss();
         set(({ dialogs }) => ({ dialogs: [...dialogs, dialog] }));
       }),
