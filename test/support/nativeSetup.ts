@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -10,6 +11,23 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 30_000 });
+
+// A mutation that is still pending when its test ends renews its garbage collection timer forever.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+// react-native-sortables causes both: it passes the dependency lists that only a browser needs,
+// and it reads the native tag of its scroll view, which the test renderer does not have.
+const IGNORED_WARNING =
+  /^\[Reanimated\] (Dependencies should only be used on the web|animatedRef is not initialized)/;
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!IGNORED_WARNING.test(message)) printWarning(message, ...details);
+};
 
 // The app runs on real timers and a real database, so it also renders between the steps of a
 // test, and tests wait for the result with findBy. Events and renders still run inside act().
