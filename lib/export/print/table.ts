@@ -78,7 +78,14 @@ function layOutHeader(columns: readonly SizedColumn[]): Block | undefined {
   return layOutRow(columns, { cells }, 'row tableHeader')[0];
 }
 
-/** Lays out one row per item. If the columns have titles, they repeat on every page. */
+function isFirstOrNextToLast(index: number, rowCount: number): boolean {
+  return rowCount > 1 && (index === 0 || index === rowCount - 2);
+}
+
+/**
+ * Lays out one row per item. If the columns have titles, they repeat on every page. A page break
+ * leaves neither the first row nor the last alone, unless it is a row that can itself be split.
+ */
 export function* layOutTable<Item>(
   columns: readonly TableColumn[],
   items: readonly Item[],
@@ -88,10 +95,14 @@ export function* layOutTable<Item>(
   const sizedColumns = sizeColumns(columns);
   const repeatedHeader = layOutHeader(sizedColumns);
   if (repeatedHeader) yield { ...repeatedHeader, keepsWithNext: true };
-  for (const item of items) {
+  for (const [index, item] of items.entries()) {
     const row = createRow(item);
     const className = row.isHighlighted ? 'row highlighted' : 'row';
-    for (const block of layOutRow(sizedColumns, row, className)) yield { ...block, repeatedHeader };
+    const blocks = layOutRow(sizedColumns, row, className);
+    const keepsWithNextRow = blocks.length === 1 && isFirstOrNextToLast(index, items.length);
+    for (const block of blocks) {
+      yield { ...block, keepsWithNext: block.keepsWithNext || keepsWithNextRow, repeatedHeader };
+    }
   }
 }
 

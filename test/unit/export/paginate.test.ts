@@ -42,6 +42,18 @@ it('repeats a table header once on every page', () => {
   expect(pages.map((html) => html.match(/NOTE/g))).toEqual([['NOTE'], ['NOTE'], ['NOTE']]);
 });
 
+it('keeps the last row of a table with the row before it', () => {
+  const pages = paginateToHtml(layOutNotes([...Array(11).fill('Reseated'), 'Total']), 300);
+
+  expect(pages[1].match(/Reseated|Total/g)).toEqual(['Reseated', 'Total']);
+});
+
+it('starts a table on the next page when only its first row would fit', () => {
+  const blocks = [{ html: 'A', height: 240 }, ...layOutNotes(Array(5).fill('Reseated'))];
+
+  expect(paginateToHtml(blocks, 300)[0]).toBe('A');
+});
+
 it('continues a row that is taller than a page', () => {
   const lines = Array.from({ length: 200 }, (_, index) => `line${index}`);
 
