@@ -9,7 +9,7 @@ import {
 } from '@/lib/commands/projects';
 import type { Project } from '@/types/entities';
 
-import { useExportProjectFile } from './projectFile/useExportProjectFile';
+import { useSaveProjectFile } from './projectFile/useSaveProjectFile';
 import { useAppNavigation } from './useAppNavigation';
 import { useCommand } from './useCommand';
 import { useOperatorPrompt } from './useOperatorPrompt';
@@ -20,7 +20,7 @@ export function useProjectMenu(): (project: Project) => void {
   const dialogs = useDialogs();
   const showToast = useShowToast();
   const { requireOperator } = useOperatorPrompt();
-  const { exportProjectFile } = useExportProjectFile();
+  const createSaveAction = useSaveProjectFile();
   const duplicateCommand = useCommand(duplicateProjectAsEmpty);
   const deleteCommand = useCommand(deleteProject);
   const toggleArchivedCommand = useCommand(async (services, project: Project) => {
@@ -47,17 +47,12 @@ export function useProjectMenu(): (project: Project) => void {
       title: project.name,
       actions: [
         {
-          label: 'Edit details',
+          label: 'Edit project',
           description: 'Name, site, window and operator',
           icon: 'pencil-outline',
           onPress: () => navigation.navigate('ProjectEditor', { projectId: project.id }),
         },
-        {
-          label: 'Save project file',
-          description: 'Its backup, and how it moves to another device',
-          icon: 'content-save-outline',
-          onPress: () => exportProjectFile(project.id),
-        },
+        createSaveAction(project.id),
         {
           label: 'Duplicate as empty',
           description: 'A new project with the same site and operator',

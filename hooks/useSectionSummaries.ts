@@ -11,12 +11,10 @@ import { useNow } from './useNow';
 import { useProject } from './useProject';
 import { useProjectQuery } from './useProjectQuery';
 
-const CLOCK_INTERVAL_MS = 30_000;
-
 /** Returns the drawer's descriptions. They are read only while `isVisible`. */
 export function useSectionSummaries(isVisible: boolean): Record<SectionName, string> {
   const project = useProject();
-  const now = useNow(CLOCK_INTERVAL_MS);
+  const now = useNow();
   const overview = useProjectOverview(isVisible).data;
   // Enabled one render late, so that the Comparison screen starts the shared read without a delay.
   const isComparisonEnabled = useDeferredValue(isVisible, false);

@@ -19,12 +19,11 @@ import type { ProjectOverview } from '@/types/projectOverview';
 
 /** Issues and findings beyond this count are reached through their tiles. */
 const MAX_ROWS_PER_KIND = 3;
-const CLOCK_INTERVAL_MS = 30_000;
 
 /** The worst open issues, the cables that need a decision, and the worst findings. */
 export function AttentionCard({ overview }: { overview: ProjectOverview }): ReactElement | null {
   const openLink = useOpenLink();
-  const now = useNow(CLOCK_INTERVAL_MS);
+  const now = useNow();
   const issuesQuery = useProjectQuery(['worstOpenIssues'], (database, projectId) =>
     listIssues(database, projectId, { status: 'open' }, { offset: 0, limit: MAX_ROWS_PER_KIND }),
   );

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { ActionRow } from '@/components/ui/ActionRow';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { SECTIONS } from '@/constants/sections';
-import { useExportProjectFile } from '@/hooks/projectFile/useExportProjectFile';
+import { useSaveProjectFile } from '@/hooks/projectFile/useSaveProjectFile';
 import { useOpenSection } from '@/hooks/useOpenSection';
 import { useProject } from '@/hooks/useProject';
 
@@ -12,7 +13,7 @@ import { useProject } from '@/hooks/useProject';
 export function HandoverCard(): ReactElement {
   const project = useProject();
   const openSection = useOpenSection();
-  const { exportProjectFile, isExporting } = useExportProjectFile();
+  const createSaveAction = useSaveProjectFile();
   const hasOverride = project.overrideReason !== null;
   return (
     <Card title="Hand over">
@@ -25,21 +26,13 @@ export function HandoverCard(): ReactElement {
         }
         onPress={() => openSection('SignOff')}
       />
-      <ListRow
-        hasChevron
-        title="Send the signed report"
-        subtitle="The PDF that the client keeps"
-        leading={<IconTile icon={SECTIONS.Reports.icon} />}
+      <ActionRow
+        label="Send the signed report"
+        description="The PDF that the client keeps"
+        icon={SECTIONS.Reports.icon}
         onPress={() => openSection('Reports')}
       />
-      <ListRow
-        hasChevron
-        title="Save the project file"
-        subtitle="The only backup of this project"
-        leading={<IconTile icon="content-save-outline" />}
-        isDisabled={isExporting}
-        onPress={() => exportProjectFile(project.id)}
-      />
+      <ActionRow {...createSaveAction(project.id)} />
     </Card>
   );
 }

@@ -8,8 +8,6 @@ import { formatNumber } from '@/lib/format/numbers';
 import { calculateProgressPercent, type MappingCounts } from '@/lib/rules/progress';
 import type { ProjectDetails } from '@/types/entities';
 
-const CLOCK_INTERVAL_MS = 30_000;
-
 export function VerifiedFigure({ counts }: { counts: MappingCounts }): ReactElement {
   const { verified, withDestination } = counts;
   const caption = `${formatNumber(verified)} of ${formatNumber(withDestination)}`;
@@ -19,7 +17,7 @@ export function VerifiedFigure({ counts }: { counts: MappingCounts }): ReactElem
 }
 
 function WindowFigure({ windowStart }: Pick<ProjectDetails, 'windowStart'>): ReactElement {
-  const now = useNow(CLOCK_INTERVAL_MS);
+  const now = useNow();
   if (windowStart === null) return <Figure label="Window" value="–" caption="not set" />;
 
   const remainingMs = Date.parse(windowStart) - now.getTime();

@@ -1,26 +1,16 @@
 import type { ReactElement } from 'react';
 
+import { ActionRow } from '@/components/ui/ActionRow';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
-import { useExportProjectFile } from '@/hooks/projectFile/useExportProjectFile';
+import { useSaveProjectFile } from '@/hooks/projectFile/useSaveProjectFile';
 import { useProject } from '@/hooks/useProject';
 
 export function ProjectFileCard(): ReactElement {
-  const project = useProject();
-  const { exportProjectFile, isExporting } = useExportProjectFile();
+  const projectId = useProject().id;
+  const createSaveAction = useSaveProjectFile();
   return (
-    <Card title="Backup and hand-over">
-      <ListRow
-        title="Save project file"
-        subtitle="The whole project, with photos and history. This is your only backup."
-        leading={<IconTile icon="content-save-outline" />}
-        trailing={<Icon name="export-variant" tone="accent" />}
-        isMultiline
-        isDisabled={isExporting}
-        onPress={() => exportProjectFile(project.id)}
-      />
+    <Card title="Backup and handover">
+      <ActionRow {...createSaveAction(projectId)} />
     </Card>
   );
 }

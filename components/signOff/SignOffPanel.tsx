@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { MappingProgressBar } from '@/components/mappings/MappingProgressBar';
+import { VerifiedFigure } from '@/components/projects/ProjectFigures';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Figure } from '@/components/ui/Figure';
@@ -10,7 +11,6 @@ import { PROJECT_STATUS_APPEARANCE, type Appearance } from '@/constants/appearan
 import { PROJECT_STATUS_LABELS } from '@/constants/labels';
 import { useProject } from '@/hooks/useProject';
 import { formatNumber } from '@/lib/format/numbers';
-import { calculateProgressPercent } from '@/lib/rules/progress';
 import type { SignOffBlockers } from '@/lib/rules/signOffFindings';
 import type { ProjectDetails } from '@/types/entities';
 
@@ -59,11 +59,7 @@ export function SignOffPanel({ blockers, warningCount }: SignOffPanelProps): Rea
         </Column>
       </Row>
       <Row>
-        <Figure
-          label="Verified"
-          value={`${calculateProgressPercent(mappingCounts)}%`}
-          caption={`${formatNumber(mappingCounts.verified)} of ${formatNumber(mappingCounts.withDestination)}`}
-        />
+        <VerifiedFigure counts={mappingCounts} />
         <Figure
           label="Blockers"
           value={formatNumber(totalCount)}

@@ -2,17 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 
 import { useProgressDialog } from '@/components/ui/dialogs/useProgressDialog';
 import { exportProjectFile } from '@/lib/commands/projectFile/exportProjectFile';
+import type { Action } from '@/types/ui';
 
 import { useServices } from '../useServices';
 import { useShowError } from '../useShowError';
 
-interface ProjectFileExporter {
-  exportProjectFile: (projectId: string) => void;
-  isExporting: boolean;
-}
-
-/** Writes a project file and hands it to the share sheet. Works outside an open project. */
-export function useExportProjectFile(): ProjectFileExporter {
+/** Returns a function that creates the action which hands a project's file to the share sheet. */
+export function useSaveProjectFile(): (projectId: string) => Action {
   const services = useServices();
   const runWithProgress = useProgressDialog();
   const showError = useShowError();
@@ -25,5 +21,11 @@ export function useExportProjectFile(): ProjectFileExporter {
     },
     onError: showError,
   });
-  return { exportProjectFile: (projectId) => mutate(projectId), isExporting: isPending };
+  return (projectId) => ({
+    label: 'Save project file',
+    description: 'Your only backup, with photos and history',
+    icon: 'content-save-outline',
+    isLoading: isPending,
+    onPress: () => mutate(projectId),
+  });
 }
