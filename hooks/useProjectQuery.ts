@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -35,7 +35,7 @@ export function useProjectQuery<Data>(
 ): UseQueryResult<Data> {
   const { database } = useServices();
   const projectId = useProject().id;
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   return useQuery({
     queryKey: [projectId, ...key],
     async queryFn({ client, signal }) {
@@ -43,8 +43,9 @@ export function useProjectQuery<Data>(
       await waitUntilIdle(client, signal);
       return readData(withLowPriority(database, client, signal), projectId);
     },
-    meta: { isDeferred },
-    enabled: isFocused && isEnabled,
+    meta: { isScreenRead: true, isDeferred },
+    // A function, so that covering a screen does not re-render it; see `resumeScreenReads`.
+    enabled: isEnabled && (() => navigation.isFocused()),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
 }
@@ -61,7 +62,7 @@ export function usePagedProjectQuery<Item>(
 ): PagedQuery<Item> {
   const { database } = useServices();
   const projectId = useProject().id;
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: [projectId, ...key],
     queryFn: ({ pageParam, signal }) =>
@@ -72,13 +73,14 @@ export function usePagedProjectQuery<Item>(
     initialPageParam: 0,
     getNextPageParam: (lastPage, _pages, offset) =>
       lastPage.length < PAGE_SIZE ? undefined : offset + PAGE_SIZE,
-    enabled: isFocused,
+    meta: { isScreenRead: true },
+    enabled: () => navigation.isFocused(),
     placeholderData: keepPreviousData,
   });
 
   function loadNextPage(): void {
     // Canceling a refetch here would leave the loaded pages stale after a write.
-    if (hasNextPage && isFocused) void fetchNextPage({ cancelRefetch: false });
+    if (hasNextPage && navigation.isFocused()) void fetchNextPage({ cancelRefetch: false });
   }
 
   return { data: data?.pages.flat(), error, refetch, loadNextPage };

@@ -5,10 +5,12 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { usePalette } from '@/components/ui/styling';
 import type { Palette } from '@/constants/palette';
+import { resumeScreenReads } from '@/hooks/refreshQueries';
 import { useSessionStore } from '@/hooks/sessionStore';
 import { useSavePreferences } from '@/hooks/usePreferences';
 import type { AppRoutes } from '@/types/navigation';
@@ -40,6 +42,7 @@ function createNavigationTheme(palette: Palette): Theme {
 
 export function RootNavigator(): ReactElement {
   const palette = usePalette();
+  const queryClient = useQueryClient();
   const sessionStore = useSessionStore();
   const savePreferences = useSavePreferences();
   const screenOptions = useScreenOptions();
@@ -55,11 +58,16 @@ export function RootNavigator(): ReactElement {
     if (!isSameProject || !isSameSection) savePreferences({ lastLocation: location });
   }
 
+  function handleStateChange(state: NavigationState | undefined): void {
+    void resumeScreenReads(queryClient);
+    saveLocation(state);
+  }
+
   return (
     <NavigationContainer
       theme={createNavigationTheme(palette)}
       initialState={initialState}
-      onStateChange={saveLocation}
+      onStateChange={handleStateChange}
     >
       <Stack.Navigator screenOptions={screenOptions} screenLayout={renderScreenLayout}>
         <Stack.Screen name="Projects" component={ProjectsScreen} />
