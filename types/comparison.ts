@@ -9,9 +9,7 @@ export type ComparedMapping = MappingEnds &
     MappingRow,
     | 'id'
     | 'sourcePortId'
-    | 'sourceDeviceId'
     | 'destPortId'
-    | 'destDeviceId'
     | 'isExcluded'
     | 'isInUse'
     | 'vlan'
@@ -63,14 +61,22 @@ export interface TargetPortCounts {
   freeCount: number;
 }
 
+export type CurrentSwitchCounts = Omit<CurrentPortCounts, 'unmappedCount'> & { deviceId: string };
+export type TargetSwitchCounts = Pick<TargetPortCounts, 'usedCount' | 'faultyCount'> & {
+  deviceId: string;
+};
+
 export interface ComparisonSide<Counts> {
   totals: Counts;
   switches: { device: Device; counts: Counts }[];
 }
 
-export interface Comparison {
+export interface ComparisonSides {
   current: ComparisonSide<CurrentPortCounts>;
   target: ComparisonSide<TargetPortCounts>;
+}
+
+export interface Comparison extends ComparisonSides {
   /** Counts over the mappings that have a destination. */
   vlanCounts: Record<ValueComparison, number>;
   speedCounts: Record<ValueComparison, number>;

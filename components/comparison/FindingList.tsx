@@ -6,55 +6,68 @@ import { Card } from '@/components/ui/Card';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Column } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
+import { QueryBoundary, type QueryState } from '@/components/ui/QueryBoundary';
 import { useLayout } from '@/components/ui/useLayout';
 import { FINDING_SEVERITY_APPEARANCE } from '@/constants/appearance';
 import { SPACING } from '@/constants/dimensions';
 import { FINDING_KIND_LABELS } from '@/constants/labels';
 import { formatNumber } from '@/lib/format/numbers';
 import { groupBy } from '@/lib/rules/groupBy';
-import type { Comparison, FindingKind } from '@/types/comparison';
+import type { Comparison, ComparisonSides, FindingKind } from '@/types/comparison';
 
 import { CheckCards } from './CheckCards';
 import { FindingRow } from './FindingRow';
 import { SidePanels } from './SidePanels';
 
+interface FindingListProps {
+  sides: ComparisonSides;
+  /** The checks and findings, which load after `sides`. */
+  query: QueryState<Comparison>;
+}
+
 /** The findings under the two sides and their checks, as one scrolling list. */
-export function FindingList({ comparison }: { comparison: Comparison }): ReactElement {
+export function FindingList({ sides, query }: FindingListProps): ReactElement {
   const { isPhone } = useLayout();
   const [selectedKind, setSelectedKind] = useState<FindingKind | null>(null);
-  const { findings } = comparison;
+  const findings = query.data?.findings ?? [];
   const findingsByKind = groupBy(findings, (finding) => finding.kind);
   // Fixing the last finding of the selected kind returns the list to all findings.
   const selectedFindings = selectedKind && findingsByKind.get(selectedKind);
 
   const header = (
     <Column gap="md" style={styles.header}>
-      <SidePanels comparison={comparison} />
-      <CheckCards comparison={comparison} />
-      {findings.length === 0 ? (
-        <Notice
-          tone="success"
-          title="Nothing to review"
-          message="Every port in use has a decision, and no recorded value conflicts."
-        />
-      ) : (
-        <ChipRow>
-          <Chip
-            label={`All ${formatNumber(findings.length)}`}
-            isSelected={!selectedFindings}
-            onPress={() => setSelectedKind(null)}
-          />
-          {[...findingsByKind].map(([kind, group]) => (
-            <Chip
-              key={kind}
-              label={`${FINDING_KIND_LABELS[kind]} ${formatNumber(group.length)}`}
-              swatchTone={FINDING_SEVERITY_APPEARANCE[group[0].severity].tone}
-              isSelected={kind === selectedKind}
-              onPress={() => setSelectedKind(kind)}
-            />
-          ))}
-        </ChipRow>
-      )}
+      <SidePanels sides={sides} />
+      <QueryBoundary query={query}>
+        {(comparison) => (
+          <>
+            <CheckCards comparison={comparison} />
+            {findings.length === 0 ? (
+              <Notice
+                tone="success"
+                title="Nothing to review"
+                message="Every port in use has a decision, and no recorded value conflicts."
+              />
+            ) : (
+              <ChipRow>
+                <Chip
+                  label={`All ${formatNumber(findings.length)}`}
+                  isSelected={!selectedFindings}
+                  onPress={() => setSelectedKind(null)}
+                />
+                {[...findingsByKind].map(([kind, group]) => (
+                  <Chip
+                    key={kind}
+                    label={`${FINDING_KIND_LABELS[kind]} ${formatNumber(group.length)}`}
+                    swatchTone={FINDING_SEVERITY_APPEARANCE[group[0].severity].tone}
+                    isSelected={kind === selectedKind}
+                    onPress={() => setSelectedKind(kind)}
+                  />
+                ))}
+              </ChipRow>
+            )}
+          </>
+        )}
+      </QueryBoundary>
     </Column>
   );
 

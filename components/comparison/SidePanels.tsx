@@ -14,7 +14,7 @@ import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/dimensions';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { formatCount, formatNumber } from '@/lib/format/numbers';
 import { joinSummary } from '@/lib/format/recordLabels';
-import type { Comparison } from '@/types/comparison';
+import type { ComparisonSides } from '@/types/comparison';
 import type { Device } from '@/types/entities';
 
 const INITIAL_SWITCH_COUNT = 3;
@@ -84,9 +84,9 @@ function SidePanel({ title, portCount, segments, switchLines }: SidePanelProps):
 
 /** The current and the target switches, side by side. */
 export function SidePanels({
-  comparison: { current, target },
+  sides: { current, target },
 }: {
-  comparison: Comparison;
+  sides: ComparisonSides;
 }): ReactElement {
   const { mappedCount, excludedCount, unmappedCount, unmappedInUseCount } = current.totals;
   return (

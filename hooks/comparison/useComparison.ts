@@ -1,7 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { getComparison } from '@/lib/queries/comparison';
-import type { Comparison } from '@/types/comparison';
+import { getComparisonSides } from '@/lib/queries/comparisonSides';
+import type { Comparison, ComparisonSides } from '@/types/comparison';
 
 import { useProjectQuery } from '../useProjectQuery';
 
@@ -10,7 +11,16 @@ export function useComparison(isEnabled = true): UseQueryResult<Comparison> {
   return useProjectQuery(['comparison'], getComparison, { isDeferred: true, isEnabled });
 }
 
-/** Shares the result of `useComparison`, but reads at once: for the screen that shows nothing else. */
-export function useImmediateComparison(): UseQueryResult<Comparison> {
-  return useProjectQuery(['comparison'], getComparison);
+interface ComparisonQueries {
+  sidesQuery: UseQueryResult<ComparisonSides>;
+  comparisonQuery: UseQueryResult<Comparison>;
+}
+
+/** For the Comparison screen: reads the port counts, then at once the result of `useComparison`. */
+export function useComparisonQueries(): ComparisonQueries {
+  const sidesQuery = useProjectQuery(['comparisonSides'], getComparisonSides);
+  const comparisonQuery = useProjectQuery(['comparison'], getComparison, {
+    isEnabled: sidesQuery.data !== undefined,
+  });
+  return { sidesQuery: comparisonQuery.data ? comparisonQuery : sidesQuery, comparisonQuery };
 }

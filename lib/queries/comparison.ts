@@ -5,14 +5,15 @@ import type { ComparedMapping, Comparison, FaultyPort } from '@/types/comparison
 import type { Device } from '@/types/entities';
 
 import { listCableHops } from './cablePaths';
+import { getComparisonSides } from './comparisonSides';
 import { IS_SOURCE_PORT_IN_USE, MAPPING_END_COLUMNS, queryMappingsInOrder } from './mappingRows';
 
-function listComparedDevices(database: Database, projectId: string): Promise<Device[]> {
+function listPlacedDevices(database: Database, projectId: string): Promise<Device[]> {
   return database
     .selectFrom('devices')
     .selectAll()
     .where('projectId', '=', projectId)
-    .where((builder) => builder('type', '=', 'switch').or('uPosition', 'is not', null))
+    .where('uPosition', 'is not', null)
     .orderBy('sortKey')
     .execute();
 }
@@ -25,11 +26,9 @@ function listComparedMappings(database: Database, projectId: string): Promise<Co
       'mappings.sourcePortId',
       'mappings.destPortId',
       'mappings.isExcluded',
-      'sourcePort.deviceId as sourceDeviceId',
       'sourcePort.vlan',
       'sourcePort.speed',
       IS_SOURCE_PORT_IN_USE.as('isInUse'),
-      'destPort.deviceId as destDeviceId',
       'destPort.vlan as destVlan',
       'destPort.speed as destSpeed',
     ])
@@ -50,8 +49,8 @@ function listFaultyTargetPorts(database: Database, projectId: string): Promise<F
 async function listProjectRackOverlaps(
   database: Database,
   projectId: string,
-  devices: readonly Device[],
 ): Promise<RackOverlap[]> {
+  const devices = await listPlacedDevices(database, projectId);
   // The port labels of a switch name its stack members, each of which has a position.
   const placedSwitchPorts = await database
     .selectFrom('devices')
@@ -65,12 +64,11 @@ async function listProjectRackOverlaps(
 }
 
 export async function getComparison(database: Database, projectId: string): Promise<Comparison> {
-  const devices = await listComparedDevices(database, projectId);
   return compareSwitches({
-    devices,
+    ...(await getComparisonSides(database, projectId)),
     mappings: await listComparedMappings(database, projectId),
     faultyPorts: await listFaultyTargetPorts(database, projectId),
     hops: await listCableHops(database, projectId),
-    rackOverlaps: await listProjectRackOverlaps(database, projectId, devices),
+    rackOverlaps: await listProjectRackOverlaps(database, projectId),
   });
 }

@@ -29,7 +29,7 @@ const SEARCHED_COLUMNS = [
 const SEARCHED_HOP_COLUMNS = ['hop.cableLabel', 'hopDevice.name', 'hopPort.label'];
 
 function matchesAny(conditions: readonly Condition[]): Condition {
-  return conditions.length === 0 ? sql`FALSE` : sql`(${sql.join(conditions, sql` OR `)})`;
+  return sql`(${sql.join(conditions, sql` OR `)})`;
 }
 
 /** `condition` can refer to `hop`, `hopPort` and `hopDevice`. */
@@ -42,29 +42,55 @@ export function hasHopWhere(condition: Expression<SqlBool>): Condition {
   )`;
 }
 
-function matchesPortOrMac({ portKey, macDigits }: SearchTerm): Condition {
-  const conditions: Condition[] = [];
-  if (portKey !== null) {
-    conditions.push(sql`${portKey} IN (sourcePort.labelKey, destPort.labelKey)`);
-  }
-  if (macDigits !== null) {
-    conditions.push(containsWord(sql`replace(sourcePort.macAddresses, ':', '')`, macDigits));
-  }
-  return matchesAny(conditions);
+function containsMac(column: string, macDigits: string | null): Condition {
+  if (macDigits === null) return sql`FALSE`;
+  return containsWord(sql`replace(${sql.ref(column)}, ':', '')`, macDigits);
 }
 
-function matchesTerm(term: SearchTerm): Condition {
+function matchesPortOrMac({ portKey, macDigits }: SearchTerm): Condition {
   return matchesAny([
+    sql`${portKey} IN (sourcePort.labelKey, destPort.labelKey)`,
+    containsMac('sourcePort.macAddresses', macDigits),
+  ]);
+}
+
+/**
+ * False if no mapping can match `term`; it must cover every column that `matchesTerm` reads. SQLite
+ * evaluates it once and without joins, in a third of the time that testing each mapping takes.
+ */
+function occursInProject(projectId: string, { word, portKey, macDigits }: SearchTerm): Condition {
+  const conditionByTable = {
+    devices: containsAllWords(['name'], [word]),
+    ports: matchesAny([
+      containsAllWords(['label', 'labelKey', 'description', 'vlan'], [word]),
+      sql`labelKey = ${portKey}`,
+      containsMac('macAddresses', macDigits),
+    ]),
+    cableHops: containsAllWords(['cableLabel'], [word]),
+    mappings: containsAllWords(['note'], [word]),
+  };
+  return matchesAny(
+    Object.entries(conditionByTable).map(
+      ([table, condition]) =>
+        sql`EXISTS (SELECT 1 FROM ${sql.table(table)} WHERE projectId = ${projectId} AND ${condition})`,
+    ),
+  );
+}
+
+function matchesTerm(projectId: string, term: SearchTerm): Condition {
+  const matchesMapping = matchesAny([
     containsAllWords(SEARCHED_COLUMNS, [term.word]),
     matchesPortOrMac(term),
     hasHopWhere(containsAllWords(SEARCHED_HOP_COLUMNS, [term.word])),
   ]);
+  return sql`${occursInProject(projectId, term)} AND ${matchesMapping}`;
 }
 
-function matchesSearch(searchText: string): Condition {
+function matchesSearch(projectId: string, searchText: string): Condition {
   const { terms, joinedTerm } = parseMappingSearch(searchText);
   if (terms.length === 0) return sql`TRUE`;
-  const matchesAllTerms: Condition = sql`(${sql.join(terms.map(matchesTerm), sql` AND `)})`;
+  const termConditions = terms.map((term) => matchesTerm(projectId, term));
+  const matchesAllTerms: Condition = sql`(${sql.join(termConditions, sql` AND `)})`;
   return joinedTerm ? matchesAny([matchesPortOrMac(joinedTerm), matchesAllTerms]) : matchesAllTerms;
 }
 
@@ -102,5 +128,5 @@ export function queryFilteredMappings(
   return queryMappingsInOrder(database, projectId)
     .where(matchesStateFilter(filter.state))
     .where(matchesDevice(filter.deviceId))
-    .where(matchesSearch(filter.searchText));
+    .where(matchesSearch(projectId, filter.searchText));
 }

@@ -6,12 +6,13 @@ import { isInList } from '@/lib/database/predicates';
 import type { Database } from '@/lib/database/schema';
 import { EMPTY_MAPPING_FILTER } from '@/lib/rules/mappingSearch';
 import type { CableReference } from '@/types/cutover';
-import type { MappingRow } from '@/types/mappingRow';
+import type { MappingEnds, MappingRow } from '@/types/mappingRow';
 import type { Page } from '@/types/page';
 
 import { CABLE_REFERENCE_COLUMNS } from './cutoverLists';
 import { queryFilteredMappings } from './mappingFilter';
 import {
+  MAPPING_END_COLUMNS,
   MAPPING_ROW_COLUMNS,
   orderBySourcePort,
   queryMappings,
@@ -27,6 +28,8 @@ export interface LinkableMappingFilter {
   stepId: string;
   searchText: string;
 }
+
+type UnlinkedMapping = MappingEnds & Pick<MappingRow, 'id' | 'sourcePortId' | 'isUplink'>;
 
 function isInStep(stepId: string): RawBuilder<SqlBool> {
   return sql`mappings.id IN (SELECT mappingId FROM stepMappings WHERE stepId = ${stepId})`;
@@ -95,14 +98,14 @@ export function listUnlinkedMappings(
   database: Database,
   projectId: string,
   mappingIds?: readonly string[],
-): Promise<MappingRow[]> {
+): Promise<UnlinkedMapping[]> {
   const query = mappingIds
     ? orderBySourcePort(queryMappings(database, projectId)).where(
         isInList('mappings.id', mappingIds),
       )
     : queryMappingsInOrder(database, projectId);
   return query
-    .select(MAPPING_ROW_COLUMNS)
+    .select([...MAPPING_END_COLUMNS, 'mappings.id', 'mappings.sourcePortId', 'sourcePort.isUplink'])
     .where('mappings.state', '<>', 'unmapped')
     .where(IS_IN_NO_STEP)
     .execute();

@@ -4,7 +4,7 @@ import { FindingList } from '@/components/comparison/FindingList';
 import { ProjectScreen } from '@/components/navigation/ProjectScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
-import { useImmediateComparison } from '@/hooks/comparison/useComparison';
+import { useComparisonQueries } from '@/hooks/comparison/useComparison';
 import { useIsReadOnly } from '@/hooks/useProject';
 import { describeReviewCount } from '@/lib/format/sectionSummaries';
 import { countFindingsToReview } from '@/lib/rules/comparison';
@@ -12,7 +12,8 @@ import type { RouteProps } from '@/types/navigation';
 import type { Action } from '@/types/ui';
 
 export function ComparisonScreen({ navigation }: RouteProps<'Comparison'>): ReactElement {
-  const query = useImmediateComparison();
+  const { sidesQuery, comparisonQuery } = useComparisonQueries();
+  const comparison = comparisonQuery.data;
   const isReadOnly = useIsReadOnly();
   const startActions: Action[] = [
     { label: 'Import', icon: 'tray-arrow-down', onPress: () => navigation.navigate('Import') },
@@ -22,12 +23,12 @@ export function ComparisonScreen({ navigation }: RouteProps<'Comparison'>): Reac
   return (
     <ProjectScreen
       title="Comparison"
-      summary={describeReviewCount(query.data && countFindingsToReview(query.data))}
+      summary={describeReviewCount(comparison && countFindingsToReview(comparison))}
       helpTopicId="comparison"
     >
-      <QueryBoundary query={query}>
-        {(comparison) =>
-          comparison.current.switches.length + comparison.target.switches.length === 0 ? (
+      <QueryBoundary query={sidesQuery}>
+        {(sides) =>
+          sides.current.switches.length + sides.target.switches.length === 0 ? (
             <EmptyState
               icon="compare-horizontal"
               title="Nothing to compare yet"
@@ -35,7 +36,7 @@ export function ComparisonScreen({ navigation }: RouteProps<'Comparison'>): Reac
               actions={isReadOnly ? [] : startActions}
             />
           ) : (
-            <FindingList comparison={comparison} />
+            <FindingList sides={sides} query={comparisonQuery} />
           )
         }
       </QueryBoundary>

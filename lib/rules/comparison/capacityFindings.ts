@@ -2,7 +2,7 @@
 
 import { formatCount, formatNumber } from '@/lib/format/numbers';
 import { formatMappingDestination, formatMappingSource } from '@/lib/format/recordLabels';
-import type { ComparedMapping, Comparison, FaultyPort, Finding } from '@/types/comparison';
+import type { ComparedMapping, ComparisonSides, FaultyPort, Finding } from '@/types/comparison';
 
 export function listDuplicateDestinations(mappings: readonly ComparedMapping[]): Finding[] {
   const firstMappingByPortId = new Map<string, ComparedMapping>();
@@ -25,10 +25,7 @@ export function listDuplicateDestinations(mappings: readonly ComparedMapping[]):
   return findings;
 }
 
-export function listCapacityShortfall({
-  current,
-  target,
-}: Pick<Comparison, 'current' | 'target'>): Finding[] {
+export function listCapacityShortfall({ current, target }: ComparisonSides): Finding[] {
   const neededCount = current.totals.unmappedInUseCount;
   const { freeCount } = target.totals;
   if (neededCount <= freeCount) return [];
@@ -71,7 +68,7 @@ export function listFaultyDestinations(
     }));
 }
 
-export function listUnmappedSparePorts(current: Comparison['current']): Finding[] {
+export function listUnmappedSparePorts(current: ComparisonSides['current']): Finding[] {
   return current.switches
     .map(({ device, counts }) => ({
       device,

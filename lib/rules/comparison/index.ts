@@ -1,6 +1,11 @@
 import type { CableHopRow } from '@/types/cablePath';
-import type { ComparedMapping, Comparison, FaultyPort, FindingKind } from '@/types/comparison';
-import type { Device } from '@/types/entities';
+import type {
+  ComparedMapping,
+  Comparison,
+  ComparisonSides,
+  FaultyPort,
+  FindingKind,
+} from '@/types/comparison';
 
 import { groupBy } from '../groupBy';
 import type { RackOverlap } from '../rackGeometry';
@@ -12,12 +17,9 @@ import {
   listUnmappedPortsInUse,
   listUnmappedSparePorts,
 } from './capacityFindings';
-import { summarizeCurrentSide, summarizeTargetSide } from './portCounts';
 import { comparePortSetting, SPEED_SETTING, VLAN_SETTING } from './settingFindings';
 
-export interface ComparisonInput {
-  /** At least the current and target switches. */
-  devices: readonly Device[];
+export interface ComparisonInput extends ComparisonSides {
   mappings: readonly ComparedMapping[];
   /** The faulty ports of the target switches. */
   faultyPorts: readonly FaultyPort[];
@@ -27,10 +29,8 @@ export interface ComparisonInput {
 
 /** Compares the current and target switches. Comparison, Home, Sign-off and the report use it. */
 export function compareSwitches(input: ComparisonInput): Comparison {
-  const { devices, mappings, faultyPorts, hops, rackOverlaps } = input;
+  const { current, target, mappings, faultyPorts, hops, rackOverlaps } = input;
   const hopsByMappingId = groupBy(hops, (hop) => hop.mappingId);
-  const current = summarizeCurrentSide(devices, mappings);
-  const target = summarizeTargetSide(devices, mappings, faultyPorts);
   const vlans = comparePortSetting(mappings, VLAN_SETTING);
   const speeds = comparePortSetting(mappings, SPEED_SETTING);
   const findings = [

@@ -1,76 +1,65 @@
 import type {
-  ComparedMapping,
   ComparisonSide,
   CurrentPortCounts,
-  FaultyPort,
+  CurrentSwitchCounts,
   TargetPortCounts,
+  TargetSwitchCounts,
 } from '@/types/comparison';
 import type { Device } from '@/types/entities';
 
 import { groupBy } from '../groupBy';
 
-/** A current switch has exactly one mapping per port. */
-function countCurrentPorts(mappings: readonly ComparedMapping[]): CurrentPortCounts {
-  const unmapped = mappings.filter(
-    ({ destPortId, isExcluded }) => destPortId === null && !isExcluded,
-  );
-  const excludedCount = mappings.filter((mapping) => mapping.isExcluded).length;
+function sumColumn<Name extends string>(
+  rows: readonly Record<NoInfer<Name>, number>[],
+  name: Name,
+): number {
+  return rows.reduce((sum, row) => sum + row[name], 0);
+}
+
+function countCurrentPorts(rows: readonly CurrentSwitchCounts[]): CurrentPortCounts {
+  const portCount = sumColumn(rows, 'portCount');
+  const mappedCount = sumColumn(rows, 'mappedCount');
+  const excludedCount = sumColumn(rows, 'excludedCount');
   return {
-    portCount: mappings.length,
-    inUseCount: mappings.filter((mapping) => mapping.isInUse).length,
-    mappedCount: mappings.length - unmapped.length - excludedCount,
+    portCount,
+    inUseCount: sumColumn(rows, 'inUseCount'),
+    mappedCount,
     excludedCount,
-    unmappedCount: unmapped.length,
-    unmappedInUseCount: unmapped.filter((mapping) => mapping.isInUse).length,
+    unmappedCount: portCount - mappedCount - excludedCount,
+    unmappedInUseCount: sumColumn(rows, 'unmappedInUseCount'),
   };
 }
 
 function countTargetPorts(
   portCount: number,
-  mappings: readonly ComparedMapping[],
-  faultyPorts: readonly FaultyPort[],
+  rows: readonly TargetSwitchCounts[],
 ): TargetPortCounts {
-  const usedPortIds = new Set(mappings.map((mapping) => mapping.destPortId));
-  usedPortIds.delete(null);
-  const faultyCount = faultyPorts.filter((port) => !usedPortIds.has(port.id)).length;
-  return {
-    portCount,
-    usedCount: usedPortIds.size,
-    faultyCount,
-    freeCount: portCount - usedPortIds.size - faultyCount,
-  };
+  const usedCount = sumColumn(rows, 'usedCount');
+  const faultyCount = sumColumn(rows, 'faultyCount');
+  return { portCount, usedCount, faultyCount, freeCount: portCount - usedCount - faultyCount };
 }
 
+/** A switch without ports has no entry in `rows`. */
 export function summarizeCurrentSide(
   devices: readonly Device[],
-  mappings: readonly ComparedMapping[],
+  rows: readonly CurrentSwitchCounts[],
 ): ComparisonSide<CurrentPortCounts> {
-  const mappingsByDeviceId = groupBy(mappings, (mapping) => mapping.sourceDeviceId);
+  const rowsByDeviceId = groupBy(rows, (row) => row.deviceId);
   const switches = devices
     .filter((device) => device.role === 'current')
-    .map((device) => ({
-      device,
-      counts: countCurrentPorts(mappingsByDeviceId.get(device.id) ?? []),
-    }));
-  return { totals: countCurrentPorts(mappings), switches };
+    .map((device) => ({ device, counts: countCurrentPorts(rowsByDeviceId.get(device.id) ?? []) }));
+  return { totals: countCurrentPorts(rows), switches };
 }
 
 export function summarizeTargetSide(
   devices: readonly Device[],
-  mappings: readonly ComparedMapping[],
-  faultyPorts: readonly FaultyPort[],
+  rows: readonly TargetSwitchCounts[],
 ): ComparisonSide<TargetPortCounts> {
-  const mappingsByDeviceId = groupBy(mappings, (mapping) => mapping.destDeviceId);
-  const faultyPortsByDeviceId = groupBy(faultyPorts, (port) => port.deviceId);
+  const rowsByDeviceId = groupBy(rows, (row) => row.deviceId);
   const targets = devices.filter((device) => device.role === 'target');
   const switches = targets.map((device) => ({
     device,
-    counts: countTargetPorts(
-      device.portCount,
-      mappingsByDeviceId.get(device.id) ?? [],
-      faultyPortsByDeviceId.get(device.id) ?? [],
-    ),
+    counts: countTargetPorts(device.portCount, rowsByDeviceId.get(device.id) ?? []),
   }));
-  const portCount = targets.reduce((sum, device) => sum + device.portCount, 0);
-  return { totals: countTargetPorts(portCount, mappings, faultyPorts), switches };
+  return { totals: countTargetPorts(sumColumn(targets, 'portCount'), rows), switches };
 }

@@ -48,6 +48,22 @@ it('counts the mapped, excluded and unmapped source ports', async () => {
   });
 });
 
+it('lists a current switch that has no ports', async () => {
+  await insertDevice(context, { ports: [] });
+
+  const { current } = await compareProject();
+
+  expect(current.switches).toMatchObject([{ counts: { portCount: 0, unmappedCount: 0 } }]);
+});
+
+it('counts a faulty destination as used only', async () => {
+  await insertMappingWithSettings({ vlan: null }, { isFaulty: true });
+
+  const { target } = await compareProject();
+
+  expect(target.totals).toMatchObject({ usedCount: 1, faultyCount: 0 });
+});
+
 it('removes a faulty port from the free capacity', async () => {
   const { target } = await insertPlan(context, ['mapped']);
   await updateRecord(context, 'ports', target.ports[2].id, { isFaulty: true });
