@@ -1,5 +1,5 @@
 import { CommonActions, NavigationContainerRefContext } from '@react-navigation/native';
-import { use } from 'react';
+import { useContext } from 'react';
 
 import type { SectionName } from '@/constants/sections';
 import type { ProjectRoutes } from '@/types/navigation';
@@ -12,7 +12,8 @@ type OpenSection = <Name extends SectionName>(
 /** Returns a function that switches to a drawer section, closing every screen above Home. */
 export function useOpenSection(): OpenSection {
   // The container dispatches to the innermost focused navigator, which is the project's stack.
-  const container = use(NavigationContainerRefContext);
+  // The React Compiler does not memoize a hook whose only hook call is `use`.
+  const container = useContext(NavigationContainerRefContext);
   return (name, params) => {
     container?.dispatch((stackState) => {
       const homeRoute = { name: 'Home', key: stackState.routes[0]?.key };

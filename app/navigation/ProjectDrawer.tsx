@@ -70,7 +70,7 @@ export function ProjectDrawer({ route }: RouteProps<'Project'>): ReactElement {
               <DrawerContent
                 activeSection={activeSection}
                 isExpanded={isExpanded}
-                onClose={() => navigation.closeDrawer()}
+                navigation={navigation}
               />
             )}
           >

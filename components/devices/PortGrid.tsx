@@ -38,10 +38,10 @@ export function PortGrid({
   onPortLongPress,
   faceplateDevice,
 }: PortGridProps): ReactElement {
+  const [initialPortIds] = useState(selectedPortIds);
   const [width, measureWidth] = useMeasuredWidth();
   const columnCount = (width ?? 0) >= WIDE_GRID_MIN_WIDTH ? WIDE_COLUMN_COUNT : NARROW_COLUMN_COUNT;
   const rows = listPortGridRows(ports, columnCount);
-  const [initialPortIds] = useState(selectedPortIds);
   const selectedRowIndex = rows.findIndex(
     (row) => row.kind === 'ports' && row.ports.some((port) => initialPortIds?.has(port.id)),
   );

@@ -1,4 +1,4 @@
-import { useDrawerStatus } from '@react-navigation/drawer';
+import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,7 +8,7 @@ import { Divider } from '@/components/ui/Divider';
 import { Column } from '@/components/ui/Flex';
 import { useLayout } from '@/components/ui/useLayout';
 import { SPACING } from '@/constants/dimensions';
-import { SECTION_GROUPS, SECTIONS, type SectionName } from '@/constants/sections';
+import { SECTION_GROUPS, type SectionName } from '@/constants/sections';
 import { useOpenSection } from '@/hooks/useOpenSection';
 import { useSectionSummaries } from '@/hooks/useSectionSummaries';
 
@@ -16,17 +16,16 @@ import { DrawerFooter } from './DrawerFooter';
 import { DrawerHeader } from './DrawerHeader';
 import { DrawerRow } from './DrawerRow';
 
-interface DrawerContentProps {
+interface DrawerContentProps extends Pick<DrawerContentComponentProps, 'navigation'> {
   activeSection: SectionName;
   /** False for the rail. */
   isExpanded: boolean;
-  onClose: () => void;
 }
 
 export function DrawerContent({
   activeSection,
   isExpanded,
-  onClose,
+  navigation,
 }: DrawerContentProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { isPhone } = useLayout();
@@ -40,7 +39,7 @@ export function DrawerContent({
   };
 
   function selectSection(sectionName: SectionName): void {
-    onClose();
+    navigation.closeDrawer();
     openSection(sectionName);
   }
 
@@ -69,12 +68,11 @@ export function DrawerContent({
             {sectionNames.map((sectionName) => (
               <DrawerRow
                 key={sectionName}
-                label={SECTIONS[sectionName].label}
-                icon={SECTIONS[sectionName].icon}
+                sectionName={sectionName}
                 description={summaries[sectionName]}
                 isActive={sectionName === activeSection}
                 isExpanded={isExpanded}
-                onPress={() => selectSection(sectionName)}
+                onSelect={selectSection}
               />
             ))}
           </View>

@@ -8,33 +8,32 @@ import { createStyleHook } from '@/components/ui/styling';
 import { Touchable } from '@/components/ui/Touchable';
 import { CORNER_RADIUS, SPACING, STRIPE_WIDTH } from '@/constants/dimensions';
 import { applyOpacity } from '@/constants/palette';
-import type { IconName } from '@/types/ui';
+import { SECTIONS, type SectionName } from '@/constants/sections';
 
 interface DrawerRowProps {
-  label: string;
-  icon: IconName;
+  sectionName: SectionName;
   description: string;
   isActive: boolean;
   isExpanded: boolean;
-  onPress: () => void;
+  onSelect: (sectionName: SectionName) => void;
 }
 
 export function DrawerRow({
-  label,
-  icon,
+  sectionName,
   description,
   isActive,
   isExpanded,
-  onPress,
+  onSelect,
 }: DrawerRowProps): ReactElement {
   const styles = useStyles();
+  const { label, icon } = SECTIONS[sectionName];
   const tone = isActive ? 'accent' : undefined;
   return (
     <Touchable
       role="link"
       aria-label={label}
       aria-selected={isActive}
-      onPress={onPress}
+      onPress={() => onSelect(sectionName)}
       style={[
         styles.row,
         isExpanded ? styles.expandedRow : styles.railRow,

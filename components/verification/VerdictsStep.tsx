@@ -30,8 +30,10 @@ export function VerdictsStep({ check, onCheckAgain }: VerdictsStepProps): ReactE
   const closeScreen = useCloseScreen();
   const { isPhone } = useLayout();
   // The verdicts follow the live plan, so an edit made from a result shows on return.
-  const planQuery = useProjectQuery(['verificationPlan', check.readAt], getVerificationPlan);
-  const results = planQuery.data ? calculateVerdicts(planQuery.data, check.targetOutputs) : [];
+  const resultsQuery = useProjectQuery(['verdicts', check.readAt], async (database, projectId) =>
+    calculateVerdicts(await getVerificationPlan(database, projectId), check.targetOutputs),
+  );
+  const results = resultsQuery.data ?? [];
   const resultsByOutcome = groupResultsByOutcome(results);
   const { nextAction, guidance, passResult } = useVerdictActions(resultsByOutcome);
 
@@ -39,7 +41,7 @@ export function VerdictsStep({ check, onCheckAgain }: VerdictsStepProps): ReactE
   const doneAction: Action = { label: 'Done', icon: 'check', onPress: closeScreen };
   const mainAction =
     nextAction ?? (resultsByOutcome.fault.length > 0 ? checkAgainAction : doneAction);
-  const primaryAction = { ...mainAction, isDisabled: planQuery.isFetching };
+  const primaryAction = { ...mainAction, isDisabled: resultsQuery.isFetching };
   const secondaryAction = mainAction === checkAgainAction ? null : checkAgainAction;
 
   const phoneFooter = (
@@ -59,7 +61,7 @@ export function VerdictsStep({ check, onCheckAgain }: VerdictsStepProps): ReactE
         primaryAction={primaryAction}
         footer={isPhone ? phoneFooter : null}
       >
-        <QueryBoundary query={planQuery}>
+        <QueryBoundary query={resultsQuery}>
           {() => (
             <VerdictBrowser
               check={check}

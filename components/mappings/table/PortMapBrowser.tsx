@@ -13,7 +13,7 @@ import { useActiveMapping } from '@/hooks/mappings/useActiveMapping';
 import { useOpenLink } from '@/hooks/useAppNavigation';
 import { usePagedProjectQuery } from '@/hooks/useProjectQuery';
 import type { Selection } from '@/hooks/useSelection';
-import { listPortMapRows } from '@/lib/queries/portMap';
+import { listPortMapRows, type PortMapRow } from '@/lib/queries/portMap';
 import { EMPTY_MAPPING_FILTER, type MappingFilter } from '@/lib/rules/mappingSearch';
 import type { MappingCounts } from '@/lib/rules/progress';
 import type { PortStatus } from '@/types/portStatus';
@@ -58,7 +58,7 @@ export function PortMapBrowser({
     listRef.current?.scrollToTop();
   }
 
-  function openMapping(mappingId: string): void {
+  function openMapping({ id: mappingId }: PortMapRow): void {
     setActiveMappingId(mappingId);
     if (!isWide) openLink({ screen: 'MappingDetail', params: { mappingId } });
   }
@@ -103,7 +103,7 @@ export function PortMapBrowser({
                   onEndReached={rowsQuery.loadNextPage}
                   activeMappingId={isTablet ? activeMappingId : null}
                   selection={selection}
-                  onOpen={(mapping) => openMapping(mapping.id)}
+                  onOpen={openMapping}
                 />
               )
             }

@@ -23,6 +23,7 @@ interface PortMapTableProps extends MappingListProps {
 
 /** Shows the mappings in columns where they fit, and as stacked rows elsewhere. */
 export function PortMapTable({
+  mappings,
   activeMappingId,
   selection,
   onOpen,
@@ -34,7 +35,7 @@ export function PortMapTable({
   const [width, measureWidth] = useMeasuredWidth();
   const fontScale = Math.min(dimensions.fontScale, MAX_FONT_SCALE);
   const hasColumns = (width ?? dimensions.width) >= MIN_TABLE_WIDTH * fontScale;
-  const columnStyles = createColumnStyles(listProps.mappings, fontScale);
+  const columnStyles = createColumnStyles(mappings, fontScale);
 
   function toggleMapping(mapping: PortMapRow): void {
     toggleId(mapping.id);
@@ -60,6 +61,7 @@ export function PortMapTable({
     <Column isFlexible onLayout={measureWidth}>
       <MappingList
         {...listProps}
+        mappings={mappings}
         renderRow={renderRow}
         fixedHeader={
           hasColumns ? (
