@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createTestCutover } from '@/test/factories/cutover';
 import { confirmOperator, pressButton, renderProject } from '@/test/support/renderApp';
 
-const PORT_MAP_ROWS_SQL = /as "endpointName".*\boffset\b/s;
+const PORT_MAP_ROWS_SQL = /join "mappings".*\boffset\b/s;
 
 async function openMappingOverPortMap() {
   const { context } = await createTestCutover(['mapped']);
