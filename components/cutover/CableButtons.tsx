@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useLayout } from '@/components/ui/useLayout';
 import { useCableActions, type CableAction } from '@/hooks/cutover/useCableActions';
-import type { CablesChangedListener } from '@/hooks/cutover/useCableCommands';
+import type { CablesChangedListener, MoveStartListener } from '@/hooks/cutover/useCableCommands';
 import { useOtherPortAction } from '@/hooks/cutover/useOtherPortAction';
 import { useOpenLink } from '@/hooks/useAppNavigation';
 import { formatMappingSource } from '@/lib/format/recordLabels';
@@ -15,6 +15,7 @@ interface CableButtonsProps {
   /** Disables the buttons that change the cable's state. */
   isDisabled: boolean;
   onChanged: CablesChangedListener;
+  onMoveStart: MoveStartListener;
   onResume: () => void;
 }
 
@@ -23,11 +24,12 @@ export function CableButtons({
   cable,
   isDisabled,
   onChanged,
+  onMoveStart,
   onResume,
 }: CableButtonsProps): ReactElement {
   const { isPhone, isShort } = useLayout();
   const openLink = useOpenLink();
-  const stateActions = useCableActions([cable], onChanged);
+  const stateActions = useCableActions([cable], onChanged, onMoveStart);
   const otherPortAction = useOtherPortAction(cable);
   const hasRoom = !isPhone && !isShort;
   const target = { targetType: 'mapping', targetId: cable.id } as const;

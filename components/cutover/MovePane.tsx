@@ -28,14 +28,21 @@ function NoCablePane(): ReactElement {
 
 /** The next cable and its actions. */
 export function MovePane({ cursor, onCursorChange }: MovePaneProps): ReactElement {
-  const { query, isLoadingNextCable, showAdjacentCable, showNextCableToMove, handleCablesChanged } =
-    useCurrentCable(cursor, onCursorChange);
+  const {
+    query,
+    isLoadingNextCable,
+    showAdjacentCable,
+    showNextCableToMove,
+    handleCablesChanged,
+    handleMoveStart,
+  } = useCurrentCable(cursor, onCursorChange);
 
   const buttons = query.data && (
     <CableButtons
       cable={query.data}
       isDisabled={isLoadingNextCable}
       onChanged={handleCablesChanged}
+      onMoveStart={handleMoveStart}
       onResume={showNextCableToMove}
     />
   );

@@ -8,6 +8,7 @@ import {
   useCableCommands,
   type CableCommands,
   type CablesChangedListener,
+  type MoveStartListener,
 } from './useCableCommands';
 import { useIsCutoverActive } from './useIsCutoverActive';
 
@@ -90,8 +91,9 @@ const SINGLE_DEFINITIONS: readonly CableActionDefinition[] = [
 export function useCableActions(
   cables: readonly CableReference[],
   onChanged?: CablesChangedListener,
+  onMoveStart?: MoveStartListener,
 ): CableAction[] {
-  const commands = useCableCommands(onChanged);
+  const commands = useCableCommands(onChanged, onMoveStart);
   const isCutoverActive = useIsCutoverActive();
   if (!isCutoverActive) return [];
 

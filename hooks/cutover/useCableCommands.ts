@@ -40,6 +40,9 @@ export interface CableCommands {
 /** Called after a write with its cables in their new state. */
 export type CablesChangedListener = (cables: Cables) => void;
 
+/** Called at the tap on Mark moved, with the write that is still pending. */
+export type MoveStartListener = (write: Promise<void>) => void;
+
 /** "Gi1/0/5" or "12 cables" */
 function formatSubject(cables: Cables): string {
   const [firstCable] = cables;
@@ -53,7 +56,10 @@ function applyState(cables: Cables, state: MappingState): Cables {
 }
 
 /** Binds the cutover commands to haptics, a result message with Undo, and the tap guard. */
-export function useCableCommands(onChanged?: CablesChangedListener): CableCommands {
+export function useCableCommands(
+  onChanged?: CablesChangedListener,
+  onMoveStart?: MoveStartListener,
+): CableCommands {
   const dialogs = useDialogs();
   const reportResult = useReportResult();
   const { isGuarded, guardWrite, startGuard } = useTapGuard();
@@ -80,6 +86,16 @@ export function useCableCommands(onChanged?: CablesChangedListener): CableComman
 
   function reportUndoableOutcome(cables: Cables, outcome: string): void {
     reportOutcome(cables, outcome, () => undoLastAction(cables));
+  }
+
+  function markMoved(mappings: Cables): void {
+    const write = moveCommand.execute({ mappings });
+    guardWrite(
+      write,
+      () => reportUndoableOutcome(applyState(mappings, 'moved'), 'moved'),
+      `Could not mark ${formatSubject(mappings)} as moved.`,
+    );
+    onMoveStart?.(write);
   }
 
   function reportRollback(cables: Cables, onUndo?: () => void): void {
@@ -115,10 +131,7 @@ export function useCableCommands(onChanged?: CablesChangedListener): CableComman
     isGuarded,
     undoLastAction,
     promptRollBack,
-    markMoved: (mappings) =>
-      guardWrite(moveCommand.execute({ mappings }), () =>
-        reportUndoableOutcome(applyState(mappings, 'moved'), 'moved'),
-      ),
+    markMoved,
     passCheck: (mappings) =>
       guardWrite(verifyCommand.execute({ mappings, isPassed: true }), () =>
         reportUndoableOutcome(applyState(mappings, 'verified'), 'verified'),

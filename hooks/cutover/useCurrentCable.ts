@@ -15,7 +15,8 @@ import {
   type CutoverCable,
 } from '@/lib/queries/cutoverCables';
 
-import type { CablesChangedListener } from './useCableCommands';
+import type { CablesChangedListener, MoveStartListener } from './useCableCommands';
+import { usePendingMove } from './usePendingMove';
 
 interface CurrentCable {
   /** Its data is null when no cable is left to move. */
@@ -26,6 +27,8 @@ interface CurrentCable {
   showNextCableToMove: () => void;
   /** Advances after Mark moved. After any other action, shows the cable that it changed. */
   handleCablesChanged: CablesChangedListener;
+  /** Shows the next cable during the write. The cursor stays, so a failure brings its cable back. */
+  handleMoveStart: MoveStartListener;
 }
 
 /** Loads the cable at `cursor`, and stores it so that the next launch resumes there. */
@@ -38,6 +41,7 @@ export function useCurrentCable(
   const savePreferences = useSavePreferences();
   const playHaptics = useHaptics();
   const showError = useShowError();
+  const [isMovePending, handleMoveStart] = usePendingMove();
   const { data, error, refetch, isPlaceholderData } = useProjectQuery(
     ['cutoverCables', cursor],
     () => getCutoverCables(database, projectId, cursor),
@@ -65,9 +69,10 @@ export function useCurrentCable(
   }
 
   return {
-    query: { data: cable, error, refetch },
+    query: { data: isMovePending && nextCable ? nextCable : cable, error, refetch },
     isLoadingNextCable: isPlaceholderData,
     showNextCableToMove,
+    handleMoveStart,
     showAdjacentCable: (direction) => {
       if (cableId === null) return;
       playHaptics('selection');

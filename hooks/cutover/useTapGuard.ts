@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useHaptics } from '@/hooks/useHaptics';
-import { useShowError } from '@/hooks/useShowError';
+import { useShowPrefixedError } from '@/hooks/useShowError';
 import { CanceledError } from '@/lib/errors';
 
 export const TAP_GUARD_DURATION_MS = 400;
@@ -10,7 +10,7 @@ interface TapGuard {
   /** Disable the controls while this is true. */
   isGuarded: boolean;
   /** Guards while `write` is pending and for 400 ms after `onSuccess`. Shows a failure. */
-  guardWrite: (write: Promise<unknown>, onSuccess: () => void) => void;
+  guardWrite: (write: Promise<unknown>, onSuccess: () => void, errorPrefix?: string) => void;
   /** Guards for 400 ms: after a write that a dialog made. */
   startGuard: () => void;
 }
@@ -18,7 +18,7 @@ interface TapGuard {
 /** Keeps the second tap of a double tap from acting on whatever replaced the first tap's target. */
 export function useTapGuard(): TapGuard {
   const playHaptics = useHaptics();
-  const showError = useShowError();
+  const showError = useShowPrefixedError();
   const [phase, setPhase] = useState<'idle' | 'writing' | 'written'>('idle');
 
   useEffect(() => {
@@ -31,7 +31,7 @@ export function useTapGuard(): TapGuard {
     setPhase('written');
   }
 
-  function guardWrite(write: Promise<unknown>, onSuccess: () => void): void {
+  function guardWrite(write: Promise<unknown>, onSuccess: () => void, errorPrefix?: string): void {
     setPhase('writing');
     write.then(
       () => {
@@ -41,7 +41,7 @@ export function useTapGuard(): TapGuard {
       (error: unknown) => {
         setPhase('idle');
         if (!(error instanceof CanceledError)) playHaptics('error');
-        showError(error);
+        showError(error, errorPrefix);
       },
     );
   }
