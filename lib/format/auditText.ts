@@ -106,9 +106,10 @@ function formatRecordedValue(fieldName: string, values: OptionalValues): string 
   return value === undefined ? null : formatAuditValue(fieldName, value);
 }
 
-/** Pairs the readable values of each field. Omits a field that is empty on both sides. */
+/** Pairs the readable values of each field. Omits a field that is unchanged, or empty on both sides. */
 export function listFieldChanges(before: OptionalValues, after: OptionalValues): FieldChange[] {
   return Object.keys({ ...before, ...after })
+    .filter((fieldName) => before?.[fieldName] !== after?.[fieldName])
     .filter((fieldName) => (before?.[fieldName] ?? after?.[fieldName] ?? null) !== null)
     .map((fieldName) => ({
       fieldName,

@@ -64,6 +64,7 @@ h2 p { margin-right: 12px; }
 .row, .columns { display: flex; }
 .row > div { flex: none; padding: 0 ${CELL_PADDING}px; }
 .row.first { padding-top: ${ROW_PADDING - 1}px; border-top: 1px solid ${separator}; }
+.sectionHeading + .row.first { border-top-color: transparent; }
 .row.tableHeader { border-top-color: ${panel}; }
 .tableHeader, .highlighted { background: ${panel}; }
 .tableHeader + .row { border-top-color: ${outline}; }

@@ -16,6 +16,8 @@ export const CELL_PADDING = 5;
 export const ROW_PADDING = 5;
 /** A taller row becomes several blocks, so it can continue on the next page. */
 const MAX_LINES_PER_BLOCK = 6;
+/** The rows within this many px of a table's start share a page, so a short table is not split. */
+const KEPT_START_HEIGHT = 120;
 
 export interface TableColumn {
   title?: string;
@@ -78,13 +80,9 @@ function layOutHeader(columns: readonly SizedColumn[]): Block | undefined {
   return layOutRow(columns, { cells }, 'row tableHeader')[0];
 }
 
-function isFirstOrNextToLast(index: number, rowCount: number): boolean {
-  return rowCount > 1 && (index === 0 || index === rowCount - 2);
-}
-
 /**
  * Lays out one row per item. If the columns have titles, they repeat on every page. A page break
- * leaves neither the first row nor the last alone, unless it is a row that can itself be split.
+ * falls neither among the first few rows nor, unless a long row precedes it, before the last.
  */
 export function* layOutTable<Item>(
   columns: readonly TableColumn[],
@@ -95,13 +93,18 @@ export function* layOutTable<Item>(
   const sizedColumns = sizeColumns(columns);
   const repeatedHeader = layOutHeader(sizedColumns);
   if (repeatedHeader) yield { ...repeatedHeader, keepsWithNext: true };
+  let tableHeight = 0;
   for (const [index, item] of items.entries()) {
     const row = createRow(item);
     const className = row.isHighlighted ? 'row highlighted' : 'row';
     const blocks = layOutRow(sizedColumns, row, className);
-    const keepsWithNextRow = blocks.length === 1 && isFirstOrNextToLast(index, items.length);
+    const remainingRowCount = items.length - 1 - index;
+    const precedesLastRow = remainingRowCount === 1 && blocks.length === 1;
     for (const block of blocks) {
-      yield { ...block, keepsWithNext: block.keepsWithNext || keepsWithNextRow, repeatedHeader };
+      tableHeight += block.height;
+      const isAtStart = tableHeight <= KEPT_START_HEIGHT && remainingRowCount > 0;
+      const keepsWithNext = block.keepsWithNext || isAtStart || precedesLastRow;
+      yield { ...block, keepsWithNext, repeatedHeader };
     }
   }
 }

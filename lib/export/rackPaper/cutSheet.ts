@@ -1,4 +1,4 @@
-import { MAPPING_STATE_LABELS } from '@/constants/labels';
+import { MAPPING_STATE_LABELS, STEP_STATE_LABELS } from '@/constants/labels';
 import { formatCount, formatRowNumber } from '@/lib/format/numbers';
 import {
   formatMappingDestination,
@@ -29,6 +29,7 @@ const CABLE_COLUMNS: TableColumn[] = [
   { title: 'Verified', width: 62, kind: 'tickBox' },
 ];
 const STEP_COLUMNS: TableColumn[] = [{ width: 24, kind: 'tickBox' }, {}];
+const UNLINKED_CABLES_TITLE = 'Cables in no step';
 
 type Cable = WithCablePath<WorkingOrderRow>;
 
@@ -81,19 +82,29 @@ function createCableRow(
   };
 }
 
+/** Tells a skipped or failed step from one that is still to do: neither is ticked. */
+function describeStepOutcome({ state, reason }: ChecklistStep): string | null {
+  if (state !== 'skipped' && state !== 'failed') return null;
+  return joinSummary([STEP_STATE_LABELS[state], reason]);
+}
+
 function layOutStep(step: ChecklistStep, hasCables: boolean): Block[] {
   const blocks = Array.from(
     layOutTable(STEP_COLUMNS, [step], ({ order, title, notes, state }) => ({
       cells: [
         createTickBox(state === 'done'),
-        [styleText('strong', `Step ${order}: ${title}`), styleText('secondary', notes)],
+        [
+          styleText('strong', `Step ${order}: ${title}`),
+          styleText('body', describeStepOutcome(step)),
+          styleText('secondary', notes),
+        ],
       ],
       isHighlighted: true,
     })),
   );
   return blocks.map((block, index) => ({
     ...block,
-    marginTop: index === 0 ? 12 : 0,
+    ...(index === 0 && { marginTop: 12, sectionTitle: `Step ${step.order}` }),
     keepsWithNext: hasCables && index === blocks.length - 1,
   }));
 }
@@ -120,7 +131,7 @@ function* layOutCutSheet(data: CutSheetData): Generator<Block> {
     yield* layOutCables(step.id);
   }
   if (data.steps.length > 0 && cableEntriesByStepId.has(null)) {
-    yield layOutSubheading('Cables in no step');
+    yield { ...layOutSubheading(UNLINKED_CABLES_TITLE), sectionTitle: UNLINKED_CABLES_TITLE };
   }
   yield* layOutCables(null);
 }

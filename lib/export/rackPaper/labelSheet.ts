@@ -34,7 +34,7 @@ const LABEL_PADDING = 4;
 const QR_CODE_SIZE = 80;
 const TEXT_WIDTH = LABEL_WIDTH - QR_CODE_SIZE - 3 * LABEL_PADDING;
 /** Text that is longer still continues on a second label, so a row always fits a page. */
-const MAX_LINES_PER_LABEL = 40;
+const MAX_LINES_PER_LABEL = 32;
 
 const STYLE_RULES = `
 .cutLabel {
@@ -76,14 +76,13 @@ function createLabelSheet(title: string, labels: readonly PrintedLabel[]): Print
 }
 
 function createCableLabel(cable: WithCablePath<MappingRow>): PrintedLabel {
+  const names = [cable.cableLabel, cable.endpointName ?? cable.description, formatPanelPort(cable)];
+  const [title, ...otherNames] = names.filter(Boolean);
   return {
     code: createMappingCode(cable.id),
     content: [
-      styleText('subheading', cable.cableLabel),
-      styleText(
-        'body',
-        joinSummary([cable.endpointName ?? cable.description, formatPanelPort(cable)]),
-      ),
+      styleText('subheading', title),
+      styleText('body', joinSummary(otherNames)),
       styleText('code', `From ${formatMappingSource(cable)}`),
       styleText('codeStrong', `To   ${formatMappingDestination(cable)}`),
     ],

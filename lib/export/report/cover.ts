@@ -21,7 +21,7 @@ import {
 } from '../print/textLines';
 
 const TITLE_PADDING = 32;
-const TITLE_PANEL_MIN_HEIGHT = 340;
+const TITLE_PANEL_MIN_HEIGHT = 310;
 const MAX_TITLE_HEIGHT = 220;
 const TITLE_STYLES = [
   { nameStyle: 'title', siteStyle: 'subtitle' },
@@ -31,6 +31,8 @@ const TITLE_STYLES = [
 const LOGO_SIZE = 44;
 const STATUS_PADDING = 16;
 const STATUS_STRIPE_WIDTH = 6;
+const STATUS_TEXT_WIDTH = PRINT_WIDTH - 2 * STATUS_PADDING - STATUS_STRIPE_WIDTH;
+const MAX_REASON_LINE_COUNT = 4;
 const STATE_BAR_HEIGHT = 10;
 const BAR_STATES = ['verified', 'moved', 'failed', 'rolled_back', 'mapped'] as const;
 
@@ -79,11 +81,23 @@ function layOutTitlePanel(project: Project): Block {
   return createBlock('titlePanel', Math.max(TITLE_PANEL_MIN_HEIGHT, contentHeight), html);
 }
 
+/** A reason that is too long for the cover is replaced by a reference to its full text. */
+function styleOverrideReason({ overrideReason }: Project): StyledText | null {
+  const reason = styleText('paragraph', overrideReason && `Reason: ${overrideReason}`);
+  return wrapContent([reason], STATUS_TEXT_WIDTH).length <= MAX_REASON_LINE_COUNT
+    ? reason
+    : styleText('paragraph', 'The reason is given under “Status of this report”.');
+}
+
 function layOutStatusPanel(project: Project): Block {
   const { title, detail, tone } = describeReportStatus(project);
   const lines = wrapContent(
-    [styleText('heading', title, tone), styleText('paragraph', detail, 'text')],
-    PRINT_WIDTH - 2 * STATUS_PADDING - STATUS_STRIPE_WIDTH,
+    [
+      styleText('heading', title, tone),
+      styleText('paragraph', detail, 'text'),
+      styleOverrideReason(project),
+    ],
+    STATUS_TEXT_WIDTH,
   );
   const html = `<div class="${tone}">${renderLines(lines)}</div>`;
   return createBlock('statusPanel', sumLineHeights(lines) + 2 * STATUS_PADDING, html);

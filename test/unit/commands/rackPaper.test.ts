@@ -27,6 +27,21 @@ describe('cut sheet', () => {
     expect(await printText(context, 'cutSheet')).toContain('Step 1: Back up the configuration');
   });
 
+  it('says that a step was skipped, and why', async () => {
+    const context = await createTestProject();
+    await insertStep(context, { state: 'skipped', reason: 'Done yesterday' });
+
+    expect(await printText(context, 'cutSheet')).toContain('Skipped · Done yesterday');
+  });
+
+  it('names the step on a page that continues its cables', async () => {
+    const context = await createTestProject();
+    const { mappings } = await insertPlan(context, Array(48).fill('mapped'));
+    await insertStep(context, { mappingIds: mappings.map((mapping) => mapping.id) });
+
+    expect(await printText(context, 'cutSheet')).toContain('Step 1, continued');
+  });
+
   it.each([
     ['mapped', 0],
     ['moved', 1],

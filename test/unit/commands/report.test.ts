@@ -21,6 +21,13 @@ async function printReport(context, sections = REPORT_SECTIONS) {
   return { pages, text: pages.join(''), html: context.pdfPrinter.printPdf.mock.lastCall[0].html };
 }
 
+async function createOverriddenProject(overrideReason) {
+  const context = await createTestProject();
+  await setProjectStatus(context, 'signed_off');
+  await updateRecord(context, 'projects', context.projectId, { overrideReason });
+  return context;
+}
+
 describe('a report with no section chosen', () => {
   it('marks every page as a draft before sign-off', async () => {
     const { pages } = await printReport(await createTestProject(), []);
@@ -38,13 +45,22 @@ describe('a report with no section chosen', () => {
   });
 
   it('states the override reason', async () => {
-    const context = await createTestProject();
-    await setProjectStatus(context, 'signed_off');
-    await updateRecord(context, 'projects', context.projectId, { overrideReason: 'Printer stays' });
-
-    const { text } = await printReport(context, []);
+    const { text } = await printReport(await createOverriddenProject('Printer stays'), []);
 
     expect(text).toContain('OVERRIDE REASON Printer stays');
+  });
+
+  it.each([
+    ['prints a short override reason', 'Printer stays', 'Reason: Printer stays'],
+    [
+      'refers to a long override reason',
+      'Printer stays. '.repeat(600),
+      'The reason is given under',
+    ],
+  ])('%s on the cover', async (_behavior, overrideReason, expectedText) => {
+    const { pages } = await printReport(await createOverriddenProject(overrideReason), []);
+
+    expect(pages[0]).toContain(expectedText);
   });
 
   it.each([

@@ -43,6 +43,10 @@ it('joins the changed fields and omits those that are empty on both sides', () =
   expect(text).toBe('State: Moved → Failed · Reason: No link');
 });
 
+it('omits a field that kept its value', () => {
+  expect(formatFieldChanges({ state: 'mapped' }, { state: 'mapped' })).toBe('');
+});
+
 it('labels the action of an altered entry as unknown', () => {
   expect(getAuditActionAppearance('constructor').label).toBe('Unknown');
 });

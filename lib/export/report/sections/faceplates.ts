@@ -28,13 +28,15 @@ import type { PortStatus } from '@/types/portStatus';
 
 import { layOutStateLegend, renderStateMarks, type MarkCell } from '../stateMarks';
 
-const CHASSIS_HEIGHT = 74;
+const CHASSIS_HEIGHT = 76;
+const CAPTION_MARGIN = 3;
 /** The remaining sizes are in the units of a faceplate. */
 const SIDE_PADDING = 14;
 /** The band above and below the sockets that holds the port numbers. */
-const NUMBER_BAND_HEIGHT = 17;
+const NUMBER_BAND_HEIGHT = 18;
 const NUMBER_FONT_SIZE = 9.5;
-const NUMBER_GAP = 3;
+const DIGIT_HEIGHT = 7;
+const NUMBER_GAP = 4;
 /** Moves a symbol away from the socket's latch. */
 const SYMBOL_OFFSET = 2;
 
@@ -48,7 +50,9 @@ function createMarkCell(socket: FaceplateSocket<PortStatus>): MarkCell {
 
 function renderPortNumber(socket: FaceplateSocket<PortStatus>): string {
   const { text, x } = getSocketText(socket);
-  const y = socket.isTopRow ? socket.y - NUMBER_GAP : socket.y + SOCKET_SIZE + NUMBER_FONT_SIZE;
+  const y = socket.isTopRow
+    ? socket.y - NUMBER_GAP
+    : socket.y + SOCKET_SIZE + NUMBER_GAP + DIGIT_HEIGHT;
   return `<text x="${x}" y="${y}">${escapeHtml(text)}</text>`;
 }
 
@@ -59,7 +63,7 @@ function renderFaceplate({ sockets, width, height }: FaceplateSection<PortStatus
   );
   const paddedHeight = Math.max(height, 2 * SOCKET_SIZE) + 2 * NUMBER_BAND_HEIGHT;
   const viewBox = `${-SIDE_PADDING} ${-NUMBER_BAND_HEIGHT} ${width + 2 * SIDE_PADDING} ${paddedHeight}`;
-  return `<svg width="${PRINT_WIDTH}" height="${CHASSIS_HEIGHT}">
+  return `<svg width="${PRINT_WIDTH}" height="${CHASSIS_HEIGHT}" style="margin-top:${CAPTION_MARGIN}px">
 <rect x="0.5" y="0.5" width="${PRINT_WIDTH - 1}" height="${CHASSIS_HEIGHT - 1}" rx="2" fill="none" stroke="${PRINT_PALETTE.outline}"/>
 <svg viewBox="${viewBox}" preserveAspectRatio="xMinYMid" font-size="${NUMBER_FONT_SIZE}" text-anchor="middle" fill="${PRINT_PALETTE.secondaryText}">
 ${marks.join('')}${sockets.map(renderPortNumber).join('')}
@@ -77,9 +81,9 @@ function* layOutSwitch(device: Device, ports: readonly PortStatus[]): Generator<
         formatDeviceLocation(device, section.ports[0]?.label),
       ]);
       const lines = wrapContent([styleText('paragraph', caption, 'text')], PRINT_WIDTH);
-      const height = sumLineHeights(lines) + CHASSIS_HEIGHT;
+      const height = sumLineHeights(lines) + CAPTION_MARGIN + CHASSIS_HEIGHT;
       const block = createBlock('faceplate', height, renderLines(lines) + renderFaceplate(section));
-      yield { ...block, marginTop: 8 };
+      yield { ...block, marginTop: 12 };
     }
   }
 }

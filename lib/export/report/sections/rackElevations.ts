@@ -59,7 +59,8 @@ function renderSockets({ device, member }: Placement, x: number): string {
   const colors = COLORS_BY_ROLE[device.role];
   const section = member && listFaceplateSections(member, device.type)[0];
   if (!section || device.type === 'endpoint') return '';
-  const viewBox = `0 0 ${section.width} ${Math.max(section.height, 2 * SOCKET_SIZE)}`;
+  const viewHeight = Math.max(section.height, 2 * SOCKET_SIZE);
+  const viewBox = `0 ${(section.height - viewHeight) / 2} ${section.width} ${viewHeight}`;
   return `<svg x="${x}" y="${(U_HEIGHT - SOCKETS_HEIGHT) / 2}" width="${SOCKETS_WIDTH}" height="${SOCKETS_HEIGHT}" viewBox="${viewBox}" preserveAspectRatio="xMinYMid">
 <path d="${section.sockets.map(getSocketPath).join('')}" fill="${colors.text}" fill-opacity="0.6" stroke="${colors.fill}" stroke-width="3"/></svg>`;
 }

@@ -6,7 +6,7 @@ import { formatDeviceKind } from '@/lib/format/deviceSummary';
 import { formatCount, formatNumber } from '@/lib/format/numbers';
 import { formatDeviceLocation } from '@/lib/rules/deviceLocation';
 import { calculateProgressPercent, type MappingCounts } from '@/lib/rules/progress';
-import { DEVICE_ROLES, type Device, type DeviceRole } from '@/types/entities';
+import { DEVICE_ROLES, DEVICE_TYPES, type Device, type DeviceRole } from '@/types/entities';
 import type { PortStatus } from '@/types/portStatus';
 
 import { layOutFaceplates } from './faceplates';
@@ -15,8 +15,8 @@ import { layOutRackElevations } from './rackElevations';
 const COLUMNS: TableColumn[] = [
   { title: 'Device' },
   { title: 'Type', width: 98 },
-  { title: 'Model', width: 146 },
-  { title: 'Position', width: 106 },
+  { title: 'Model', width: 140 },
+  { title: 'Position', width: 124 },
   { title: 'Asset tag', width: 100 },
   { title: 'Ports', width: 48, kind: 'numeric' },
 ];
@@ -43,7 +43,9 @@ function describeScope({ mappingCounts, equipment }: SummaryData): string {
   if (withDestination === 0) return 'No port has been given a destination.';
   const sentences = [
     `This migration moves ${formatCount(withDestination, 'cable')} from ${formatSwitchCount('current')} to ${formatSwitchCount('target')}.`,
-    `${formatCount(verified, 'cable is', 'cables are')} verified (${calculateProgressPercent(mappingCounts)}%).`,
+    verified === 0
+      ? 'No cable is verified.'
+      : `${formatCount(verified, 'cable is', 'cables are')} verified (${calculateProgressPercent(mappingCounts)}%).`,
     excluded > 0 && `${formatCount(excluded, 'port is', 'ports are')} marked Not moving.`,
     unmapped > excluded && `${formatCount(unmapped - excluded, 'port is', 'ports are')} unmapped.`,
   ];
@@ -63,10 +65,16 @@ function createRow(device: Device): TableRow {
   };
 }
 
-export function* layOutSummary(data: SummaryData): Generator<Block> {
-  const devices = DEVICE_ROLES.flatMap((role) =>
-    data.equipment.filter((device) => device.role === role),
+/** Current switches, then targets, then panels and endpoints. */
+function compareDeviceKinds(first: Device, second: Device): number {
+  return (
+    DEVICE_ROLES.indexOf(first.role) - DEVICE_ROLES.indexOf(second.role) ||
+    DEVICE_TYPES.indexOf(first.type) - DEVICE_TYPES.indexOf(second.type)
   );
+}
+
+export function* layOutSummary(data: SummaryData): Generator<Block> {
+  const devices = [...data.equipment].sort(compareDeviceKinds);
   const switches = devices.filter((device) => device.type === 'switch');
   yield layOutParagraph(describeScope(data));
   if (devices.length > 0) yield layOutSubheading('Equipment');
