@@ -44,7 +44,7 @@ function cleanCell(cell: string): string {
 
 function createRow(rawCells: readonly string[], lineNumber: number): CsvRow {
   const cells = rawCells.map(cleanCell);
-  if (cells.splice(MAX_COLUMN_COUNT).some(Boolean)) {
+  if (cells.length > MAX_COLUMN_COUNT && cells.splice(MAX_COLUMN_COUNT).some(Boolean)) {
     throw new AppError(
       'limit_exceeded',
       `Line ${lineNumber} has more than the limit of ${MAX_COLUMN_COUNT} columns. Delete the ones you do not need.`,
@@ -72,10 +72,11 @@ function splitRows(text: string, delimiter: string): { rows: CsvRow[]; hasPadded
       if (row.cells.some(Boolean)) rows.push(row);
       // The header is not known yet, so only the rows that must be data are counted.
       requireImportRowCount(rows.length - HEADER_SEARCH_ROW_COUNT);
-      const hasQuotes = text.slice(rowOffset, meta.cursor).includes('"');
+      const rowText = text.slice(rowOffset, meta.cursor);
       rowOffset = meta.cursor;
-      lineNumber += hasQuotes ? rawCells.join('').split('\n').length : 1;
-      hasPaddedQuote ||= hasQuotes && rawCells.some((cell) => /^ +"/.test(cell));
+      // Only a quoted cell can hold a line break.
+      lineNumber += rowText.includes('"') ? rowText.split('\n').length - 1 : 1;
+      hasPaddedQuote ||= rowText.includes(' "') && rawCells.some((cell) => /^ +"/.test(cell));
     },
   });
   return { rows, hasPaddedQuote };

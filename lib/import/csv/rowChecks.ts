@@ -21,7 +21,7 @@ const TOTAL = /^(?:grand |sub)?totals?(?:$|[\s:])|^summe?$/i;
 const DATE_SERIAL = /^[3-5]\d{4}$/;
 const PORT_LIST = /\d ?[,;&\n]|\d (?:to|and) |\/\d+ ?[-–] ?[a-z]*\d+\//i;
 const PORT_RANGE = /(?:^|\D)(\d+) ?[-–] ?(\d+)$/;
-const DEVICE_FIELDS: ReadonlySet<CsvField> = new Set(['device', 'destinationDevice', 'patchPanel']);
+const DEVICE_FIELDS: readonly CsvField[] = ['device', 'destinationDevice', 'patchPanel'];
 
 function isSeveralPorts(port: string): boolean {
   const range = PORT_RANGE.exec(port);
@@ -79,21 +79,6 @@ function findSwitchHeadingError(cells: readonly string[], port: string): string 
     : null;
 }
 
-function findDestinationError(port: string): string | null {
-  return isLogicalInterface(port)
-    ? `Destination ${quoteValue(port)} is a logical interface. Use a physical port.`
-    : findPortError(port);
-}
-
-function findCellError(cell: string, field: CsvField): string | null {
-  if (cell.startsWith('#') && FORMULA_ERROR.test(cell)) {
-    return `${FIELD_LABELS[field]} is the formula error ${cell}. Correct or clear the cell.`;
-  }
-  return DEVICE_FIELDS.has(field) && DITTO_MARK.test(cell)
-    ? `${FIELD_LABELS[field]} is the ditto mark ${quoteValue(cell)}. Enter the name on each row.`
-    : null;
-}
-
 /** Returns a function that gives the first fault of a row, or null. */
 export function createRowChecker(
   { headers }: CsvTable,
@@ -102,12 +87,12 @@ export function createRowChecker(
   const portHeader = foldCase(headers[columnMapping.port ?? -1] ?? '');
   const namedColumnCount = headers.findLastIndex(Boolean) + 1;
   const mappedColumns = listMappedColumns(columnMapping);
+  const deviceColumns = mappedColumns.filter(({ field }) => DEVICE_FIELDS.includes(field));
   const isLogical = memoize(isLogicalInterface);
   const getPortError = memoize(findPortError);
-  const getDestinationError = memoize(findDestinationError);
   const getPanelPortError = memoize(findPanelPortError);
 
-  function findCellsError(cells: readonly string[]): string | null {
+  function findCellError(cells: readonly string[]): string | null {
     if (
       headers.length > 0 &&
       cells.length > headers.length &&
@@ -116,23 +101,38 @@ export function createRowChecker(
       return 'This row has more cells than the header. Put quotes around a cell that contains the separator.';
     }
     for (const { field, index } of mappedColumns) {
-      const message = findCellError(cells[index] ?? '', field);
-      if (message) return message;
+      const cell = cells[index];
+      if (cell?.startsWith('#') && FORMULA_ERROR.test(cell)) {
+        return `${FIELD_LABELS[field]} is the formula error ${cell}. Correct or clear the cell.`;
+      }
+    }
+    for (const { field, index } of deviceColumns) {
+      const cell = cells[index];
+      if (cell && DITTO_MARK.test(cell)) {
+        return `${FIELD_LABELS[field]} is the ditto mark ${quoteValue(cell)}. Enter the name on each row.`;
+      }
     }
     return null;
   }
 
+  function findDestinationError(port: string): string | null {
+    return isLogical(port)
+      ? `Destination ${quoteValue(port)} is a logical interface. Use a physical port.`
+      : getPortError(port);
+  }
+
   return (cells, record) => {
-    const { port, values } = record;
+    const { port } = record;
+    const { destinationPort, panelPort } = record.values;
     const skipReason = findSkipReason(cells, record, portHeader);
     if (skipReason) return { outcome: 'skipped', message: skipReason };
     if (isLogical(port)) return LOGICAL_INTERFACE_REJECTION;
     const message =
-      findCellsError(cells) ??
+      findCellError(cells) ??
       getPortError(port) ??
       findSwitchHeadingError(cells, port) ??
-      getDestinationError(values.destinationPort ?? '') ??
-      getPanelPortError(values.panelPort ?? '');
+      (destinationPort ? findDestinationError(destinationPort) : null) ??
+      (panelPort ? getPanelPortError(panelPort) : null);
     return message === null ? null : createRowError(message);
   };
 }
