@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Flex';
 import { Grid } from '@/components/ui/Grid';
@@ -41,7 +42,7 @@ function CsvBody(props: StepBodyProps & { rows: readonly CsvRow[] }): ReactEleme
           {errors?.columnMapping ? (
             <Notice tone="danger" message={errors.columnMapping} />
           ) : (
-            <Notice tone="info" message="These are guesses. Tap a column to change it." />
+            <Notice tone="info" message="Tap a column if the guess is wrong." />
           )}
           <ColumnMappingCard
             table={table}
@@ -64,7 +65,11 @@ function BaselineBody({
   return (
     <ScrollBody isNarrow>
       <OutputContentsPanel output={output} />
-      <Card title="Baseline of" layout="padded">
+      <Card title="Baseline" layout="padded">
+        <AppText tone="secondaryText">
+          This records each port as it is now. After the move, the target switch’s output is checked
+          against it.
+        </AppText>
         <SwitchNameField
           switchRole="current"
           hint={

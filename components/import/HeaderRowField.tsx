@@ -48,11 +48,12 @@ export function HeaderRowField({
     });
   }
 
+  const { label, description } = createOption(headerRowIndex);
   return (
     <PickerField
       label="Header row"
       placeholder="Choose a row"
-      valueText={createOption(headerRowIndex).label}
+      valueText={headerRowIndex === null ? label : `${label}: ${description}`}
       hint={joinSummary([
         formatCount(dataRowCount, 'row of data', 'rows of data'),
         titleRowCount > 0 && `${formatCount(titleRowCount, 'title row')} ignored`,

@@ -1,27 +1,19 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
 import { Figure } from '@/components/ui/Figure';
 import { Row } from '@/components/ui/Flex';
 import { InversePanel } from '@/components/ui/InversePanel';
 import { SegmentBar } from '@/components/ui/SegmentBar';
-import { countImportedRows, listImportEffects } from '@/lib/format/importText';
+import { countImportedRows } from '@/lib/format/importText';
 import { formatNumber } from '@/lib/format/numbers';
-import { joinSummary } from '@/lib/format/recordLabels';
 import type { ImportReport } from '@/types/portImport';
 
 interface ImportCountsPanelProps {
   report: ImportReport;
   isImported?: boolean;
-  /** Replaces the bar's legend with what the import adds and changes. */
-  listsEffects?: boolean;
 }
 
-export function ImportCountsPanel({
-  report,
-  isImported,
-  listsEffects,
-}: ImportCountsPanelProps): ReactElement {
+export function ImportCountsPanel({ report, isImported }: ImportCountsPanelProps): ReactElement {
   const { created, updated, unchanged, skipped, error } = report.rowCounts;
   const importedCount = countImportedRows(report);
   return (
@@ -40,19 +32,15 @@ export function ImportCountsPanel({
         <Figure label="New devices" value={formatNumber(report.createdDevices.length)} />
       </Row>
       <SegmentBar
-        hasLegend={!listsEffects}
+        // Before the import, the filter chips are the legend.
+        hasLegend={isImported}
         segments={[
           { label: 'new', count: created, tone: 'success' },
           { label: 'updated', count: updated, tone: 'info' },
           { label: 'skipped', count: unchanged + skipped, tone: 'neutral' },
-          { label: 'with errors', count: error, tone: 'danger' },
+          { label: 'rejected', count: error, tone: 'danger' },
         ]}
       />
-      {listsEffects && (
-        <AppText variant="secondary">
-          {joinSummary(listImportEffects(report).map((effect) => effect.title))}
-        </AppText>
-      )}
     </InversePanel>
   );
 }

@@ -71,6 +71,7 @@ export function RowRemedies({
       {vlanItems.map(({ name, vlan, subtitle }) => (
         <Fragment key={name}>
           <ListRow
+            isMultiline
             hasChevron
             title={`VLAN ${quoteValue(name)}`}
             subtitle={subtitle}

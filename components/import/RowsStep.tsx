@@ -6,10 +6,10 @@ import { useCloseScreen } from '@/components/ui/useCloseScreen';
 import { useImportJob } from '@/hooks/import/useImportJob';
 import { useImportPreview } from '@/hooks/import/useImportPreview';
 import { AppError } from '@/lib/errors';
-import { countImportedRows } from '@/lib/format/importText';
-import { formatCount } from '@/lib/format/numbers';
+import { countImportedRows, formatImportedCount } from '@/lib/format/importText';
 import { IMPORT_STAGES, PLANNING_STAGES } from '@/types/importStage';
 import type { ChoiceEditorProps, ImportReport } from '@/types/portImport';
+import type { Action } from '@/types/ui';
 
 import { ImportProgress } from './ImportProgress';
 import { RowsPreview } from './RowsPreview';
@@ -38,7 +38,14 @@ export function RowsStep({ request, onChange, onImported }: RowsStepProps): Reac
   const preview = useImportPreview(request);
   const job = useImportJob(request, onImported);
   const readyCount = preview.data ? countImportedRows(preview.data) : 0;
-  const readyText = formatCount(readyCount, source.kind === 'csv' ? 'row' : 'port');
+  const readyText = formatImportedCount(source, readyCount);
+  const importAction: Action = {
+    label: readyCount > 0 ? `Import ${readyText}` : 'Import',
+    icon: 'tray-arrow-down',
+    isDisabled: readyCount === 0 || preview.isFetching,
+    isLoading: job.isPending,
+    onPress: job.startImport,
+  };
 
   function renderBody(): ReactElement {
     if (job.stage) {
@@ -79,13 +86,7 @@ export function RowsStep({ request, onChange, onImported }: RowsStepProps): Reac
     <StepScreen
       title="Check rows"
       summary={`${source.name} · step 3 of 3`}
-      primaryAction={{
-        label: readyCount > 0 ? `Import ${readyText}` : 'Import',
-        icon: 'tray-arrow-down',
-        isDisabled: readyCount === 0 || preview.isFetching,
-        isLoading: job.isPending,
-        onPress: job.startImport,
-      }}
+      primaryAction={preview.error ? null : importAction}
     >
       {renderBody()}
     </StepScreen>

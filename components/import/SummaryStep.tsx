@@ -3,20 +3,19 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
 import { Row } from '@/components/ui/Flex';
-import { FixedBody, ScrollBody } from '@/components/ui/ScreenBody';
+import { ScrollBody } from '@/components/ui/ScreenBody';
 import { useLayout } from '@/components/ui/useLayout';
 import { useOpenSection } from '@/hooks/useOpenSection';
 import { createRejectedRowsCsv } from '@/lib/export/csv/rejectedRowsCsv';
-import { countImportedRows } from '@/lib/format/importText';
-import { formatCount } from '@/lib/format/numbers';
+import { countImportedRows, formatImportedCount } from '@/lib/format/importText';
 import { isErrorRow } from '@/lib/import/rowFilters';
 import type { ImportReport, ImportRequest } from '@/types/portImport';
 import type { Action } from '@/types/ui';
 
 import { CsvShareRow } from './CsvShareRow';
 import { ImportCountsPanel } from './ImportCountsPanel';
-import { ImportEffectsCard } from './ImportEffectsCard';
-import { PlannedRowList } from './PlannedRowList';
+import { ImportEffectsCard } from './ImportEffects';
+import { ImportReportView } from './ImportReportView';
 import { StepScreen } from './StepScreen';
 
 interface SummaryProps {
@@ -25,7 +24,6 @@ interface SummaryProps {
 }
 
 function RejectedRowsBody({ request: { source, choices }, report }: SummaryProps): ReactElement {
-  const { isShort } = useLayout();
   const exportRow =
     source.kind === 'csv' ? (
       <>
@@ -38,11 +36,14 @@ function RejectedRowsBody({ request: { source, choices }, report }: SummaryProps
         <Divider />
       </>
     ) : null;
+  const rejectedGroup = { label: 'Rejected', rows: report.rows.filter(isErrorRow) };
   return (
-    <FixedBody>
-      {!isShort && <ImportCountsPanel isImported report={report} listsEffects />}
-      <PlannedRowList rows={report.rows.filter(isErrorRow)} header={exportRow} />
-    </FixedBody>
+    <ImportReportView
+      isImported
+      report={report}
+      shownGroup={rejectedGroup}
+      listHeader={exportRow}
+    />
   );
 }
 
@@ -59,10 +60,7 @@ export function SummaryStep({
     icon: 'ethernet',
     onPress: () => openSection('PortMap'),
   };
-  const importedText = formatCount(
-    countImportedRows(report),
-    request.source.kind === 'csv' ? 'row' : 'port',
-  );
+  const importedText = formatImportedCount(request.source, countImportedRows(report));
 
   return (
     <StepScreen
@@ -72,9 +70,15 @@ export function SummaryStep({
       primaryAction={portMapAction}
       footer={
         isPhone ? (
-          <Row>
-            <Button {...restartAction} isLarge isFlexible />
-            <Button {...portMapAction} isLarge isFlexible variant="filled" />
+          <Row align="stretch">
+            <Button label={restartAction.label} onPress={onRestart} isLarge isFlexible />
+            <Button
+              label={portMapAction.label}
+              onPress={portMapAction.onPress}
+              isLarge
+              isFlexible
+              variant="filled"
+            />
           </Row>
         ) : null
       }

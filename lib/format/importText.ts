@@ -9,6 +9,7 @@ import { describeVlan, formatVlan } from '@/lib/rules/vlans';
 import type { DeviceRole, DeviceType } from '@/types/entities';
 import type {
   ImportReport,
+  ImportSource,
   PlannedRow,
   PortRecord,
   PortValues,
@@ -18,16 +19,20 @@ import type {
 import type { IconName } from '@/types/ui';
 
 import { formatAuditValue } from './auditText';
-import { formatCount, formatNumber } from './numbers';
+import { formatNameList } from './nameList';
+import { formatCount } from './numbers';
 import { joinSummary } from './recordLabels';
-
-const MAX_LISTED_NAME_COUNT = 3;
 
 type Nouns = [singular: string, plural?: string];
 
 /** Returns the number of rows that create or update something. */
 export function countImportedRows({ rowCounts }: ImportReport): number {
   return rowCounts.created + rowCounts.updated;
+}
+
+/** "68 rows" of a CSV file, or "104 ports" of switch output. */
+export function formatImportedCount(source: ImportSource, rowCount: number): string {
+  return formatCount(rowCount, source.kind === 'csv' ? 'row' : 'port');
 }
 
 function formatMacCount(macAddresses: string): string {
@@ -84,12 +89,6 @@ export interface ImportEffect {
   detail: string;
 }
 
-function formatNames(names: readonly string[]): string {
-  const shownNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
-  const otherCount = names.length - MAX_LISTED_NAME_COUNT;
-  return otherCount > 0 ? `${shownNames} and ${formatNumber(otherCount)} more` : shownNames;
-}
-
 /** Lists what an import adds and changes, without the kinds of which there are none. */
 export function listImportEffects(report: ImportReport): ImportEffect[] {
   function describeCount(icon: IconName, count: number, nouns: Nouns, detail = ''): ImportEffect[] {
@@ -104,7 +103,7 @@ export function listImportEffects(report: ImportReport): ImportEffect[] {
     const names = report.createdDevices
       .filter(({ type, role }) => type === kind || role === kind)
       .map((device) => device.name);
-    return describeCount(icon, names.length, nouns, formatNames(names));
+    return describeCount(icon, names.length, nouns, formatNameList(names));
   }
 
   if (countImportedRows(report) === 0) {

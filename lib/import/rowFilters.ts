@@ -1,14 +1,17 @@
+import type { Tone } from '@/constants/palette';
 import { groupBy } from '@/lib/rules/groupBy';
 import { foldCase } from '@/lib/rules/text';
 import type { PlannedRow } from '@/types/portImport';
 
 interface RowFilter {
   label: string;
+  tone: Tone;
   matches: (row: PlannedRow) => boolean;
 }
 
 export interface RowGroup {
   label: string;
+  tone?: Tone;
   rows: PlannedRow[];
 }
 
@@ -21,20 +24,33 @@ export function getRowWarning(row: PlannedRow): string | null {
   return row.rejection ? null : row.record.warning;
 }
 
+function hasWarning(row: PlannedRow): boolean {
+  return getRowWarning(row) !== null;
+}
+
 const ROW_FILTERS: readonly RowFilter[] = [
-  { label: 'Errors', matches: isErrorRow },
-  { label: 'Warnings', matches: (row) => getRowWarning(row) !== null },
-  { label: 'New', matches: (row) => row.outcome === 'created' },
-  { label: 'Updated', matches: (row) => row.outcome === 'updated' },
-  { label: 'Skipped', matches: (row) => row.outcome === 'skipped' || row.outcome === 'unchanged' },
+  { label: 'Errors', tone: 'danger', matches: isErrorRow },
+  { label: 'Warnings', tone: 'warning', matches: hasWarning },
+  { label: 'New', tone: 'success', matches: (row) => row.outcome === 'created' },
+  { label: 'Updated', tone: 'info', matches: (row) => row.outcome === 'updated' },
+  {
+    label: 'Skipped',
+    tone: 'neutral',
+    matches: (row) => row.outcome === 'skipped' || row.outcome === 'unchanged',
+  },
 ];
 
-/** Returns all rows with the errors first, then the rows of each filter that matches any. */
+/** Returns all rows, errors and warnings first, then a group for each filter that narrows them. */
 export function groupPlannedRows(rows: readonly PlannedRow[]): [RowGroup, ...RowGroup[]] {
-  const groups = ROW_FILTERS.map(({ label, matches }) => ({ label, rows: rows.filter(matches) }));
+  const groups = ROW_FILTERS.map(({ label, tone, matches }) => ({
+    label,
+    tone,
+    rows: rows.filter(matches),
+  }));
+  const otherRows = rows.filter((row) => !isErrorRow(row) && !hasWarning(row));
   return [
-    { label: 'All', rows: [...rows.filter(isErrorRow), ...rows.filter((row) => !isErrorRow(row))] },
-    ...groups.filter((group) => group.rows.length > 0),
+    { label: 'All', rows: [...rows.filter(isErrorRow), ...rows.filter(hasWarning), ...otherRows] },
+    ...groups.filter((group) => group.rows.length > 0 && group.rows.length < rows.length),
   ];
 }
 

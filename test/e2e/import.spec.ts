@@ -6,10 +6,17 @@ import {
   openSection,
   pickFile,
   pressButton,
+  setDatabaseCondition,
   takeSharedFile,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { createCsvFile, importFile, openImport } from './support/importFile';
+import {
+  createCsvFile,
+  createLargeCutSheet,
+  importFile,
+  openImport,
+  startStalledImport,
+} from './support/importFile';
 
 const CUT_SHEET = 'test/fixtures/reference-job/cut-sheet.csv';
 const BASELINE = 'test/fixtures/reference-job/before.txt';
@@ -77,6 +84,27 @@ test('offers to overwrite a differing value @tablet-only', async ({ page }) => {
   await page.getByRole('checkbox', { name: 'Overwrite differing values' }).click();
 
   await expect(getVisibleText(page, 'VLAN 10 → 20')).toBeVisible();
+});
+
+test.describe('an import of 5,000 rows @tablet-only', () => {
+  test.beforeEach(async ({ page }) => {
+    await pickFile(page, 'Choose file', createLargeCutSheet());
+    await pressButton(page, 'Check rows');
+    await startStalledImport(page);
+  });
+
+  test('shows its stages', async ({ page }) => {
+    const progressBar = page.getByRole('progressbar', { name: 'Importing 5,000 rows' });
+
+    await expect(progressBar).toContainText('Saving devices and ports');
+  });
+
+  test('returns to the preview when it is canceled', async ({ page }) => {
+    await pressButton(page, 'Cancel import');
+    await setDatabaseCondition(page, 'working');
+
+    await expect(getButton(page, 'Import 5,000 rows')).toBeEnabled();
+  });
 });
 
 test('says how to save a workbook as CSV @tablet-only', async ({ page }) => {

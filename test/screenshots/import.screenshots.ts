@@ -1,7 +1,13 @@
-import { captureScreen } from './captureScreen';
-import { createProject, fillField, pickFile, pressButton } from '../e2e/support/actions';
+import { captureScreen, saveScreenshots } from './captureScreen';
+import { createProject, fillField, getButton, pickFile, pressButton } from '../e2e/support/actions';
 import { test } from '../e2e/support/fixtures';
-import { createCsvFile, importFile, openImport } from '../e2e/support/importFile';
+import {
+  createCsvFile,
+  createLargeCutSheet,
+  importFile,
+  openImport,
+  startStalledImport,
+} from '../e2e/support/importFile';
 
 const FIXTURE_DIRECTORY = 'test/fixtures/reference-job';
 const PORT_LIST = createCsvFile('floor3-ports.csv', [
@@ -41,9 +47,23 @@ test('baseline, then a port list with errors', async ({ page }) => {
   await pressButton(page, 'VLAN');
   await pressButton(page, 'Check rows');
   await captureScreen(page, 'import-rows');
+  if (test.info().project.name !== 'tablet') {
+    await pressButton(page, /^What will change/);
+    await captureScreen(page, 'import-effects');
+    await pressButton(page, 'Close');
+  }
   await pressButton(page, /^Import \d+ rows/);
   await page.getByRole('heading', { name: /^Imported / }).waitFor();
   await captureScreen(page, 'import-summary-rejected');
+});
+
+test('5,000 rows', async ({ page }) => {
+  await pickFile(page, 'Choose file', createLargeCutSheet());
+  await pressButton(page, 'Check rows');
+  await getButton(page, 'Import 5,000 rows').waitFor();
+  await captureScreen(page, 'import-5000-rows');
+  await startStalledImport(page);
+  await saveScreenshots(page, 'import-progress');
 });
 
 test('a cut sheet, then files that cannot be imported', async ({ page }) => {

@@ -9,6 +9,7 @@ import {
   openProject,
   openSection,
   pressButton,
+  setDatabaseCondition,
 } from '../e2e/support/actions';
 import { test } from '../e2e/support/fixtures';
 
@@ -19,10 +20,6 @@ const SECTION_LABELS = Object.values(SECTIONS)
 
 function getFileName(sectionLabel, stateName) {
   return `${sectionLabel.toLowerCase().replace(' ', '-')}-${stateName}`;
-}
-
-function setDatabaseCondition(page, condition) {
-  return page.evaluate((value) => window.patchoverDev.setDatabaseCondition(value), condition);
 }
 
 test('sections while loading', async ({ page }) => {

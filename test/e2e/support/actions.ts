@@ -52,6 +52,10 @@ export async function loadSampleProjects(page: Page) {
   await page.evaluate(() => window.patchoverDev.loadSampleProjects());
 }
 
+export function setDatabaseCondition(page: Page, condition) {
+  return page.evaluate((value) => window.patchoverDev.setDatabaseCondition(value), condition);
+}
+
 /** Generates a project (see `GeneratedProjectOptions`) and opens its Home. */
 export async function openGeneratedProject(page: Page, options) {
   await page.evaluate(

@@ -5,7 +5,6 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { createStyleHook } from '@/components/ui/styling';
-import { VirtualList } from '@/components/ui/VirtualList';
 import { applyOpacity, TINT_OPACITY, type Tone } from '@/constants/palette';
 import { describePlannedRow } from '@/lib/format/importText';
 import { formatRowNumber } from '@/lib/format/numbers';
@@ -25,14 +24,14 @@ const OUTCOME_APPEARANCE: Record<RowOutcome, { label: string; icon: IconName; to
   error: { label: 'Error', icon: 'alert-circle-outline', tone: 'danger' },
 };
 
-function PlannedRowItem({ row }: { row: PlannedRow }): ReactElement {
+export function PlannedRowItem({ row }: { row: PlannedRow }): ReactElement {
   const styles = useStyles();
   const { lineNumber, device, port } = row.record;
   const { label, icon, tone } = OUTCOME_APPEARANCE[row.outcome];
   const isError = row.outcome === 'error';
   const detail = shortenText(describePlannedRow(row), MAX_DETAIL_LENGTH);
   const warning = getRowWarning(row);
-  const spokenParts = [
+  const labelParts = [
     lineNumber && `Line ${lineNumber}`,
     `${device} ${port}`,
     label,
@@ -43,7 +42,7 @@ function PlannedRowItem({ row }: { row: PlannedRow }): ReactElement {
   return (
     <View
       accessible
-      aria-label={spokenParts.filter(Boolean).join(', ')}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       style={isError && styles.errorRow}
     >
       <ListRow
@@ -76,25 +75,15 @@ function PlannedRowItem({ row }: { row: PlannedRow }): ReactElement {
             )}
           </>
         }
-        trailing={<Icon name={icon} tone={tone} />}
+        trailing={
+          warning === null ? (
+            <Icon name={icon} tone={tone} />
+          ) : (
+            <Icon name="alert-outline" tone="warning" />
+          )
+        }
       />
     </View>
-  );
-}
-
-interface PlannedRowListProps {
-  rows: readonly PlannedRow[];
-  /** Scrolls with the rows. */
-  header?: ReactElement | null;
-}
-
-export function PlannedRowList({ rows, header }: PlannedRowListProps): ReactElement {
-  return (
-    <VirtualList
-      data={rows}
-      ListHeaderComponent={header}
-      renderItem={({ item }) => <PlannedRowItem row={item} />}
-    />
   );
 }
 
