@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -39,17 +39,29 @@ function CheckCard({ label, value, detail, severity }: ComparisonCheck): ReactEl
 
 export function CheckCards({ comparison }: { comparison: Comparison }): ReactElement {
   const { isPhone } = useLayout();
-  return (
-    <Grid columnCount={isPhone ? 2 : 3}>
-      {listComparisonChecks(comparison).map((check) => (
-        <CheckCard key={check.label} {...check} />
-      ))}
-    </Grid>
-  );
+  const cards = listComparisonChecks(comparison).map((check) => (
+    <CheckCard key={check.label} {...check} />
+  ));
+  // Three rows of cards would push a phone's findings off the screen.
+  if (isPhone && comparison.findings.length > 0) {
+    return (
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.stripContent}
+      >
+        {cards}
+      </ScrollView>
+    );
+  }
+  return <Grid columnCount={isPhone ? 2 : 3}>{cards}</Grid>;
 }
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   content: { padding: SPACING.md },
   value: { flexShrink: 1 },
+  strip: { marginHorizontal: -SPACING.md },
+  stripContent: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
 });

@@ -3,19 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Column } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { QueryBoundary, type QueryState } from '@/components/ui/QueryBoundary';
 import { useLayout } from '@/components/ui/useLayout';
-import { FINDING_SEVERITY_APPEARANCE } from '@/constants/appearance';
 import { SPACING } from '@/constants/dimensions';
-import { FINDING_KIND_LABELS } from '@/constants/labels';
-import { formatNumber } from '@/lib/format/numbers';
-import { groupBy } from '@/lib/rules/groupBy';
 import type { Comparison, ComparisonSides, FindingKind } from '@/types/comparison';
 
 import { CheckCards } from './CheckCards';
+import { FindingKindChips } from './FindingKindChips';
 import { FindingRow } from './FindingRow';
 import { SidePanels } from './SidePanels';
 
@@ -30,9 +26,9 @@ export function FindingList({ sides, query }: FindingListProps): ReactElement {
   const { isPhone } = useLayout();
   const [selectedKind, setSelectedKind] = useState<FindingKind | null>(null);
   const findings = query.data?.findings ?? [];
-  const findingsByKind = groupBy(findings, (finding) => finding.kind);
+  const selectedFindings = findings.filter((finding) => finding.kind === selectedKind);
   // Fixing the last finding of the selected kind returns the list to all findings.
-  const selectedFindings = selectedKind && findingsByKind.get(selectedKind);
+  const isFiltered = selectedFindings.length > 0;
 
   const header = (
     <Column gap="md" style={styles.header}>
@@ -48,22 +44,11 @@ export function FindingList({ sides, query }: FindingListProps): ReactElement {
                 message="Every port in use has a decision, and no recorded value conflicts."
               />
             ) : (
-              <ChipRow>
-                <Chip
-                  label={`All ${formatNumber(findings.length)}`}
-                  isSelected={!selectedFindings}
-                  onPress={() => setSelectedKind(null)}
-                />
-                {[...findingsByKind].map(([kind, group]) => (
-                  <Chip
-                    key={kind}
-                    label={`${FINDING_KIND_LABELS[kind]} ${formatNumber(group.length)}`}
-                    swatchTone={FINDING_SEVERITY_APPEARANCE[group[0].severity].tone}
-                    isSelected={kind === selectedKind}
-                    onPress={() => setSelectedKind(kind)}
-                  />
-                ))}
-              </ChipRow>
+              <FindingKindChips
+                findings={findings}
+                selectedKind={isFiltered ? selectedKind : null}
+                onSelect={setSelectedKind}
+              />
             )}
           </>
         )}
@@ -73,7 +58,7 @@ export function FindingList({ sides, query }: FindingListProps): ReactElement {
 
   return (
     <FlashList
-      data={selectedFindings ?? findings}
+      data={isFiltered ? selectedFindings : findings}
       ListHeaderComponent={header}
       contentContainerStyle={isPhone ? styles.phoneContent : styles.content}
       maintainVisibleContentPosition={{ disabled: true }}

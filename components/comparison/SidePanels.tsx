@@ -11,13 +11,16 @@ import { SegmentBar, type Segment } from '@/components/ui/SegmentBar';
 import { Touchable } from '@/components/ui/Touchable';
 import { useLayout } from '@/components/ui/useLayout';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/dimensions';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { formatCount, formatNumber } from '@/lib/format/numbers';
+import { DEVICE_ROLE_LABELS } from '@/constants/labels';
+import { useAddDevice } from '@/hooks/devices/useAddDevice';
+import { useOpenLink } from '@/hooks/useAppNavigation';
+import { formatCount, formatNumber, pluralize } from '@/lib/format/numbers';
 import { joinSummary } from '@/lib/format/recordLabels';
 import type { ComparisonSides } from '@/types/comparison';
 import type { Device } from '@/types/entities';
 
 const INITIAL_SWITCH_COUNT = 3;
+const INITIAL_PHONE_SWITCH_COUNT = 2;
 const SWITCH_COUNT_INCREMENT = 20;
 
 interface SwitchLine {
@@ -26,14 +29,14 @@ interface SwitchLine {
 }
 
 function SwitchLink({ device, summary }: SwitchLine): ReactElement {
-  const navigation = useAppNavigation();
+  const openLink = useOpenLink();
   const { isPhone } = useLayout();
   return (
     <View>
       <Divider />
       <Touchable
         aria-label={`${device.name}, ${summary}`}
-        onPress={() => navigation.navigate('DeviceDetail', { deviceId: device.id })}
+        onPress={() => openLink({ screen: 'DeviceDetail', params: { deviceId: device.id } })}
         style={styles.switchLink}
       >
         <AppText variant="secondaryStrong" isMonospace numberOfLines={1}>
@@ -45,26 +48,49 @@ function SwitchLink({ device, summary }: SwitchLine): ReactElement {
   );
 }
 
+type SwitchRole = keyof ComparisonSides;
+
+function EmptySidePanel({ switchRole }: { switchRole: SwitchRole }): ReactElement {
+  const addAction = useAddDevice({ type: 'switch', role: switchRole });
+  return (
+    <InversePanel style={styles.emptyPanel}>
+      <AppText variant="label">{DEVICE_ROLE_LABELS[switchRole]}</AppText>
+      <AppText tone="secondaryText">No {switchRole} switch to compare with yet.</AppText>
+      {addAction && (
+        <Button
+          variant="filled"
+          label="Add switch"
+          accessibilityLabel={`Add ${switchRole} switch`}
+          onPress={addAction.onPress}
+        />
+      )}
+    </InversePanel>
+  );
+}
+
 interface SidePanelProps {
-  title: string;
+  switchRole: SwitchRole;
   portCount: number;
   segments: Segment[];
   switchLines: SwitchLine[];
 }
 
-function SidePanel({ title, portCount, segments, switchLines }: SidePanelProps): ReactElement {
-  const [visibleCount, setVisibleCount] = useState(INITIAL_SWITCH_COUNT);
-  const portNoun = portCount === 1 ? 'port' : 'ports';
+function SidePanel({ switchRole, portCount, segments, switchLines }: SidePanelProps): ReactElement {
+  const { isPhone } = useLayout();
+  const [visibleCount, setVisibleCount] = useState(
+    isPhone ? INITIAL_PHONE_SWITCH_COUNT : INITIAL_SWITCH_COUNT,
+  );
+  if (switchLines.length === 0) return <EmptySidePanel switchRole={switchRole} />;
   return (
     <InversePanel style={styles.panel}>
       <Row>
         <Figure
-          label={title}
+          label={DEVICE_ROLE_LABELS[switchRole]}
           value={formatNumber(portCount)}
-          caption={`${portNoun} on ${formatCount(switchLines.length, 'switch', 'switches')}`}
+          caption={`${pluralize(portCount, 'port')} on ${formatCount(switchLines.length, 'switch', 'switches')}`}
         />
       </Row>
-      <SegmentBar segments={segments} hasLegend />
+      <SegmentBar segments={segments} hasLegend isLegendStacked={isPhone} />
       <View style={styles.switchLinks}>
         {switchLines.slice(0, visibleCount).map((line) => (
           <SwitchLink key={line.device.id} {...line} />
@@ -73,7 +99,7 @@ function SidePanel({ title, portCount, segments, switchLines }: SidePanelProps):
           <Button
             variant="text"
             label="Show more"
-            accessibilityLabel={`Show more ${title.toLowerCase()} switches`}
+            accessibilityLabel={`Show more ${switchRole} switches`}
             onPress={() => setVisibleCount(visibleCount + SWITCH_COUNT_INCREMENT)}
           />
         )}
@@ -92,12 +118,12 @@ export function SidePanels({
   return (
     <Row gap="md" align="stretch">
       <SidePanel
-        title="Current"
+        switchRole="current"
         portCount={current.totals.portCount}
         segments={[
           { label: 'mapped', count: mappedCount, tone: 'info' },
           { label: 'to map', count: unmappedInUseCount, tone: 'danger' },
-          { label: 'spare', count: unmappedCount - unmappedInUseCount, tone: 'secondaryText' },
+          { label: 'spare', count: unmappedCount - unmappedInUseCount, tone: 'text' },
           { label: 'not moving', count: excludedCount, tone: 'neutral', isRemaining: true },
         ]}
         switchLines={current.switches.map(({ device, counts }) => ({
@@ -106,7 +132,7 @@ export function SidePanels({
         }))}
       />
       <SidePanel
-        title="Target"
+        switchRole="target"
         portCount={target.totals.portCount}
         segments={[
           { label: 'used', count: target.totals.usedCount, tone: 'info' },
@@ -124,6 +150,7 @@ export function SidePanels({
 
 const styles = StyleSheet.create({
   panel: { flex: 1, minWidth: 0, paddingBottom: SPACING.xs },
+  emptyPanel: { flex: 1, minWidth: 0, justifyContent: 'space-between' },
   switchLinks: { marginTop: 'auto' },
   switchLink: {
     justifyContent: 'center',

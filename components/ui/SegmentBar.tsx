@@ -22,10 +22,16 @@ export interface Segment {
 interface SegmentBarProps {
   segments: readonly Segment[];
   hasLegend?: boolean;
+  /** Gives each entry of the legend its own line. */
+  isLegendStacked?: boolean;
 }
 
 /** A progress bar split in proportion to the counts. Empty segments are omitted. */
-export function SegmentBar({ segments, hasLegend }: SegmentBarProps): ReactElement {
+export function SegmentBar({
+  segments,
+  hasLegend,
+  isLegendStacked,
+}: SegmentBarProps): ReactElement {
   const palette = usePalette();
   const visibleSegments = segments.filter((segment) => segment.count > 0);
   const description = visibleSegments.map(({ count, label }) => `${count} ${label}`).join(', ');
@@ -44,7 +50,7 @@ export function SegmentBar({ segments, hasLegend }: SegmentBarProps): ReactEleme
         ))}
       </View>
       {hasLegend && visibleSegments.length > 0 && (
-        <View style={styles.legend}>
+        <View style={isLegendStacked ? styles.stackedLegend : styles.legend}>
           {visibleSegments.map(({ label, count, tone }) => (
             <Row key={label} style={styles.legendItem}>
               <Swatch tone={tone} />
@@ -68,5 +74,6 @@ const styles = StyleSheet.create({
   },
   segment: { minWidth: 3 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg, rowGap: SPACING.xs },
+  stackedLegend: { gap: SPACING.xs },
   legendItem: { gap: 6 },
 });

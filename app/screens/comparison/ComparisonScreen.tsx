@@ -5,25 +5,34 @@ import { ProjectScreen } from '@/components/navigation/ProjectScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { useComparisonQueries } from '@/hooks/comparison/useComparison';
-import { useIsReadOnly } from '@/hooks/useProject';
-import { describeReviewCount } from '@/lib/format/sectionSummaries';
+import { useAddDevice } from '@/hooks/devices/useAddDevice';
+import { useImportAction } from '@/hooks/import/useImportAction';
+import { formatCount } from '@/lib/format/numbers';
+import { joinSummary } from '@/lib/format/recordLabels';
+import { describeReviewCount, SECTION_PURPOSES } from '@/lib/format/sectionSummaries';
 import { countFindingsToReview } from '@/lib/rules/comparison';
-import type { RouteProps } from '@/types/navigation';
-import type { Action } from '@/types/ui';
+import type { Comparison } from '@/types/comparison';
 
-export function ComparisonScreen({ navigation }: RouteProps<'Comparison'>): ReactElement {
+/** "3 to review · 1 note" */
+function describeFindings(comparison: Comparison): string {
+  const reviewCount = countFindingsToReview(comparison);
+  const noteCount = comparison.findings.length - reviewCount;
+  return joinSummary([
+    describeReviewCount(reviewCount),
+    noteCount > 0 && formatCount(noteCount, 'note'),
+  ]);
+}
+
+export function ComparisonScreen(): ReactElement {
   const { sidesQuery, comparisonQuery } = useComparisonQueries();
   const comparison = comparisonQuery.data;
-  const isReadOnly = useIsReadOnly();
-  const startActions: Action[] = [
-    { label: 'Import', icon: 'tray-arrow-down', onPress: () => navigation.navigate('Import') },
-    { label: 'Add device', icon: 'plus', onPress: () => navigation.navigate('DeviceEditor', {}) },
-  ];
+  const addAction = useAddDevice();
+  const importAction = useImportAction();
 
   return (
     <ProjectScreen
       title="Comparison"
-      summary={describeReviewCount(comparison && countFindingsToReview(comparison))}
+      summary={comparison ? describeFindings(comparison) : SECTION_PURPOSES.Comparison}
       helpTopicId="comparison"
     >
       <QueryBoundary query={sidesQuery}>
@@ -33,7 +42,7 @@ export function ComparisonScreen({ navigation }: RouteProps<'Comparison'>): Reac
               icon="compare-horizontal"
               title="Nothing to compare yet"
               message="Add the current and target switches to check ports, VLANs, speeds and capacity."
-              actions={isReadOnly ? [] : startActions}
+              actions={addAction ? [importAction, addAction] : []}
             />
           ) : (
             <FindingList sides={sides} query={comparisonQuery} />

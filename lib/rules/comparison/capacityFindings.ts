@@ -34,7 +34,7 @@ export function listCapacityShortfall({ current, target }: ComparisonSides): Fin
       kind: 'capacity_shortfall',
       severity: 'error',
       message: `The target switches are ${formatCount(neededCount - freeCount, 'port')} short: ${formatNumber(neededCount)} to map, ${formatNumber(freeCount)} free`,
-      remedy: 'Add a target switch, or mark ports Not moving.',
+      remedy: 'Edit a target to give it all its ports, add another, or mark ports Not moving.',
       link: { screen: 'Devices' },
     },
   ];

@@ -11,6 +11,17 @@ export function isSameKind(left: DeviceKind, right: DeviceKind | null): boolean 
   return left.type === right?.type && left.role === right.role;
 }
 
+export function isSinglePortEndpoint(device: Pick<Device, 'type' | 'portCount'>): boolean {
+  return device.type === 'endpoint' && device.portCount === 1;
+}
+
+/** Returns the kind that a new device starts as: a target while only current switches exist. */
+export function suggestDeviceKind(existingKinds: readonly DeviceKind[]): DeviceKind {
+  const roles = existingKinds.map((kind) => kind.role);
+  const lacksTarget = roles.includes('current') && !roles.includes('target');
+  return { type: 'switch', role: lacksTarget ? 'target' : 'current' };
+}
+
 /** Returns the groups that have devices, in list order. */
 export function listCountedGroups(
   counts: readonly (DeviceKind & { count: number })[],
@@ -21,7 +32,9 @@ export function listCountedGroups(
 }
 
 /** Returns the devices group by group, each group after its title. */
-export function insertGroupTitles(devices: readonly Device[]): (Device | string)[] {
+export function insertGroupTitles<Item extends DeviceKind>(
+  devices: readonly Item[],
+): (Item | string)[] {
   return DEVICE_GROUPS.flatMap((group) => {
     const groupDevices = devices.filter((device) => isSameKind(device, group));
     return groupDevices.length > 0 ? [group.title, ...groupDevices] : [];
