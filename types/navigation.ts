@@ -5,6 +5,7 @@ import type { IssueDraft } from '@/lib/rules/issues';
 import type { QueueState } from './cutover';
 import type { Device, IssueTarget, MappingState } from './entities';
 import type { HelpTopicId } from './help';
+import type { PickedPort } from './portReference';
 
 /** The screens outside a project. */
 export type RootRoutes = {
@@ -20,10 +21,12 @@ export type ProjectRoutes = {
   Home: undefined;
 
   Devices: undefined;
-  DeviceDetail: { deviceId: string };
+  /** `memberNumber` opens the port grid at that stack member. */
+  DeviceDetail: { deviceId: string; memberNumber?: number };
   /** Without `deviceId`, creates a device that starts from `defaults`. */
   DeviceEditor: {
     deviceId?: string;
+    isLocationOnly?: boolean;
     defaults?: Partial<Pick<Device, 'type' | 'role' | 'assetTag'>>;
   };
   PortEditor: { deviceId: string; portIds: string[] };
@@ -35,7 +38,8 @@ export type ProjectRoutes = {
   /** The filter `undecided` shows ports in use that are neither mapped nor marked Not moving. */
   PortMap: { stateFilter?: MappingState | 'undecided'; deviceId?: string } | undefined;
   MappingDetail: { mappingId: string };
-  MappingEditor: { mappingId: string };
+  /** `addedPort` starts in the cable path as an unsaved hop. */
+  MappingEditor: { mappingId: string; addedPort?: PickedPort };
   AutoMap: { mappingIds: string[] } | undefined;
   ConnectRange: { panelId: string } | undefined;
 

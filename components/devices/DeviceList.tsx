@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { GroupHeading } from '@/components/history/GroupHeading';
 import { VirtualList } from '@/components/ui/VirtualList';
 import type { DeviceSelection } from '@/hooks/devices/useDeviceSelection';
+import type { ListedDevice } from '@/lib/queries/deviceList';
 import { insertGroupTitles } from '@/lib/rules/devices/deviceGroups';
-import type { Device } from '@/types/entities';
 
 import { DeviceRow } from './DeviceRow';
 
 interface DeviceListProps {
-  devices: readonly Device[];
+  devices: readonly ListedDevice[];
   selection: DeviceSelection;
   onEndReached: () => void;
 }

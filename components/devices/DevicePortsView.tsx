@@ -13,13 +13,19 @@ import type { PortStatus } from '@/types/portStatus';
 import { PortGrid } from './PortGrid';
 import { PortStateSummary } from './PortStateSummary';
 
+export interface DevicePortsViewProps extends DevicePorts {
+  selection: Selection;
+  initialMemberNumber?: number;
+}
+
 /** A device's faceplates and port grid. A tap opens a port; a long press starts or extends a selection. */
 export function DevicePortsView({
   device,
   ports,
   selection,
-}: DevicePorts & { selection: Selection }): ReactElement {
-  const openPort = useOpenPort();
+  initialMemberNumber,
+}: DevicePortsViewProps): ReactElement {
+  const openPort = useOpenPort(device);
   const isReadOnly = useIsReadOnly();
   const { isShort } = useLayout();
 
@@ -46,7 +52,8 @@ export function DevicePortsView({
       {!isShort && <PortStateSummary ports={ports} />}
       <PortGrid
         ports={ports}
-        faceplateDevice={device.type === 'endpoint' ? undefined : device}
+        faceplateDevice={device.type === 'endpoint' || isShort ? undefined : device}
+        initialMemberNumber={initialMemberNumber}
         selectedPortIds={selection.selectedIds}
         onPortPress={selection.isSelecting ? togglePort : openPort}
         onPortLongPress={isReadOnly ? undefined : selectUpToPort}

@@ -5,15 +5,14 @@ import { LinkedIssues } from '@/components/issues/LinkedIssues';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
-import { ScrollBody } from '@/components/ui/ScreenBody';
 import type { DevicePorts } from '@/hooks/devices/useDevicePorts';
 import { formatUSpan, listDevicePlacements } from '@/lib/rules/rackGeometry';
 
-/** A device's fields, photos, issues and history. */
+/** A device's fields, photos, issues and history, as the cards of a `ScrollBody`. */
 export function DeviceRecords({ device, ports }: DevicePorts): ReactElement {
   const positions = listDevicePlacements(device, ports).map(formatUSpan).join(', ');
   return (
-    <ScrollBody>
+    <>
       <Card>
         <DetailRow label="Model" value={device.model} />
         <DetailRow label="Asset tag" value={device.assetTag} isMonospace />
@@ -23,6 +22,6 @@ export function DeviceRecords({ device, ports }: DevicePorts): ReactElement {
       <PhotoStrip owner={{ ownerType: 'device', ownerId: device.id }} />
       <LinkedIssues target={{ targetType: 'device', targetId: device.id }} />
       <RecordHistory record={{ id: device.id, label: device.name }} />
-    </ScrollBody>
+    </>
   );
 }

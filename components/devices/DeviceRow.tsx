@@ -6,22 +6,37 @@ import { ListRow } from '@/components/ui/ListRow';
 import { DEVICE_TYPE_ICONS } from '@/constants/appearance';
 import type { DeviceSelection } from '@/hooks/devices/useDeviceSelection';
 import { formatDeviceSummary } from '@/lib/format/deviceSummary';
-import type { Device } from '@/types/entities';
+import { joinSummary } from '@/lib/format/recordLabels';
+import type { ListedDevice } from '@/lib/queries/deviceList';
+import { isSinglePortEndpoint } from '@/lib/rules/devices/deviceGroups';
 
 import { DeviceBadge } from './DeviceBadge';
 
 interface DeviceRowProps {
-  device: Device;
+  device: ListedDevice;
   selection: DeviceSelection;
+  /** Replaces the button or chevron at the end of the row. */
+  control?: ReactElement | null;
 }
 
-export function DeviceRow({ device, selection }: DeviceRowProps): ReactElement {
+export function DeviceRow({ device, selection, control }: DeviceRowProps): ReactElement {
   const hasPane = selection.selectedDeviceId !== null;
+  const connection = isSinglePortEndpoint(device) && (device.connectedPort ?? 'No cable path');
+  const openButton = hasPane && (
+    <IconButton
+      isBorderless
+      label={`Open ${device.name}`}
+      icon="chevron-right"
+      tone="secondaryText"
+      onPress={() => selection.openDevice(device.id)}
+    />
+  );
   return (
     <ListRow
+      isMultiline
       isTitleMonospace
       title={device.name}
-      subtitle={formatDeviceSummary(device)}
+      subtitle={joinSummary([connection, formatDeviceSummary(device)])}
       leading={
         <IconTile
           icon={DEVICE_TYPE_ICONS[device.type]}
@@ -29,18 +44,8 @@ export function DeviceRow({ device, selection }: DeviceRowProps): ReactElement {
         />
       }
       trailing={hasPane && device.role !== 'none' && <DeviceBadge device={device} />}
-      controls={
-        hasPane && (
-          <IconButton
-            isBorderless
-            label={`Open ${device.name}`}
-            icon="chevron-right"
-            tone="secondaryText"
-            onPress={() => selection.openDevice(device.id)}
-          />
-        )
-      }
-      hasChevron={!hasPane}
+      controls={control ?? openButton}
+      hasChevron={!hasPane && !control}
       isSelected={device.id === selection.selectedDeviceId}
       onPress={() => selection.selectDevice(device.id)}
     />

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { InversePanel } from '@/components/ui/InversePanel';
-import { Notice } from '@/components/ui/Notice';
 import { useDevicePorts } from '@/hooks/devices/useDevicePorts';
-import { getUserMessage } from '@/lib/errors';
 import { groupPortsByMember } from '@/lib/rules/portLayout';
 import type { PortStatus } from '@/types/portStatus';
 
@@ -18,10 +17,7 @@ interface FaceplateProps extends FaceplateOptions<PortStatus> {
 /** Loads a device and draws the member that holds the marked port, or else the first member. */
 export function Faceplate({ deviceId, ...options }: FaceplateProps): ReactElement | null {
   const { data, error, refetch } = useDevicePorts(deviceId);
-  if (error) {
-    const retryAction = { label: 'Retry', onPress: () => void refetch() };
-    return <Notice tone="danger" message={getUserMessage(error)} action={retryAction} />;
-  }
+  if (error) return <ErrorNotice error={error} onRetry={refetch} />;
   if (!data) return <InversePanel aria-busy style={styles.placeholder} />;
 
   const members = groupPortsByMember(data.ports);

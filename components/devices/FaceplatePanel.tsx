@@ -48,6 +48,11 @@ export function FaceplatePanel<Item extends FaceplatePort>({
   const partialSection = isSingleSection && allSections.length > 1 ? markedSection : undefined;
   const sections = partialSection ? [partialSection] : allSections.slice(0, MAX_SECTION_COUNT);
   const omittedPortCount = member.ports.length - sections.flatMap(({ ports }) => ports).length;
+  // The first section counts even when it is not drawn, so that a short one is not enlarged.
+  const contentWidth = Math.max(
+    allSections[0]?.width ?? 0,
+    ...sections.map((section) => section.width),
+  );
 
   const deviceSummary = joinSummary([
     device.role !== 'none' && DEVICE_ROLE_LABELS[device.role],
@@ -80,17 +85,7 @@ export function FaceplatePanel<Item extends FaceplatePort>({
         </AppText>
       </Row>
       {sections.map((section, index) => (
-        <FaceplateDrawing
-          key={index}
-          section={section}
-          contentWidth={Math.max(
-            ...allSections
-              .slice(0, 1)
-              .concat(sections)
-              .map((item) => item.width),
-          )}
-          {...options}
-        />
+        <FaceplateDrawing key={index} section={section} contentWidth={contentWidth} {...options} />
       ))}
       {!partialSection && omittedPortCount > 0 && (
         <AppText variant="secondary" style={styles.text}>

@@ -28,6 +28,23 @@ interface PortGridProps {
   onPortLongPress?: (port: PortStatus) => void;
   /** Draws each member of this device above its cells. */
   faceplateDevice?: Device;
+  /** The stack member at which the grid opens, unless it opens at a selected port. */
+  initialMemberNumber?: number;
+}
+
+function findInitialRowIndex(
+  rows: readonly PortGridRow<PortStatus>[],
+  selectedPortIds: ReadonlySet<string> | undefined,
+  memberNumber: number | undefined,
+): number | null {
+  const portRowIndex = rows.findIndex(
+    (row) => row.kind === 'ports' && row.ports.some((port) => selectedPortIds?.has(port.id)),
+  );
+  const memberRowIndex = rows.findIndex(
+    (row) => row.kind === 'member' && row.member.number === memberNumber,
+  );
+  const rowIndex = portRowIndex >= 0 ? portRowIndex - CONTEXT_ROW_COUNT : memberRowIndex;
+  return rowIndex > 0 ? rowIndex : null;
 }
 
 /** A device's ports as buttons in the colors of their states. Fills its parent and scrolls. */
@@ -37,14 +54,12 @@ export function PortGrid({
   onPortPress,
   onPortLongPress,
   faceplateDevice,
+  initialMemberNumber,
 }: PortGridProps): ReactElement {
   const [initialPortIds] = useState(selectedPortIds);
   const [width, measureWidth] = useMeasuredWidth();
   const columnCount = (width ?? 0) >= WIDE_GRID_MIN_WIDTH ? WIDE_COLUMN_COUNT : NARROW_COLUMN_COUNT;
   const rows = listPortGridRows(ports, columnCount);
-  const selectedRowIndex = rows.findIndex(
-    (row) => row.kind === 'ports' && row.ports.some((port) => initialPortIds?.has(port.id)),
-  );
 
   function renderRow(row: PortGridRow<PortStatus>, rowIndex: number): ReactElement {
     switch (row.kind) {
@@ -56,6 +71,7 @@ export function PortGrid({
                 device={faceplateDevice}
                 member={row.member}
                 isStackMember={row.isStackMember}
+                onPortPress={onPortPress}
               />
             ) : (
               row.isStackMember && (
@@ -102,9 +118,7 @@ export function PortGrid({
       <FlashList
         key={columnCount}
         data={rows}
-        initialScrollIndex={
-          selectedRowIndex > CONTEXT_ROW_COUNT ? selectedRowIndex - CONTEXT_ROW_COUNT : null
-        }
+        initialScrollIndex={findInitialRowIndex(rows, initialPortIds, initialMemberNumber)}
         getItemType={(row) => row.kind}
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item, index }) => renderRow(item, index)}

@@ -46,13 +46,8 @@ export function PortSelectionBar({
       <IconButton label="Stop selecting" icon="close" onPress={selection.stopSelecting} />
       <Column isFlexible>
         <AppText variant="bodyStrong" aria-live="polite">
-          {isEmpty ? 'Tap ports' : `${formatNumber(selectedPorts.length)} selected`}
+          {formatNumber(selectedPorts.length)} selected
         </AppText>
-        {!isEmpty && (
-          <AppText variant="caption" tone="secondaryText">
-            Hold for a range
-          </AppText>
-        )}
       </Column>
       <Button
         variant="text"
@@ -71,7 +66,6 @@ export function PortSelectionBar({
         variant="filled"
         label="Edit"
         accessibilityLabel="Edit selected ports"
-        icon="pencil-outline"
         isDisabled={isEmpty}
         onPress={editPorts}
       />

@@ -2,6 +2,7 @@ import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Column, Row } from '@/components/ui/Flex';
 import { InversePanel } from '@/components/ui/InversePanel';
 import { LoadingState } from '@/components/ui/LoadingState';
@@ -9,7 +10,6 @@ import { Notice } from '@/components/ui/Notice';
 import { SPACING } from '@/constants/dimensions';
 import type { DeviceSelection } from '@/hooks/devices/useDeviceSelection';
 import { useProjectQuery } from '@/hooks/useProjectQuery';
-import { getUserMessage } from '@/lib/errors';
 import { listPortStatuses } from '@/lib/queries/portStatuses';
 import { describeRackOverlaps, listRackRows } from '@/lib/rules/devices/rackRows';
 import {
@@ -39,15 +39,15 @@ export function RackCard({ rack, hiddenRole, selection }: RackCardProps): ReactE
   } = useProjectQuery(['rackPorts', deviceIds], (database, projectId) =>
     listPortStatuses(database, projectId, deviceIds),
   );
+  // A full rack is taller than the window, so the rows below it follow the first paint.
+  const windowRowCount = Math.floor(useWindowDimensions().height / RACK_ROW_HEIGHT);
+  const areAllRowsMounted = useDeferredValue(ports !== undefined);
+
   const devices = rack.devices.filter((device) => device.role !== hiddenRole);
   const elevation = buildRackElevation({ name: rack.name, devices }, ports ?? []);
   const rows = listRackRows(elevation);
   const overlaps = ports ? listElevationOverlaps(elevation) : [];
   const height = rows.length * RACK_ROW_HEIGHT;
-
-  // A full rack is taller than the window, so the rows below it follow the first paint.
-  const windowRowCount = Math.floor(useWindowDimensions().height / RACK_ROW_HEIGHT);
-  const areAllRowsMounted = useDeferredValue(ports !== undefined);
   const mountedRows = areAllRowsMounted ? rows : rows.slice(0, windowRowCount);
   const mountedPlacements = elevation.placements.filter((placement) =>
     mountedRows.some((row) => row.topU === getTopU(placement)),
@@ -73,13 +73,7 @@ export function RackCard({ rack, hiddenRole, selection }: RackCardProps): ReactE
           )}
         </Row>
         {overlaps.length > 0 && <Notice tone="warning" message={describeRackOverlaps(overlaps)} />}
-        {error && (
-          <Notice
-            tone="danger"
-            message={getUserMessage(error)}
-            action={{ label: 'Retry', onPress: () => void refetch() }}
-          />
-        )}
+        {error && <ErrorNotice error={error} onRetry={refetch} />}
       </Column>
       {/* The ports name the stack members, so positions are not final until they are loaded. */}
       {ports ? (
@@ -97,7 +91,9 @@ export function RackCard({ rack, hiddenRole, selection }: RackCardProps): ReactE
                 isOverlapping={overlaps.some((overlap) =>
                   overlap.devices.includes(placement.device),
                 )}
-                onPress={() => selection.selectDevice(placement.device.id)}
+                onPress={() =>
+                  selection.selectDevice(placement.device.id, placement.member?.number)
+                }
               />
             ))}
           </View>

@@ -124,5 +124,5 @@ const useStyles = createStyleHook((palette) => ({
   textLine: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.xs },
   name: { flexShrink: 1, fontWeight: '700' },
   caption: { flexShrink: 0 },
-  ports: { width: '68%', maxWidth: 320 },
+  ports: { width: '68%', maxWidth: 440 },
 }));

@@ -2,28 +2,30 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DeviceRow } from '@/components/devices/DeviceRow';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { useMeasuredWidth } from '@/components/ui/useMeasuredWidth';
 import { SPACING } from '@/constants/dimensions';
 import type { DeviceSelection } from '@/hooks/devices/useDeviceSelection';
+import type { ListedDevice } from '@/lib/queries/deviceList';
 import type { RackDevices } from '@/lib/rules/rackGeometry';
-import type { Device, DeviceRole } from '@/types/entities';
+import type { DeviceRole } from '@/types/entities';
 
 import { RackCard } from './RackCard';
+import { UnplacedDeviceRow } from './UnplacedDeviceRow';
 
 const MIN_RACK_WIDTH = 340;
+const DRAW_DISTANCE = 250;
 const CELL_PADDING = SPACING.md / 2;
 
 type RackListItem =
   | { kind: 'rack'; key: string; rack: RackDevices }
   | { kind: 'heading'; key: string }
-  | { kind: 'device'; key: string; device: Device };
+  | { kind: 'device'; key: string; device: ListedDevice };
 
 interface RackListProps {
   racks: readonly RackDevices[];
-  unplacedDevices: readonly Device[];
+  unplacedDevices: readonly ListedDevice[];
   hiddenRole: DeviceRole | null;
   selection: DeviceSelection;
   onEndReached: () => void;
@@ -63,14 +65,14 @@ export function RackList({
               Not placed
             </AppText>
             <AppText variant="secondary">
-              Give a device a U position to draw it in its rack.
+              A device is drawn in its rack once it has a U position.
             </AppText>
           </View>
         );
       case 'device':
         return (
           <Card style={styles.device}>
-            <DeviceRow device={item.device} selection={selection} />
+            <UnplacedDeviceRow device={item.device} selection={selection} />
           </Card>
         );
     }
@@ -80,6 +82,7 @@ export function RackList({
     <View onLayout={measureWidth} style={styles.list}>
       <FlashList
         data={items}
+        drawDistance={DRAW_DISTANCE}
         numColumns={columnCount}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.kind}

@@ -39,11 +39,15 @@ export const PLANNING_TOPICS = {
       },
       {
         heading: 'Port settings',
-        text: 'Open a device and choose Edit ports to set the VLAN, speed or description of one port or of several.',
+        text: 'Open a device and choose Edit ports to set the VLAN, speed or description of one port or of several. Save, next port steps through them in order.',
+      },
+      {
+        heading: 'Panels and endpoints',
+        text: 'Open an endpoint, or tap a free port of a panel, and choose Connect to a switch port. Connect a range patches a whole panel at once.',
       },
       {
         heading: 'Racks',
-        text: 'A device with a rack and a U position appears in Racks. A target may share the position of the switch that it replaces.',
+        text: 'A device with a U position appears in Racks; choose Place to give it one. A target may share the position of the switch that it replaces.',
       },
     ],
   },

@@ -1,10 +1,10 @@
 import type { QueryState } from '@/components/ui/QueryBoundary';
 import { usePagedProjectQuery, useProjectQuery } from '@/hooks/useProjectQuery';
-import { listDevicePage, listRacks } from '@/lib/queries/deviceList';
+import { listDevicePage, listRacks, type ListedDevice } from '@/lib/queries/deviceList';
 import type { RackDevices } from '@/lib/rules/rackGeometry';
-import type { Device, DeviceRole } from '@/types/entities';
+import type { DeviceRole } from '@/types/entities';
 
-interface RacksQuery extends QueryState<{ racks: RackDevices[]; unplacedDevices: Device[] }> {
+interface RacksQuery extends QueryState<{ racks: RackDevices[]; unplacedDevices: ListedDevice[] }> {
   /** Loads more of the unplaced devices. */
   loadNextPage: () => void;
 }

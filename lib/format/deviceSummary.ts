@@ -1,5 +1,6 @@
 import { DEVICE_ROLE_LABELS, DEVICE_TYPE_LABELS } from '@/constants/labels';
 import { formatDeviceLocation } from '@/lib/rules/deviceLocation';
+import { isSinglePortEndpoint } from '@/lib/rules/devices/deviceGroups';
 import type { Device } from '@/types/entities';
 
 import { formatCount } from './numbers';
@@ -8,7 +9,10 @@ import { joinSummary } from './recordLabels';
 /** ["C9300-48P · 112 ports", "Rack A, U38 · SW-0042"], without an empty line. */
 export function listDeviceSummaryLines(device: Device): string[] {
   return [
-    joinSummary([device.model, formatCount(device.portCount, 'port')]),
+    joinSummary([
+      device.model,
+      !isSinglePortEndpoint(device) && formatCount(device.portCount, 'port'),
+    ]),
     joinSummary([formatDeviceLocation(device), device.assetTag]),
   ].filter(Boolean);
 }

@@ -56,17 +56,23 @@ export interface PortSelection {
   portIds: readonly string[];
 }
 
+export interface SelectedPorts extends DeviceWithPorts {
+  /** The port after the first selected one, or null at the end of the device. */
+  nextPortId: string | null;
+}
+
 /** Returns a device with only the selected ports. Throws `not_found` if one of them is gone. */
 export async function getSelectedPorts(
   database: Database,
   projectId: string,
   { deviceId, portIds }: PortSelection,
-): Promise<DeviceWithPorts> {
+): Promise<SelectedPorts> {
   const { device, ports: allPorts } = await getDeviceWithPorts(database, projectId, deviceId);
   const selectedIds = new Set(portIds);
   const ports = allPorts.filter((port) => selectedIds.has(port.id));
   if (ports.length < selectedIds.size) {
     throw new AppError('not_found', 'A selected port no longer exists.');
   }
-  return { device, ports };
+  const firstIndex = allPorts.findIndex((port) => selectedIds.has(port.id));
+  return { device, ports, nextPortId: allPorts[firstIndex + 1]?.id ?? null };
 }

@@ -51,6 +51,25 @@ test.describe('a new device', () => {
     await expect(page.getByRole('textbox', { name: 'Port pattern' })).toHaveValue('Gi1/0/[48-1]');
   });
 
+  test('starts as a target once a current switch exists @tablet-only', async ({ page }) => {
+    await addDevice(page, [], { Name: 'idf3-old' });
+    await page.getByRole('radio', { name: 'Current 1' }).waitFor();
+
+    await pressButton(page, 'Add device');
+
+    await expect(page.getByRole('radio', { name: 'Target' })).toBeChecked();
+  });
+
+  test('shows the ports of the stack member that is tapped in its rack', async ({ page }) => {
+    const fields = { Name: 'stack', 'Port pattern': 'Gi[1-3]/0/[1-48]', 'U position': '40' };
+    await addDevice(page, ['Pattern'], fields);
+    await openSection(page, 'Racks');
+
+    await pressButton(page, 'stack, member 3, U40');
+
+    await expect(getButton(page, 'Gi3/0/1, Unmapped')).toBeInViewport();
+  });
+
   test('is listed under the racks until it has a position @tablet-only', async ({ page }) => {
     await addDevice(page, ['Patch panel'], { Name: 'PP-A' });
 

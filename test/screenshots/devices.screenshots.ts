@@ -37,6 +37,49 @@ test('one device', async ({ page }) => {
   await captureScreen(page, 'racks-one');
 });
 
+test('devices entered by hand', async ({ page }) => {
+  await createProject(page);
+  await openSection(page, 'Devices');
+  await addDevice(page, [], { Name: 'idf3-old', 'Port count': '24' });
+  await openSection(page, 'Comparison');
+  await captureScreen(page, 'comparison-no-target');
+  await openSection(page, 'Racks');
+  await addDevice(page, [], { Name: 'idf3-new' });
+  await addDevice(page, ['Patch panel'], { Name: 'PP-A' });
+  await pressButton(page, 'Add device');
+  await chooseOption(page, 'Endpoint');
+  await fillField(page, 'Name', 'AP-3-12');
+  await pressButton(page, 'Save, add another');
+  await captureScreen(page, 'device-editor-next');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'racks-unplaced');
+  await pressButton(page, 'Place PP-A');
+  await captureScreen(page, 'device-editor-location');
+  await pressButton(page, 'Back');
+
+  await openSection(page, 'Devices');
+  await openDevice(page, 'idf3-new');
+  await pressButton(page, '1, Unmapped');
+  await fillField(page, 'VLAN', '5000');
+  await pressButton(page, 'Save, next port');
+  await captureScreen(page, 'port-editor-invalid');
+  await fillField(page, 'VLAN', '110');
+  await pressButton(page, 'Save');
+  await page.getByRole('heading', { name: 'idf3-new' }).waitFor();
+  await pressButton(page, 'Back');
+
+  await openDevice(page, 'AP-3-12');
+  await captureScreen(page, 'endpoint-unconnected');
+  await pressButton(page, 'Connect to a switch port');
+  await pressButton(page, /^idf3-old 3\b/);
+  await captureScreen(page, 'endpoint-path-editor');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'endpoint');
+  await pressButton(page, 'Back');
+  await chooseOption(page, 'Endpoints 1');
+  await captureScreen(page, 'devices-endpoints');
+});
+
 test('200 devices', async ({ page }) => {
   await openGeneratedProject(page, { mappingCount: 4800 });
   await openSection(page, 'Racks');
@@ -96,6 +139,14 @@ test('irregular devices', async ({ page }) => {
   await pressButton(page, 'Back');
   await openDevice(page, 'chassis');
   await captureScreen(page, 'device-5000-ports');
+});
+
+test('the second member of a stack', async ({ page }) => {
+  await loadSampleProjects(page);
+  await openProject(page, 'Floor 3 access refresh');
+  await openSection(page, 'Racks');
+  await pressButton(page, 'idf3-old, member 2, U35');
+  await captureScreen(page, 'racks-member');
 });
 
 for (const [projectName, suffix] of [

@@ -1,18 +1,12 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
-import { DevicePortsView } from '@/components/devices/DevicePortsView';
-import { DeviceRecords } from '@/components/devices/DeviceRecords';
+import { DeviceDetailBody } from '@/components/devices/DeviceDetailBody';
 import { PortSelectionBar } from '@/components/devices/PortSelectionBar';
 import { ProjectScreen } from '@/components/navigation/ProjectScreen';
-import { SegmentedControl } from '@/components/ui/forms/ChoiceField';
 import { QueryBoundary, type QueryState } from '@/components/ui/QueryBoundary';
 import { QueryScreen } from '@/components/ui/QueryScreen';
 import type { HeaderAction } from '@/components/ui/ScreenHeader';
-import { SplitView } from '@/components/ui/SplitView';
 import { useCloseScreen } from '@/components/ui/useCloseScreen';
-import { useLayout } from '@/components/ui/useLayout';
-import { SPACING } from '@/constants/dimensions';
 import { useDeleteDevice } from '@/hooks/devices/useDeleteDevice';
 import { useDevicePlanAction } from '@/hooks/devices/useDevicePlanAction';
 import { useDevicePorts, type DevicePorts } from '@/hooks/devices/useDevicePorts';
@@ -25,56 +19,53 @@ import { joinSummary } from '@/lib/format/recordLabels';
 import type { RouteProps } from '@/types/navigation';
 import type { Action } from '@/types/ui';
 
-const TABS = [
-  { value: 'ports', label: 'Ports' },
-  { value: 'details', label: 'Details and photos' },
-] as const;
+interface DeviceDetailProps extends DevicePorts {
+  query: QueryState<DevicePorts>;
+  memberNumber?: number;
+}
 
-function DeviceDetail({
-  device,
-  ports,
-  query,
-}: DevicePorts & { query: QueryState<DevicePorts> }): ReactElement {
+function DeviceDetail({ device, ports, query, memberNumber }: DeviceDetailProps): ReactElement {
   const openLink = useOpenLink();
   const closeScreen = useCloseScreen();
-  const { isWide, isPhone } = useLayout();
   const isReadOnly = useIsReadOnly();
   const selection = useSelection();
-  const [tab, setTab] = useState(device.type === 'endpoint' ? 'details' : 'ports');
   const planAction = useDevicePlanAction(device);
   const deleteAction = useDeleteDevice(device, closeScreen);
+  const hasOnePort = ports.length === 1;
+  const summary = joinSummary([
+    formatDeviceKind(device),
+    device.assetTag ?? formatCount(ports.length, 'port'),
+  ]);
+
+  function openPortEditor(): void {
+    const portIds = ports.map((port) => port.id);
+    openLink({ screen: 'PortEditor', params: { deviceId: device.id, portIds } });
+  }
 
   const editAction: Action = {
     label: 'Edit device',
     icon: 'pencil-outline',
     onPress: () => openLink({ screen: 'DeviceEditor', params: { deviceId: device.id } }),
   };
-  const selectAction: HeaderAction = {
-    label: 'Edit ports',
-    description: 'Select ports to change or remove',
-    icon: 'checkbox-multiple-marked-outline',
+  const editPortsAction: HeaderAction = {
+    label: hasOnePort ? 'Edit port' : 'Edit ports',
+    description: 'Label, VLAN, speed and description',
+    icon: hasOnePort ? 'ethernet' : 'checkbox-multiple-marked-outline',
     display: 'labelled',
     isDisabled: ports.length === 0 || selection.isSelecting,
-    onPress() {
-      setTab('ports');
-      selection.selectIds([]);
-    },
+    onPress: hasOnePort ? openPortEditor : () => selection.selectIds([]),
   };
   const planActions: HeaderAction[] = planAction ? [{ ...planAction, display: 'menu' }] : [];
 
   return (
     <ProjectScreen
       title={device.name}
-      summary={joinSummary([
-        formatDeviceKind(device),
-        formatCount(ports.length, 'port'),
-        device.assetTag,
-      ])}
+      summary={selection.isSelecting ? 'Tap ports, hold for a range' : summary}
       helpTopicId="devices"
       actions={
         isReadOnly
           ? planActions
-          : [selectAction, ...planActions, { ...deleteAction, display: 'menu' }]
+          : [editPortsAction, ...planActions, { ...deleteAction, display: 'menu' }]
       }
       primaryAction={isReadOnly ? null : editAction}
       footer={
@@ -83,20 +74,9 @@ function DeviceDetail({
         ) : null
       }
     >
-      {!isWide && (
-        <View style={isPhone ? styles.phoneTabs : styles.tabs}>
-          <SegmentedControl label="View" options={TABS} value={tab} onChange={setTab} />
-        </View>
-      )}
       <QueryBoundary query={query}>
         {(data) => (
-          <SplitView detail={<DeviceRecords {...data} />}>
-            {isWide || tab === 'ports' ? (
-              <DevicePortsView {...data} selection={selection} />
-            ) : (
-              <DeviceRecords {...data} />
-            )}
-          </SplitView>
+          <DeviceDetailBody {...data} selection={selection} initialMemberNumber={memberNumber} />
         )}
       </QueryBoundary>
     </ProjectScreen>
@@ -107,12 +87,7 @@ export function DeviceDetailScreen({ route }: RouteProps<'DeviceDetail'>): React
   const query = useDevicePorts(route.params.deviceId);
   return (
     <QueryScreen title="Device" query={query}>
-      {(data) => <DeviceDetail {...data} query={query} />}
+      {(data) => <DeviceDetail {...data} query={query} memberNumber={route.params.memberNumber} />}
     </QueryScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  tabs: { padding: SPACING.lg, paddingBottom: 0 },
-  phoneTabs: { padding: SPACING.md, paddingBottom: 0 },
-});

@@ -8,35 +8,29 @@ import { EmptyState, NoResultsState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/forms/SearchField';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { FixedBody } from '@/components/ui/ScreenBody';
-import type { HeaderAction } from '@/components/ui/ScreenHeader';
 import { SplitView } from '@/components/ui/SplitView';
 import { useAddDevice } from '@/hooks/devices/useAddDevice';
+import { useDeviceGroups } from '@/hooks/devices/useDeviceGroups';
 import { useDeviceSelection } from '@/hooks/devices/useDeviceSelection';
-import { useOpenLink } from '@/hooks/useAppNavigation';
-import { usePagedProjectQuery, useProjectQuery } from '@/hooks/useProjectQuery';
+import { useImportAction } from '@/hooks/import/useImportAction';
+import { usePagedProjectQuery } from '@/hooks/useProjectQuery';
 import { useSessionFilter } from '@/hooks/useSessionFilter';
 import { formatCount } from '@/lib/format/numbers';
-import { countDevicesByGroup, listDevicePage } from '@/lib/queries/deviceList';
+import { SECTION_PURPOSES } from '@/lib/format/sectionSummaries';
+import { listDevicePage } from '@/lib/queries/deviceList';
 import { countDevices, type DeviceKind } from '@/lib/rules/devices/deviceGroups';
 
 export function DevicesScreen(): ReactElement {
-  const openLink = useOpenLink();
   const [searchText, setSearchText] = useState('');
   const [kind, setKind] = useSessionFilter<DeviceKind | null>('deviceKind', null);
   const query = usePagedProjectQuery(
     ['devicePage', searchText, kind],
     (database, projectId, page) => listDevicePage(database, projectId, { searchText, kind }, page),
   );
-  const groupsQuery = useProjectQuery(['deviceGroups'], countDevicesByGroup);
+  const groupsQuery = useDeviceGroups();
   const selection = useDeviceSelection(query.data ?? []);
-  const addAction = useAddDevice(kind ?? undefined);
-  const importAction: HeaderAction = {
-    label: 'Import',
-    description: 'Devices and ports from a CSV file or switch output',
-    icon: 'tray-arrow-down',
-    display: 'labelled',
-    onPress: () => openLink({ screen: 'Import' }),
-  };
+  const addAction = useAddDevice(kind);
+  const importAction = useImportAction();
 
   function clearFilters(): void {
     setSearchText('');
@@ -45,7 +39,7 @@ export function DevicesScreen(): ReactElement {
 
   if (groupsQuery.data?.length === 0) {
     return (
-      <ProjectScreen title="Devices" summary="Switches, panels and endpoints" helpTopicId="devices">
+      <ProjectScreen title="Devices" summary={SECTION_PURPOSES.Devices} helpTopicId="devices">
         <EmptyState
           icon="dns-outline"
           title="No devices yet"
@@ -59,9 +53,13 @@ export function DevicesScreen(): ReactElement {
   return (
     <ProjectScreen
       title="Devices"
-      summary={groupsQuery.data && formatCount(countDevices(groupsQuery.data), 'device')}
+      summary={
+        groupsQuery.data
+          ? formatCount(countDevices(groupsQuery.data), 'device')
+          : SECTION_PURPOSES.Devices
+      }
       helpTopicId="devices"
-      actions={addAction ? [importAction] : []}
+      actions={addAction ? [{ ...importAction, display: 'labelled' }] : []}
       primaryAction={addAction}
     >
       <QueryBoundary query={groupsQuery}>

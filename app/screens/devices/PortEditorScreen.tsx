@@ -6,13 +6,21 @@ import { useProjectQuery } from '@/hooks/useProjectQuery';
 import { getSelectedPorts } from '@/lib/queries/devices';
 import type { RouteProps } from '@/types/navigation';
 
-export function PortEditorScreen({ route }: RouteProps<'PortEditor'>): ReactElement {
-  const query = useProjectQuery(['portEditor', route.key], (database, projectId) =>
-    getSelectedPorts(database, projectId, route.params),
+export function PortEditorScreen({ navigation, route }: RouteProps<'PortEditor'>): ReactElement {
+  const query = useProjectQuery(
+    ['portEditor', route.key, route.params.portIds[0]],
+    (database, projectId) => getSelectedPorts(database, projectId, route.params),
+    { keepsPreviousData: true },
   );
   return (
     <QueryScreen title="Edit port" query={query}>
-      {(selection) => <PortForm {...selection} />}
+      {(selection) => (
+        <PortForm
+          key={selection.ports[0]?.id}
+          {...selection}
+          onOpenPort={(portId) => navigation.setParams({ portIds: [portId] })}
+        />
+      )}
     </QueryScreen>
   );
 }

@@ -13,6 +13,8 @@ import { useDeviceSelection } from '@/hooks/devices/useDeviceSelection';
 import { useRacks } from '@/hooks/devices/useRacks';
 import { useSessionFilter } from '@/hooks/useSessionFilter';
 import { formatCount } from '@/lib/format/numbers';
+import { joinSummary } from '@/lib/format/recordLabels';
+import { SECTION_PURPOSES } from '@/lib/format/sectionSummaries';
 import type { DeviceRole } from '@/types/entities';
 
 /** Each value is the role that its option hides. */
@@ -32,10 +34,17 @@ export function RacksScreen(): ReactElement {
     [...placedDevices, ...unplacedDevices].filter((device) => device.role !== hiddenRole),
   );
   const hasDevices = racks.length > 0 || unplacedDevices.length > 0;
+  const summary =
+    racks.length > 0
+      ? joinSummary([
+          formatCount(racks.length, 'rack'),
+          formatCount(placedDevices.length, 'device'),
+        ])
+      : SECTION_PURPOSES.Racks;
 
   if (query.data && !hasDevices && hiddenRole === null) {
     return (
-      <ProjectScreen title="Racks" summary="Where each device is mounted" helpTopicId="devices">
+      <ProjectScreen title="Racks" summary={summary} helpTopicId="devices">
         <EmptyState
           icon="view-day-outline"
           title="No racks yet"
@@ -47,18 +56,15 @@ export function RacksScreen(): ReactElement {
   }
 
   return (
-    <ProjectScreen
-      title="Racks"
-      summary={
-        query.data &&
-        `${formatCount(racks.length, 'rack')} · ${formatCount(placedDevices.length, 'device')} placed`
-      }
-      helpTopicId="devices"
-      primaryAction={addAction}
-    >
+    <ProjectScreen title="Racks" summary={summary} helpTopicId="devices" primaryAction={addAction}>
       <SplitView
         detail={
-          selection.selectedDeviceId ? <DevicePane deviceId={selection.selectedDeviceId} /> : null
+          selection.selectedDeviceId ? (
+            <DevicePane
+              deviceId={selection.selectedDeviceId}
+              memberNumber={selection.selectedMemberNumber}
+            />
+          ) : null
         }
       >
         <FixedBody>

@@ -7,13 +7,13 @@ import { getMappingDetail } from '@/lib/queries/mappingDetail';
 import type { RouteProps } from '@/types/navigation';
 
 export function MappingEditorScreen({ route }: RouteProps<'MappingEditor'>): ReactElement {
-  const { mappingId } = route.params;
+  const { mappingId, addedPort } = route.params;
   const query = useProjectQuery(['mappingEditor', mappingId], (database, projectId) =>
     getMappingDetail(database, projectId, mappingId),
   );
   return (
     <QueryScreen title="Edit mapping" query={query}>
-      {(detail) => <MappingForm detail={detail} />}
+      {(detail) => <MappingForm detail={detail} addedPort={addedPort} />}
     </QueryScreen>
   );
 }

@@ -17,39 +17,47 @@ import { PortLayoutFields } from './PortLayoutFields';
 interface DeviceFormProps {
   defaultValues: DeviceFormValues;
   existingPorts: readonly Port[];
+  /** Shows only the rack and position fields. */
+  isLocationOnly?: boolean;
   onSubmit: (fields: DeviceFields) => Promise<unknown>;
+  onAddAnother?: (savedValues: DeviceFormValues) => void;
 }
 
 export function DeviceForm({
   defaultValues,
   existingPorts,
+  isLocationOnly,
   onSubmit,
+  onAddAnother,
 }: DeviceFormProps): ReactElement {
   const state = useDeviceForm(defaultValues, existingPorts);
   const readOnlyReason = useReadOnlyReason();
   const confirmPortRemoval = useConfirmPortRemoval();
   const showToast = useShowToast();
+  const editTitle = isLocationOnly ? 'Place in a rack' : 'Edit device';
 
   async function saveDevice(fields: DeviceFields): Promise<void> {
     const removedPorts = state.preview.plan?.removedPorts ?? [];
-    if (removedPorts.length > 0 && !(await confirmPortRemoval(removedPorts)))
+    if (removedPorts.length > 0 && !(await confirmPortRemoval(removedPorts))) {
       throw new CanceledError();
+    }
     await onSubmit(fields);
     showToast({ message: `${state.isNew ? 'Added' : 'Saved'} ${fields.name}` });
   }
 
   return (
     <FormScreen
-      title={state.isNew ? 'New device' : 'Edit device'}
-      summary={state.isNew ? 'A switch or stack, a panel or an endpoint' : defaultValues.name}
+      title={state.isNew ? 'New device' : editTitle}
+      summary={state.isNew ? 'A switch, panel or endpoint' : defaultValues.name}
       form={state.form}
       readOnlyReason={readOnlyReason}
       onSubmit={saveDevice}
+      continueAction={onAddAnother && { label: 'Save, add another', onSaved: onAddAnother }}
     >
       {readOnlyReason === null && (
         <>
-          <IdentityFields state={state} />
-          <PortLayoutFields state={state} />
+          {!isLocationOnly && <IdentityFields state={state} />}
+          {!isLocationOnly && <PortLayoutFields state={state} />}
           <LocationFields state={state} />
         </>
       )}

@@ -55,7 +55,7 @@ export function IdentityFields({ state }: { state: DeviceFormState }): ReactElem
           name="name"
           label="Name"
           kind="identifier"
-          placeholder={NAME_EXAMPLES[type.field.value]}
+          placeholder={`e.g. ${NAME_EXAMPLES[type.field.value]}`}
         />
         <FormTextField
           control={control}

@@ -37,7 +37,7 @@ export function LocationFields({ state }: { state: DeviceFormState }): ReactElem
         name="rack"
         label="Rack"
         kind="name"
-        placeholder="Optional"
+        placeholder="e.g. Rack A"
       />
       {rackNames.length > 0 && (
         <ChipRow>

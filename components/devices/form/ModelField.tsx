@@ -36,6 +36,7 @@ export function ModelField({ state }: { state: DeviceFormState }): ReactElement 
       label="Model"
       kind="name"
       placeholder="Optional"
+      hint={models.length > 0 && !state.knownModel ? 'Choose one to fill in its ports.' : undefined}
       value={state.layout.model}
       onChangeText={state.changeModelText}
       errorMessage={fieldState.error?.message}

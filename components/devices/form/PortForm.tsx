@@ -7,12 +7,14 @@ import { CheckRow } from '@/components/ui/forms/CheckRow';
 import { FieldRow } from '@/components/ui/forms/FieldRow';
 import { FormScreen } from '@/components/ui/forms/FormScreen';
 import { FormTextField } from '@/components/ui/forms/TextField';
+import { Notice } from '@/components/ui/Notice';
 import { useShowToast } from '@/components/ui/toastStore';
 import { useProjectCommand } from '@/hooks/useCommand';
 import { useIsReadOnly, useReadOnlyReason } from '@/hooks/useProject';
 import { updatePorts } from '@/lib/commands/ports';
+import { formatNameList } from '@/lib/format/nameList';
 import { formatCount } from '@/lib/format/numbers';
-import type { DeviceWithPorts } from '@/lib/queries/devices';
+import type { SelectedPorts } from '@/lib/queries/devices';
 import {
   getPortChanges,
   getPortFormValues,
@@ -46,8 +48,12 @@ function FlagRow({ control, name, label, description }: FlagRowProps): ReactElem
   );
 }
 
+interface PortFormProps extends SelectedPorts {
+  onOpenPort: (portId: string) => void;
+}
+
 /** Edits one port, or sets the same values on several. */
-export function PortForm({ device, ports }: DeviceWithPorts): ReactElement {
+export function PortForm({ device, ports, nextPortId, onOpenPort }: PortFormProps): ReactElement {
   const command = useProjectCommand(updatePorts);
   const showToast = useShowToast();
   const readOnlyReason = useReadOnlyReason();
@@ -61,7 +67,7 @@ export function PortForm({ device, ports }: DeviceWithPorts): ReactElement {
   const subject = singlePort ? `port ${singlePort.label}` : formatCount(ports.length, 'port');
 
   function getPlaceholder(field: PortTextField): string {
-    return hasMixedValues(ports, field) ? 'Mixed: keep each' : 'Not recorded';
+    return hasMixedValues(ports, field) ? 'Mixed' : 'Not recorded';
   }
 
   async function savePorts(values: PortFormOutput): Promise<void> {
@@ -77,7 +83,19 @@ export function PortForm({ device, ports }: DeviceWithPorts): ReactElement {
       form={form}
       readOnlyReason={readOnlyReason}
       onSubmit={savePorts}
+      continueAction={
+        singlePort && nextPortId !== null
+          ? { label: 'Save, next port', onSaved: () => onOpenPort(nextPortId) }
+          : null
+      }
     >
+      {!singlePort && (
+        <Notice
+          tone="info"
+          title={formatNameList(ports.map((port) => port.label))}
+          message="What you enter applies to all of them. A field left at Mixed keeps each port’s value."
+        />
+      )}
       <Card layout="padded">
         {singlePort && (
           <FormTextField
@@ -88,26 +106,28 @@ export function PortForm({ device, ports }: DeviceWithPorts): ReactElement {
             isReadOnly={isReadOnly}
           />
         )}
-        <FieldRow>
-          <FormTextField
-            control={control}
-            name="vlan"
-            label="VLAN"
-            kind="identifier"
-            placeholder={getPlaceholder('vlan')}
-            hint="A number, a list like 10,20-29, or trunk."
-            isReadOnly={isReadOnly}
-          />
-          <FormTextField
-            control={control}
-            name="speed"
-            label="Speed"
-            kind="identifier"
-            placeholder={getPlaceholder('speed')}
-            hint="Such as 100M, 1G, 10G or auto."
-            isReadOnly={isReadOnly}
-          />
-        </FieldRow>
+        {device.type !== 'patch_panel' && (
+          <FieldRow>
+            <FormTextField
+              control={control}
+              name="vlan"
+              label="VLAN"
+              kind="identifier"
+              placeholder={getPlaceholder('vlan')}
+              hint="A number, a list like 10,20-29, or trunk."
+              isReadOnly={isReadOnly}
+            />
+            <FormTextField
+              control={control}
+              name="speed"
+              label="Speed"
+              kind="identifier"
+              placeholder={getPlaceholder('speed')}
+              hint="Such as 100M, 1G, 10G or auto."
+              isReadOnly={isReadOnly}
+            />
+          </FieldRow>
+        )}
         <FormTextField
           control={control}
           name="description"

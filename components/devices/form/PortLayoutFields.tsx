@@ -24,16 +24,19 @@ export function PortLayoutFields({ state }: { state: DeviceFormState }): ReactEl
   const options = PORT_SOURCE_OPTIONS.filter(
     ({ value }) => !(value === 'existing' && isNew) && !(value === 'model' && !knownModel),
   );
+  const hasCountOnly = isNew && type === 'endpoint' && portSource === 'count';
 
   return (
     <Card layout="padded">
       <ModelField state={state} />
-      <ChoiceField
-        label="Ports"
-        options={options}
-        value={portSource}
-        onChange={(value) => form.setValue('portSource', value, { shouldDirty: true })}
-      />
+      {!hasCountOnly && (
+        <ChoiceField
+          label="Ports"
+          options={options}
+          value={portSource}
+          onChange={(value) => form.setValue('portSource', value, { shouldDirty: true })}
+        />
+      )}
       {portSource === 'model' && knownModel && <StackFields state={state} model={knownModel} />}
       {portSource === 'count' && (
         <FormTextField
@@ -66,7 +69,7 @@ export function PortLayoutFields({ state }: { state: DeviceFormState }): ReactEl
           )}
         </FieldRow>
       )}
-      <PortLayoutPreview state={state} />
+      {!hasCountOnly && <PortLayoutPreview state={state} />}
     </Card>
   );
 }

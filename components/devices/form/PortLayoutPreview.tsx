@@ -6,7 +6,6 @@ import { Column } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import type { DeviceFormState } from '@/hooks/devices/useDeviceForm';
 import { formatCount } from '@/lib/format/numbers';
-import { joinSummary } from '@/lib/format/recordLabels';
 import { formatPortRange } from '@/lib/rules/devices/portGridRows';
 import { describePortPlan } from '@/lib/rules/devices/portPlan';
 
@@ -31,12 +30,14 @@ export function PortLayoutPreview({ state }: { state: DeviceFormState }): ReactE
   const uplinks = plan.ports.filter((port) => port.isUplink);
   const changes = state.isNew ? '' : describePortPlan(plan);
   const drawnMembers = type === 'endpoint' ? [] : members.slice(0, MAX_DRAWN_MEMBER_COUNT);
-  const summary = joinSummary([
-    members.length > 1 && formatCount(members.length, 'member'),
+  const summary = [
+    members.length > MAX_DRAWN_MEMBER_COUNT && formatCount(members.length, 'member'),
     accessPorts.length > 0 &&
       `${formatCount(accessPorts.length, 'port')}: ${formatPortRange(accessPorts)}`,
     uplinks.length > 0 && `${formatCount(uplinks.length, 'uplink')}: ${formatPortRange(uplinks)}`,
-  ]);
+  ]
+    .filter(Boolean)
+    .join('\n');
 
   return (
     <Column gap="sm">

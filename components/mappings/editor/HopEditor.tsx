@@ -21,11 +21,16 @@ import { AddHopButtons } from './AddHopButtons';
 import { HopCableField, HopRow } from './HopRow';
 import type { MappingFieldProps } from './mappingFieldProps';
 
-export function HopEditor({ control, detail, isReadOnly }: MappingFieldProps): ReactElement {
+export function HopEditor({
+  control,
+  detail,
+  initialHops,
+  isReadOnly,
+}: MappingFieldProps & { initialHops: readonly PathHop[] }): ReactElement {
   const { field } = useController({ control, name: 'hops' });
   const { errors } = useFormState({ control, name: 'hops' });
   // The form holds ids and cable labels; this also holds the names to show.
-  const [hops, setHops] = useState<readonly PathHop[]>(detail.hops);
+  const [hops, setHops] = useState(initialHops);
   const sourcePort = getSourcePort(detail.mapping);
   const trace = traceCablePath(hops, sourcePort.portId);
   const hasSourceHop = hops.some((hop) => hop.portId === sourcePort.portId);

@@ -10,14 +10,23 @@ import { useSaveMapping } from '@/hooks/mappings/useSaveMapping';
 import { useReadOnlyReason } from '@/hooks/useProject';
 import { formatMappingSource, joinSummary } from '@/lib/format/recordLabels';
 import type { MappingDetail } from '@/lib/queries/mappingDetail';
+import { getSourcePort, insertHop } from '@/lib/rules/cablePathEdits';
 import { LOCKED_PORTS_MESSAGE, mappingInputSchema } from '@/lib/rules/mappingEdits';
 import { arePortsLocked } from '@/lib/rules/mappingTransitions';
+import type { PickedPort } from '@/types/portReference';
 
 import { HopEditor } from './HopEditor';
 import { MappingPortFields } from './MappingPortFields';
 
-export function MappingForm({ detail }: { detail: MappingDetail }): ReactElement {
-  const { mapping, hops } = detail;
+interface MappingFormProps {
+  detail: MappingDetail;
+  /** Starts in the cable path as an unsaved hop. */
+  addedPort?: PickedPort;
+}
+
+export function MappingForm({ detail, addedPort }: MappingFormProps): ReactElement {
+  const { mapping } = detail;
+  const hops = addedPort ? insertHop(detail.hops, addedPort, getSourcePort(mapping)) : detail.hops;
   const saveMapping = useSaveMapping(detail);
   const readOnlyReason = useReadOnlyReason();
   const isReadOnly = readOnlyReason !== null;
@@ -39,6 +48,7 @@ export function MappingForm({ detail }: { detail: MappingDetail }): ReactElement
       title="Edit mapping"
       summary={joinSummary([formatMappingSource(mapping), mapping.description])}
       form={form}
+      hasOtherChanges={addedPort !== undefined}
       readOnlyReason={readOnlyReason}
       onSubmit={saveMapping}
     >
@@ -50,7 +60,7 @@ export function MappingForm({ detail }: { detail: MappingDetail }): ReactElement
         />
       )}
       <MappingPortFields control={control} detail={detail} isReadOnly={isReadOnly || isLocked} />
-      <HopEditor control={control} detail={detail} isReadOnly={isReadOnly} />
+      <HopEditor control={control} detail={detail} initialHops={hops} isReadOnly={isReadOnly} />
       <Card layout="padded">
         <FormTextField
           control={control}

@@ -13,12 +13,15 @@ import { CanceledError, getUserMessage, ValidationError } from '@/lib/errors';
 import type { Action } from '@/types/ui';
 
 import { BackButton } from '../BackButton';
+import { Button } from '../Button';
+import { Row } from '../Flex';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
 import { ScrollBody } from '../ScreenBody';
 import type { HeaderAction } from '../ScreenHeader';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useShowToast } from '../toastStore';
+import { useLayout } from '../useLayout';
 
 interface FormScreenProps<Values extends FieldValues, Output, Result> {
   title: string;
@@ -30,6 +33,8 @@ interface FormScreenProps<Values extends FieldValues, Output, Result> {
   onSubmit: (values: Output) => Promise<Result>;
   /** Defaults to going back. */
   onSaved?: (result: Result) => void;
+  /** A second submit button for entering a series: its `onSaved` replaces leaving the screen. */
+  continueAction?: { label: string; onSaved: (values: Values) => void } | null;
   /** Unsaved state that is kept outside `form`. */
   hasOtherChanges?: boolean;
   /** Replaces the submit button with this explanation. */
@@ -41,7 +46,8 @@ interface FormScreenProps<Values extends FieldValues, Output, Result> {
 export function FormScreen<Values extends FieldValues, Output, Result>(
   props: FormScreenProps<Values, Output, Result>,
 ): ReactElement {
-  const { form, submitLabel = 'Save', readOnlyReason } = props;
+  const { form, submitLabel = 'Save', readOnlyReason, actions = [], continueAction } = props;
+  const { isPhone } = useLayout();
   const navigation = useNavigation();
   const showToast = useShowToast();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
@@ -71,25 +77,43 @@ export function FormScreen<Values extends FieldValues, Output, Result>(
     else navigation.goBack();
   }
 
-  function submitForm(): void {
+  function submitForm(onSuccess: (result: Result) => void): void {
     setErrorMessage(null);
-    void form.handleSubmit((values) => props.onSubmit(values).then(leaveScreen, showError))();
+    void form.handleSubmit((values) => props.onSubmit(values).then(onSuccess, showError))();
   }
 
   const submitAction: Action = {
     label: submitLabel,
     icon: 'check',
     isLoading: isSubmitting,
-    onPress: submitForm,
+    onPress: () => submitForm(leaveScreen),
   };
+  const continueButton = continueAction &&
+    !readOnlyReason && {
+      label: continueAction.label,
+      isDisabled: isSubmitting,
+      onPress: () => submitForm(() => continueAction.onSaved(form.getValues())),
+    };
+  const continueActions: HeaderAction[] =
+    continueButton && !isPhone
+      ? [{ ...continueButton, icon: 'check-all', display: 'labelled' }]
+      : [];
 
   return (
     <Screen
       title={props.title}
       summary={props.summary}
       leading={<BackButton />}
-      actions={props.actions}
+      actions={[...actions, ...continueActions]}
       primaryAction={readOnlyReason ? null : submitAction}
+      footer={
+        continueButton && isPhone ? (
+          <Row align="stretch">
+            <Button {...continueButton} isLarge isFlexible />
+            <Button {...submitAction} isLarge isFlexible variant="filled" />
+          </Row>
+        ) : null
+      }
     >
       {errorMessage !== null && (
         <View style={styles.error}>

@@ -69,6 +69,18 @@ export function getNewDeviceValues(defaults: DeviceDefaults): DeviceFormValues {
   };
 }
 
+/** Keeps what a series of devices shares, and clears what identifies or positions one of them. */
+export function getNextDeviceValues(values: DeviceFormValues): DeviceFormValues {
+  return {
+    ...values,
+    name: '',
+    assetTag: '',
+    uPosition: '',
+    hasSeparateMembers: false,
+    memberUPositions: [],
+  };
+}
+
 /** An import can add members to a placed device, so position and height come from the members. */
 export function getStoredDeviceValues(device: Device, ports: readonly Port[]): DeviceFormValues {
   const members = groupPortsByMember(ports);

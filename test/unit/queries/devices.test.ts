@@ -3,6 +3,8 @@ import { listPortStatuses } from '@/lib/queries/portStatuses';
 import { insertDevice, insertHops, insertPlan } from '@/test/factories/records';
 import { createTestProject } from '@/test/factories/store';
 
+const PAGE = { offset: 0, limit: 10 };
+
 let context;
 beforeEach(async () => {
   context = await createTestProject();
@@ -29,11 +31,20 @@ describe('listDevicePage', () => {
     [{ kind: { type: 'patch_panel', role: 'none' } }, ['PP-A']],
     [{ isUnplaced: true, hiddenRole: 'target' }, ['sw2', 'core', 'AP-1']],
   ])('lists the devices for %j by group, then naturally', async (filter, expectedNames) => {
-    const page = { offset: 0, limit: 10 };
-
-    const devices = await listDevicePage(context.database, context.projectId, filter, page);
+    const devices = await listDevicePage(context.database, context.projectId, filter, PAGE);
 
     expect(devices.map((device) => device.name)).toEqual(expectedNames);
+  });
+
+  it('names the source port whose cable path reaches an endpoint', async () => {
+    const { mappings } = await insertPlan(context, ['mapped']);
+    const endpoint = await insertDevice(context, { name: 'AP-2', type: 'endpoint' });
+    await insertHops(context, mappings[0].id, [{ portId: endpoint.ports[0].id }]);
+    const filter = { searchText: 'AP-' };
+
+    const devices = await listDevicePage(context.database, context.projectId, filter, PAGE);
+
+    expect(devices.map((device) => device.connectedPort)).toEqual([null, 'old-1 Gi1/0/1']);
   });
 });
 
