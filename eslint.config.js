@@ -49,6 +49,12 @@ const HERMES_GAPS = [
     message: 'Hermes lacks this Intl class.',
   },
 ];
+const NODE_20_GAPS = [
+  { object: 'Promise', property: 'withResolvers' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+].map((member) => ({ ...member, message: 'The tests also run on Node 20, which lacks it.' }));
 const NETWORK_METHOD = {
   selector:
     'Identifier[name=/^(downloadFileAsync|createDownloadTask|createUploadTask|upload|openURL|sendBeacon)$/]',
@@ -136,6 +142,10 @@ module.exports = defineConfig([
         COLOR_LITERAL,
       ],
     },
+  },
+  {
+    files: [...APP_FILES, 'test/**/*.{ts,tsx}'],
+    rules: { 'no-restricted-properties': ['error', ...NODE_20_GAPS] },
   },
   { files: ['constants/*[pP]alette.ts'], rules: { 'no-restricted-syntax': 'off' } },
   restrictImports(APP_FILES, []),

@@ -79,7 +79,6 @@ describe('a double tap', () => {
 
 describe('leaving a form during a slow save', () => {
   async function saveAndLeave() {
-    const { promise, resolve: finishSave } = Promise.withResolvers();
     await renderProject(context, 'Issues');
     await pressButton('Add issue');
     await fillField('Title', 'Bent latch');
@@ -87,13 +86,13 @@ describe('leaving a form during a slow save', () => {
     await pressButton('Take photo');
     await screen.findByRole('button', { name: 'Photo 1 of 1' });
     // An open transaction holds the only connection.
-    void context.database.transaction().execute(() => promise);
+    const blockingTransaction = await context.database.startTransaction().execute();
     await pressButton('Save');
     await confirmOperator();
     await pressButton('Back');
     await pressButton('Discard');
     await screen.findByRole('heading', { name: 'Issues' });
-    finishSave(undefined);
+    await blockingTransaction.commit().execute();
   }
 
   it('closes no other screen when the save finishes', async () => {
