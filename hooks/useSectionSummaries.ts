@@ -1,5 +1,3 @@
-import { useDeferredValue } from 'react';
-
 import type { SectionName } from '@/constants/sections';
 import { describeSections, SECTION_PURPOSES } from '@/lib/format/sectionSummaries';
 import { getSignOffBlockers } from '@/lib/queries/signOffReview';
@@ -16,9 +14,7 @@ export function useSectionSummaries(isVisible: boolean): Record<SectionName, str
   const project = useProject();
   const now = useNow();
   const overview = useProjectOverview(isVisible).data;
-  // Enabled one render late, so that the Comparison screen starts the shared read without a delay.
-  const isComparisonEnabled = useDeferredValue(isVisible, false);
-  const comparison = useComparison(isComparisonEnabled).data;
+  const comparison = useComparison(isVisible).data;
   const blockers = useProjectQuery(['drawerBlockers'], getSignOffBlockers, {
     isDeferred: true,
     isEnabled: isVisible,

@@ -6,6 +6,7 @@ import { isInList } from '@/lib/database/predicates';
 import type { Database } from '@/lib/database/schema';
 import { EMPTY_MAPPING_FILTER } from '@/lib/rules/mappingSearch';
 import type { CableReference } from '@/types/cutover';
+import type { Port } from '@/types/entities';
 import type { MappingEnds, MappingRow } from '@/types/mappingRow';
 import type { Page } from '@/types/page';
 
@@ -29,7 +30,9 @@ export interface LinkableMappingFilter {
   searchText: string;
 }
 
-type UnlinkedMapping = MappingEnds & Pick<MappingRow, 'id' | 'sourcePortId' | 'isUplink'>;
+type UnlinkedMapping = MappingEnds &
+  Pick<MappingRow, 'id' | 'sourcePortId' | 'isUplink'> &
+  Pick<Port, 'labelKey'>;
 
 function isInStep(stepId: string): RawBuilder<SqlBool> {
   return sql`mappings.id IN (SELECT mappingId FROM stepMappings WHERE stepId = ${stepId})`;
@@ -105,7 +108,13 @@ export function listUnlinkedMappings(
       )
     : queryMappingsInOrder(database, projectId);
   return query
-    .select([...MAPPING_END_COLUMNS, 'mappings.id', 'mappings.sourcePortId', 'sourcePort.isUplink'])
+    .select([
+      ...MAPPING_END_COLUMNS,
+      'mappings.id',
+      'mappings.sourcePortId',
+      'sourcePort.isUplink',
+      'sourcePort.labelKey',
+    ])
     .where('mappings.state', '<>', 'unmapped')
     .where(IS_IN_NO_STEP)
     .execute();

@@ -90,12 +90,13 @@ function parseLocalAddress(localLabel: string): LocalAddress {
   };
 }
 
+// Stack members and switches repeat the same few local labels.
+const getLocalAddress = memoize(parseLocalAddress);
+
 /** A stored port has a `labelKey`, which saves normalizing its label. */
 function parsePorts<Item extends LayoutPort & { labelKey?: string }>(
   ports: readonly Item[],
 ): ParsedPort<Item>[] {
-  // The members of a stack have the same local labels.
-  const getLocalAddress = memoize(parseLocalAddress);
   return ports.map((port) => {
     const { member, localLabel } = splitMember(port.labelKey ?? normalizePortLabel(port.label));
     const { prefix, slotPath, portNumber, depth, sortKey } = getLocalAddress(localLabel);
