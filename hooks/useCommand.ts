@@ -8,7 +8,7 @@ import { useProject } from './useProject';
 import { useServices, type AppServices } from './useServices';
 import { useShowError } from './useShowError';
 
-export interface CommandRunner<Input, Result> {
+interface CommandRunner<Input, Result> {
   /** Runs the command and shows a failure as a toast: for buttons. */
   run: (input: Input, onSuccess?: (result: Result) => void) => void;
   /** Runs the command and rejects on failure: for forms and prompts, which show it inline. */

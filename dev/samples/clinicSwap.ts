@@ -19,7 +19,7 @@ import {
 } from './sampleCabling';
 import { createSampleProject, type SampleStore } from './sampleContext';
 import { drawRackPhoto } from './samplePhoto';
-import { getSampleMapping, verifyMovedCables, workThroughChecklist } from './sampleWork';
+import { getSampleMapping, verifyMovedCables, completeSteps } from './sampleWork';
 
 const ACCESS_PORTS = listAccessPorts(1, ['DDDDDD.PDDDD.AA.CC.R.DD.']);
 
@@ -33,9 +33,9 @@ export async function createClinicSwap(store: SampleStore): Promise<void> {
     operatorName: 'Field team',
   });
 
-  const mounted = { portSource: 'model', rack: 'Wall cabinet' } as const;
+  const cabinetFields = { portSource: 'model', rack: 'Wall cabinet' } as const;
   const current = await createDevice(context, {
-    ...mounted,
+    ...cabinetFields,
     type: 'switch',
     role: 'current',
     name: 'clinic-old',
@@ -43,7 +43,7 @@ export async function createClinicSwap(store: SampleStore): Promise<void> {
     uPosition: 41,
   });
   const target = await createDevice(context, {
-    ...mounted,
+    ...cabinetFields,
     type: 'switch',
     role: 'target',
     name: 'clinic-sw1',
@@ -51,7 +51,7 @@ export async function createClinicSwap(store: SampleStore): Promise<void> {
     uPosition: 39,
   });
   await createDevice(context, {
-    ...mounted,
+    ...cabinetFields,
     type: 'patch_panel',
     name: 'PP-A',
     model: '24-port panel',
@@ -81,7 +81,7 @@ export async function createClinicSwap(store: SampleStore): Promise<void> {
     severity: 'low',
     target: { targetType: 'device', targetId: target.device.id },
   });
-  await workThroughChecklist(context);
+  await completeSteps(context);
   await verifyMovedCables(context, target.device, ACCESS_PORTS);
   await verifyMappings(context, {
     mappings: [await getSampleMapping(context, 'Gi1/0/49')],

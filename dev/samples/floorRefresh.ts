@@ -23,7 +23,7 @@ import {
 } from './sampleCabling';
 import { createSampleProject, type SampleContext, type SampleStore } from './sampleContext';
 import { drawRackPhoto } from './samplePhoto';
-import { getSampleMapping, verifyMovedCables, workThroughChecklist } from './sampleWork';
+import { getSampleMapping, verifyMovedCables, completeSteps } from './sampleWork';
 
 const ACCESS_PORTS = listAccessPorts(3, [
   'DDD.CAD.DDD.DRD.DAD.DDP.DDD.CAD.DDD.DDD.DAC.DDD.',
@@ -34,9 +34,14 @@ const PANEL_U_POSITIONS = { 'PP-A': 42, 'PP-B': 40, 'PP-C': 36, 'PP-D': 34 };
 
 /** Returns the target stack. */
 async function planMigration(context: SampleContext): Promise<DeviceWithPorts> {
-  const stack = { type: 'switch', portSource: 'model', memberCount: 2, rack: 'Rack A' } as const;
+  const stackFields = {
+    type: 'switch',
+    portSource: 'model',
+    memberCount: 2,
+    rack: 'Rack A',
+  } as const;
   const current = await createDevice(context, {
-    ...stack,
+    ...stackFields,
     role: 'current',
     name: 'idf3-old',
     model: 'WS-C2960X-48FPS-L',
@@ -44,7 +49,7 @@ async function planMigration(context: SampleContext): Promise<DeviceWithPorts> {
     assetTag: 'SW-0017',
   });
   const target = await createDevice(context, {
-    ...stack,
+    ...stackFields,
     role: 'target',
     name: 'idf3-new',
     model: 'C9300-48P',
@@ -160,8 +165,8 @@ export async function createFloorRefresh(store: SampleStore): Promise<void> {
   context.clock.setNow(windowStart);
   await startCutover(context);
   await recordPreparation(context);
-  await workThroughChecklist(context, 'Gi2/0/1');
+  await completeSteps(context, 'Gi2/0/1');
   await recordProblems(context, target);
   await verifyMovedCables(context, target.device, ALL_PORTS);
-  await workThroughChecklist(context, 'Gi2/0/6');
+  await completeSteps(context, 'Gi2/0/6');
 }

@@ -4,10 +4,10 @@ const SOCKET_COUNT = 12;
 const UNIT_TOPS = [70, 360, 650];
 
 function drawRackUnit(canvas: CanvasRenderingContext2D, top: number): void {
-  const sheen = canvas.createLinearGradient(0, top, 0, top + 170);
-  sheen.addColorStop(0, '#5b6168');
-  sheen.addColorStop(1, '#2b2f34');
-  canvas.fillStyle = sheen;
+  const gradient = canvas.createLinearGradient(0, top, 0, top + 170);
+  gradient.addColorStop(0, '#5b6168');
+  gradient.addColorStop(1, '#2b2f34');
+  canvas.fillStyle = gradient;
   canvas.fillRect(30, top, WIDTH - 60, 170);
   canvas.font = '22px sans-serif';
   for (let index = 0; index < SOCKET_COUNT; index += 1) {
@@ -25,13 +25,13 @@ function drawPatchCable(
   color: string,
 ): void {
   const x = 127 + index * 86;
-  const slack = ((index * 37) % 70) - 30;
+  const curveOffset = ((index * 37) % 70) - 30;
   canvas.strokeStyle = color;
   canvas.fillStyle = color;
   canvas.lineWidth = 18;
   canvas.beginPath();
   canvas.moveTo(x, top + 90);
-  canvas.bezierCurveTo(x + slack, top + 220, x + slack * 2, top + 300, x, top + 380);
+  canvas.bezierCurveTo(x + curveOffset, top + 220, x + curveOffset * 2, top + 300, x, top + 380);
   canvas.stroke();
   canvas.fillRect(x - 22, top + 72, 44, 40);
   canvas.fillRect(x - 22, top + 362, 44, 40);

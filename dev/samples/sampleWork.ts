@@ -31,10 +31,7 @@ export async function getSampleMapping(
 }
 
 /** Moves cables and completes steps in order, stopping before the cable in `stopPortLabel`. */
-export async function workThroughChecklist(
-  context: SampleContext,
-  stopPortLabel?: string,
-): Promise<void> {
+export async function completeSteps(context: SampleContext, stopPortLabel?: string): Promise<void> {
   const mappings = await listMappingsInWorkingOrder(context.database, context.projectId);
   const steps = await listSteps(context.database, context.projectId);
   for (const { id, state } of steps) {
