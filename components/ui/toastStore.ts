@@ -4,7 +4,7 @@ import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { useProvidedValue } from './useProvidedValue';
 
-export interface ToastMessage {
+interface ToastMessage {
   message: string;
   isError?: boolean;
   action?: { label: string; onPress: () => void };

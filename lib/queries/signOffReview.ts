@@ -49,7 +49,6 @@ export async function getSignOffBlockers(
   const unverifiedMappingCount = mappingCounts.withDestination - mappingCounts.verified;
   return {
     mappingCounts,
-    unverifiedMappingCount,
     undecidedPortCount,
     openCriticalIssueCount,
     totalCount: unverifiedMappingCount + undecidedPortCount + openCriticalIssueCount,

@@ -31,7 +31,7 @@ export const rangeInputSchema = z.object({
 export type RangeInput = z.input<typeof rangeInputSchema>;
 export type RangeFields = z.output<typeof rangeInputSchema>;
 
-export interface RangeSource {
+interface RangeSource {
   mappingId: string;
   port: PickedPort;
   hops: readonly PathHop[];

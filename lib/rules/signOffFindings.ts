@@ -19,12 +19,10 @@ export interface SignOffFinding {
 
 export interface SignOffBlockers {
   mappingCounts: MappingCounts;
-  /** Mappings with a destination that are not verified. */
-  unverifiedMappingCount: number;
   /** Ports in use that are neither mapped nor marked Not moving. */
   undecidedPortCount: number;
   openCriticalIssueCount: number;
-  /** The sum of the three counts above. */
+  /** The two counts above, plus the mappings with a destination that are not verified. */
   totalCount: number;
 }
 
