@@ -5,15 +5,26 @@ import { Row } from '@/components/ui/Flex';
 import { useStepActions } from '@/hooks/checklist/useStepActions';
 import type { StepRow } from '@/types/checklist';
 
+interface StepButtonsProps {
+  step: StepRow;
+  /** For the bottom of a screen or pane, where Done is the main action. */
+  isLarge?: boolean;
+}
+
 /** The buttons keep their positions in every state, so that a repeated tap hits the same one. */
-export function StepButtons({ step }: { step: StepRow }): ReactElement {
+export function StepButtons({ step, isLarge }: StepButtonsProps): ReactElement {
   const { start, complete, skip, fail } = useStepActions(step);
+  const size = { isLarge, isFlexible: true };
   return (
     <Row>
-      <Button isFlexible {...skip} accessibilityLabel="Skip step" />
-      <Button isFlexible {...fail} accessibilityLabel="Fail step" />
-      <Button isFlexible {...start} accessibilityLabel="Start step" />
-      <Button isFlexible {...complete} tone="success" />
+      <Button {...skip} {...size} accessibilityLabel="Skip step" />
+      <Button {...fail} {...size} accessibilityLabel="Fail step" />
+      <Button {...start} {...size} accessibilityLabel="Start step" />
+      {isLarge ? (
+        <Button {...complete} {...size} variant="filled" />
+      ) : (
+        <Button {...complete} {...size} tone="success" />
+      )}
     </Row>
   );
 }

@@ -19,11 +19,11 @@ export function StepCableActions({ step }: { step: StepRow }): ReactElement {
   const actions = useCableActions(cables);
   const nextCable = cables.find((cable) => cable.state === 'mapped');
   return (
-    <Row>
+    <Row isWrapping>
       <Button
         isFlexible
-        label="All cables"
-        icon="dots-horizontal"
+        label="Mark all"
+        icon="playlist-check"
         isDisabled={actions.length === 0}
         onPress={() =>
           dialogs.showMenu({ title: 'All cables of this step', message: step.title, actions })

@@ -13,6 +13,7 @@ import { useIsCutoverActive } from '@/hooks/cutover/useIsCutoverActive';
 import { useOpenLink } from '@/hooks/useAppNavigation';
 import { useIsReadOnly } from '@/hooks/useProject';
 import { useProjectQuery } from '@/hooks/useProjectQuery';
+import { describeMove } from '@/lib/format/cableText';
 import { formatStepCables } from '@/lib/format/stepText';
 import { listStepMappingRows } from '@/lib/queries/stepMappings';
 import type { StepRow } from '@/types/checklist';
@@ -51,7 +52,7 @@ export function StepCablesCard({ step }: { step: StepRow }): ReactElement {
               cables.map((cable) => (
                 <Fragment key={cable.id}>
                   <Divider />
-                  <CableRow cable={cable} />
+                  <CableRow cable={cable} text={describeMove(cable)} />
                 </Fragment>
               ))
             }
@@ -61,7 +62,7 @@ export function StepCablesCard({ step }: { step: StepRow }): ReactElement {
       {step.linkedCount > limit && (
         <Button
           variant="text"
-          label="Show more"
+          label={`Show ${Math.min(step.linkedCount - limit, ROW_COUNT_INCREMENT)} more`}
           onPress={() => setLimit(limit + ROW_COUNT_INCREMENT)}
         />
       )}

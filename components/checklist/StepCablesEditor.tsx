@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { FixedBody } from '@/components/ui/ScreenBody';
 import { useCloseScreen } from '@/components/ui/useCloseScreen';
 import { VirtualList } from '@/components/ui/VirtualList';
-import { useOpenLink } from '@/hooks/useAppNavigation';
+import { useCutoverLinks } from '@/hooks/cutover/useCutoverLinks';
 import { useProjectCommand } from '@/hooks/useCommand';
 import { usePagedProjectQuery } from '@/hooks/useProjectQuery';
 import { useServices } from '@/hooks/useServices';
@@ -34,15 +34,15 @@ interface StepCablesEditorProps {
 }
 
 export function StepCablesEditor({ step, linkedIds }: StepCablesEditorProps): ReactElement {
-  const openLink = useOpenLink();
+  const { portMapAction } = useCutoverLinks();
   const closeScreen = useCloseScreen();
-  const { database } = useServices();
+  const services = useServices();
   const showError = useShowError();
   const command = useProjectCommand(setStepMappings);
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(() => new Set(linkedIds));
   const [searchText, setSearchText] = useState('');
   const filter = { stepId: step.id, searchText };
-  const query = usePagedProjectQuery(['linkableMappings', filter], (_database, projectId, page) =>
+  const query = usePagedProjectQuery(['linkableMappings', filter], (database, projectId, page) =>
     listLinkableMappings(database, projectId, filter, page),
   );
   const disableDiscardGuard = useDiscardGuard(
@@ -61,7 +61,7 @@ export function StepCablesEditor({ step, linkedIds }: StepCablesEditorProps): Re
   }
 
   function setMatchesSelected(isSelected: boolean): void {
-    listLinkableMappingIds(database, step.projectId, filter).then(
+    listLinkableMappingIds(services.database, step.projectId, filter).then(
       (ids) => setSelected(ids, isSelected),
       showError,
     );
@@ -81,13 +81,7 @@ export function StepCablesEditor({ step, linkedIds }: StepCablesEditorProps): Re
           icon="ethernet"
           title="No cables to link"
           message="Give each port a destination in the port map first."
-          actions={[
-            {
-              label: 'Open port map',
-              icon: 'ethernet',
-              onPress: () => openLink({ screen: 'PortMap' }),
-            },
-          ]}
+          actions={[portMapAction]}
         />
       ) : (
         <NoResultsState onClear={() => setSearchText('')} />

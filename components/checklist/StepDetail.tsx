@@ -8,13 +8,11 @@ import { Column, Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/ScreenBody';
-import { useIsCutoverActive } from '@/hooks/cutover/useIsCutoverActive';
 import { useOpenLink } from '@/hooks/useAppNavigation';
 import { useIsReadOnly } from '@/hooks/useProject';
 import { formatDateTime } from '@/lib/format/dates';
 import type { StepRow } from '@/types/checklist';
 
-import { StepButtons } from './StepButtons';
 import { StepCablesCard } from './StepCablesCard';
 import { StepStateBadge } from './StepStateBadge';
 
@@ -22,7 +20,6 @@ import { StepStateBadge } from './StepStateBadge';
 export function StepDetail({ step }: { step: StepRow }): ReactElement {
   const openLink = useOpenLink();
   const isReadOnly = useIsReadOnly();
-  const isCutoverActive = useIsCutoverActive();
   return (
     <ScrollBody isNarrow>
       <Row align="flex-start">
@@ -53,7 +50,6 @@ export function StepDetail({ step }: { step: StepRow }): ReactElement {
           message="This step was marked done, but not all of its cables are moved or verified now."
         />
       )}
-      {isCutoverActive && <StepButtons step={step} />}
       <StepCablesCard step={step} />
       <PhotoStrip owner={{ ownerType: 'step', ownerId: step.id }} />
       <LinkedIssues target={{ targetType: 'step', targetId: step.id }} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { VirtualList } from '@/components/ui/VirtualList';
+import { describeMoveBack } from '@/lib/format/cableText';
 import { formatRowNumber } from '@/lib/format/numbers';
 import type { MappingRow } from '@/types/mappingRow';
 
@@ -21,8 +22,8 @@ export function BackOutList({ cables, onEndReached }: BackOutListProps): ReactEl
       onEndReached={onEndReached}
       renderItem={({ item, index }) => (
         <CableRow
-          isReversed
           cable={item}
+          text={describeMoveBack(item)}
           isSelected={index === 0}
           leading={<AppText variant="secondary">{formatRowNumber(index + 1)}</AppText>}
         />

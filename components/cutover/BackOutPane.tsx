@@ -4,9 +4,8 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import type { BackOutCommands } from '@/hooks/cutover/useBackOutCommands';
-import { useProjectQuery } from '@/hooks/useProjectQuery';
+import { useLocatedCable } from '@/hooks/cutover/useLocatedCable';
 import { joinSummary } from '@/lib/format/recordLabels';
-import { getLocatedCable } from '@/lib/queries/cutoverCables';
 
 import { CableGuide } from './CableGuide';
 import { CableHeading } from './CableHeading';
@@ -20,11 +19,7 @@ interface BackOutPaneProps {
 
 /** The next cable to move back, and its actions. */
 export function BackOutPane({ mappingId, commands }: BackOutPaneProps): ReactElement {
-  const query = useProjectQuery(
-    ['locatedCable', mappingId],
-    (database, projectId) => getLocatedCable(database, projectId, mappingId),
-    { keepsPreviousData: true },
-  );
+  const query = useLocatedCable(mappingId);
   const shownCable = query.data;
   const isLoadingNextCable = query.isFetching || shownCable?.state === 'rolled_back';
 

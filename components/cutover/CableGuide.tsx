@@ -1,26 +1,22 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Faceplate } from '@/components/devices/Faceplate';
 import { Column } from '@/components/ui/Flex';
-import { Notice } from '@/components/ui/Notice';
 import { useLayout } from '@/components/ui/useLayout';
+import { FaultNotice } from '@/components/verification/FaultNotice';
 import { SPACING } from '@/constants/dimensions';
 import type { LocatedCable } from '@/lib/queries/cutoverCables';
 
 import { CableEnds } from './CableEnds';
 import { CableFacts } from './CableFacts';
-import type { CableRoute, RouteEnd } from './cableRoute';
+import { CableNote } from './CableNote';
+import type { CableRoute } from './cableRoute';
+import { RouteFaceplates } from './RouteFaceplates';
 
 interface CableGuideProps {
   cable: LocatedCable;
   route: CableRoute;
   header: ReactElement;
-}
-
-function EndFaceplate({ deviceId, portId }: RouteEnd): ReactElement | null {
-  if (deviceId === null) return null;
-  return <Faceplate isDimmed deviceId={deviceId} markedPortId={portId} />;
 }
 
 /** One cable's ends, in large type and on both faceplates. */
@@ -34,12 +30,10 @@ export function CableGuide({ cable, route, header }: CableGuideProps): ReactElem
         {isPhone && facts}
       </Column>
       <CableEnds {...route} />
-      {cable.note !== null && <Notice tone="info" icon="note-text-outline" message={cable.note} />}
+      {cable.verdict !== null && <FaultNotice mappingId={cable.id} />}
+      <CableNote note={cable.note} />
       {!isPhone && facts}
-      <Column gap="sm">
-        <EndFaceplate {...route.from} />
-        <EndFaceplate {...route.to} />
-      </Column>
+      <RouteFaceplates {...route} />
     </ScrollView>
   );
 }
@@ -50,11 +44,10 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.md,
+    paddingTop: SPACING.sm,
   },
   phoneContent: {
     paddingHorizontal: SPACING.md,
-    paddingTop: SPACING.sm,
     paddingBottom: SPACING.md,
   },
 });

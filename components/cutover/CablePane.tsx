@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { DoubleTapBlocker } from '@/components/ui/DoubleTapBlocker';
 import { Column } from '@/components/ui/Flex';
 import { useLayout } from '@/components/ui/useLayout';
 import { SPACING } from '@/constants/dimensions';
@@ -9,6 +10,7 @@ import { SPACING } from '@/constants/dimensions';
 import { InlineResult } from './InlineResult';
 
 interface CablePaneProps {
+  /** Null when no cable is left. */
   buttons: ReactNode;
   children: ReactNode;
 }
@@ -19,7 +21,7 @@ export function CablePane({ buttons, children }: CablePaneProps): ReactElement {
   const isCompact = isPhone || isShort;
   const controls = (
     <Column style={!isCompact && styles.controls}>
-      <InlineResult />
+      <InlineResult isSpaceReserved={!isCompact} />
       {buttons}
     </Column>
   );
@@ -32,6 +34,8 @@ export function CablePane({ buttons, children }: CablePaneProps): ReactElement {
         </Column>
       </Card>
       {isCompact && controls}
+      {/* After the last cable, Undo takes the position of the button that was tapped. */}
+      {buttons === null && <DoubleTapBlocker />}
     </Column>
   );
 }

@@ -6,35 +6,32 @@ import { ListRow } from '@/components/ui/ListRow';
 import { MAPPING_STATE_APPEARANCE } from '@/constants/appearance';
 import { MAPPING_STATE_LABELS, VERDICT_LABELS } from '@/constants/labels';
 import { useOpenLink } from '@/hooks/useAppNavigation';
+import type { CableText } from '@/lib/format/cableText';
 import { formatMappingEnds, joinSummary } from '@/lib/format/recordLabels';
 import type { MappingRow } from '@/types/mappingRow';
 
 interface CableRowProps {
   cable: MappingRow;
+  text: CableText;
   /** Defaults to opening the cable's details. */
   onPress?: (mappingId: string) => void;
   leading?: ReactNode;
   /** Buttons that replace the state badge. */
   controls?: ReactNode;
-  /** Shows the move from the destination back to the source. */
-  isReversed?: boolean;
   isSelected?: boolean;
 }
 
 /** A cable in a list of the cutover or of a step. */
 export function CableRow({
   cable,
+  text,
   onPress,
   leading,
   controls,
-  isReversed,
   isSelected,
 }: CableRowProps): ReactElement {
   const openLink = useOpenLink();
-  const { state, verdict, description, sourcePortLabel, destPortLabel } = cable;
-  const portLabels = isReversed
-    ? [destPortLabel, sourcePortLabel]
-    : [sourcePortLabel, destPortLabel];
+  const { state, verdict, description } = cable;
   const stateLabel = MAPPING_STATE_LABELS[state];
   const isStateNamed = Boolean(controls) && state !== 'moved';
 
@@ -46,15 +43,15 @@ export function CableRow({
     <ListRow
       isMultiline
       title={
-        <AppText isMonospace variant="secondaryStrong">
-          {portLabels.filter(Boolean).join(' → ')}
+        <AppText isMonospace variant={controls ? 'bodyStrong' : 'secondaryStrong'}>
+          {text.title}
         </AppText>
       }
       subtitle={joinSummary([
         isStateNamed && stateLabel,
         verdict && VERDICT_LABELS[verdict],
         description,
-        cable.sourceDeviceName,
+        text.detail,
       ])}
       accessibilityLabel={joinSummary([formatMappingEnds(cable), stateLabel, description])}
       stripeTone={MAPPING_STATE_APPEARANCE[state].tone}

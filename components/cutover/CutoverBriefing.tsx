@@ -3,11 +3,13 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Figure } from '@/components/ui/Figure';
 import { Row } from '@/components/ui/Flex';
+import { Grid } from '@/components/ui/Grid';
 import { IconTile } from '@/components/ui/IconTile';
 import { InversePanel } from '@/components/ui/InversePanel';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { ScrollBody } from '@/components/ui/ScreenBody';
+import { useLayout } from '@/components/ui/useLayout';
 import { useChecklistExcerpt } from '@/hooks/checklist/useChecklistExcerpt';
 import { useOpenLink } from '@/hooks/useAppNavigation';
 import { useProject } from '@/hooks/useProject';
@@ -21,6 +23,7 @@ import { listReadinessChecks } from '@/lib/rules/cutoverReadiness';
 import { CableEnds } from './CableEnds';
 import { CableFacts } from './CableFacts';
 import { getMoveRoute } from './cableRoute';
+import { EndFaceplate } from './RouteFaceplates';
 
 function ReadinessCard(): ReactElement {
   const openLink = useOpenLink();
@@ -52,14 +55,27 @@ function ReadinessCard(): ReactElement {
   );
 }
 
+function FirstCableCard(): ReactElement | null {
+  const cable = useProjectQuery(['firstCable'], (database, projectId) =>
+    getCutoverCables(database, projectId, { mappingId: null, isExact: false }),
+  ).data?.cable;
+  if (!cable) return null;
+  const route = getMoveRoute(cable);
+  return (
+    <Card title="First cable" layout="padded">
+      <CableEnds {...route} />
+      <CableFacts cable={cable} />
+      <EndFaceplate {...route.from} />
+      <EndFaceplate {...route.to} />
+    </Card>
+  );
+}
+
 /** The cutover before it starts: its size, its first cable, and what is still missing. */
 export function CutoverBriefing({ cableCount }: { cableCount: number }): ReactElement {
   const { windowStart, windowEnd } = useProject();
   const stepCount = useChecklistExcerpt().data?.stepCount ?? 0;
-  const firstCable = useProjectQuery(['firstCable'], (database, projectId) =>
-    getCutoverCables(database, projectId, { mappingId: null, isExact: false }),
-  ).data?.cable;
-
+  const { isWide } = useLayout();
   return (
     <ScrollBody>
       <InversePanel>
@@ -73,13 +89,10 @@ export function CutoverBriefing({ cableCount }: { cableCount: number }): ReactEl
           />
         </Row>
       </InversePanel>
-      {firstCable && (
-        <Card title="First cable" layout="padded">
-          <CableEnds {...getMoveRoute(firstCable)} />
-          <CableFacts cable={firstCable} />
-        </Card>
-      )}
-      <ReadinessCard />
+      <Grid columnCount={isWide ? 2 : 1}>
+        <ReadinessCard />
+        <FirstCableCard />
+      </Grid>
     </ScrollBody>
   );
 }

@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
+import { Grid } from '@/components/ui/Grid';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScrollBody } from '@/components/ui/ScreenBody';
+import { useLayout } from '@/components/ui/useLayout';
 import { SECTIONS } from '@/constants/sections';
 import { useMovePace } from '@/hooks/cutover/useMovePace';
 import { useOpenLink } from '@/hooks/useAppNavigation';
@@ -51,36 +53,41 @@ const RECORD_LINKS: readonly {
 export function CutoverRecord(): ReactElement {
   const { windowStart, windowEnd, cutoverStartedAt, signedAt, signedBy, overrideReason } =
     useProject();
+  const { isWide } = useLayout();
   const openLink = useOpenLink();
   const lastMovedAt = useMovePace()?.lastMovedAt;
   return (
     <ScrollBody>
       <CutoverStatusPanel />
-      <Card title="Timeline">
-        <DetailRow label="Window" value={formatWindow(windowStart, windowEnd)} />
-        <DetailRow
-          label="Started"
-          value={cutoverStartedAt && formatFullDateTime(cutoverStartedAt)}
-        />
-        <DetailRow
-          label="Last cable moved"
-          value={lastMovedAt ? formatFullDateTime(lastMovedAt) : '–'}
-        />
-        {signedAt !== null && <DetailRow label="Signed off" value={formatFullDateTime(signedAt)} />}
-        {signedBy !== null && <DetailRow label="Signed by" value={signedBy} />}
-        {overrideReason !== null && <DetailRow label="Override reason" value={overrideReason} />}
-      </Card>
-      <Card title="Records">
-        {RECORD_LINKS.map(({ icon, link, ...text }) => (
-          <ListRow
-            key={link.screen}
-            {...text}
-            hasChevron
-            leading={<IconTile icon={icon} />}
-            onPress={() => openLink(link)}
+      <Grid columnCount={isWide ? 2 : 1}>
+        <Card title="Timeline">
+          <DetailRow label="Window" value={formatWindow(windowStart, windowEnd)} />
+          <DetailRow
+            label="Started"
+            value={cutoverStartedAt === null ? 'Not started' : formatFullDateTime(cutoverStartedAt)}
           />
-        ))}
-      </Card>
+          {lastMovedAt && (
+            <DetailRow label="Last cable moved" value={formatFullDateTime(lastMovedAt)} />
+          )}
+          {signedAt !== null && (
+            <DetailRow label="Signed off" value={formatFullDateTime(signedAt)} />
+          )}
+          {signedBy !== null && <DetailRow label="Signed by" value={signedBy} />}
+          {overrideReason !== null && <DetailRow label="Override reason" value={overrideReason} />}
+        </Card>
+        <Card title="Records">
+          {RECORD_LINKS.map(({ icon, link, ...text }) => (
+            <ListRow
+              key={link.screen}
+              {...text}
+              isMultiline
+              hasChevron
+              leading={<IconTile icon={icon} />}
+              onPress={() => openLink(link)}
+            />
+          ))}
+        </Card>
+      </Grid>
     </ScrollBody>
   );
 }

@@ -5,7 +5,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { SegmentedControl } from '@/components/ui/forms/ChoiceField';
 import { FixedBody } from '@/components/ui/ScreenBody';
 import { useLayout } from '@/components/ui/useLayout';
-import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/dimensions';
+import { SPACING } from '@/constants/dimensions';
 import { useCableCursor } from '@/hooks/cutover/useCableCursor';
 import { useKeepAwake } from '@/hooks/cutover/useKeepAwake';
 import { useMappingCounts } from '@/hooks/useMappingCounts';
@@ -40,7 +40,11 @@ function PaneTabs(props: {
       label="Cutover view"
       options={[
         { value: 'move', label: counts ? `Move ${formatNumber(counts.mapped)}` : 'Move' },
-        { value: 'verify', label: counts ? `Verify ${formatNumber(counts.moved)}` : 'Verify' },
+        {
+          value: 'verify',
+          label: counts ? `Verify ${formatNumber(counts.moved)}` : 'Verify',
+          swatchTone: counts?.failed ? 'danger' : undefined,
+        },
         { value: 'steps', label: 'Steps' },
       ]}
       {...props}
@@ -76,9 +80,7 @@ function TabbedPanes({ cursor, onCursorChange }: PaneLayoutProps): ReactElement 
         ) : (
           <StepsPane />
         )}
-        <View style={styles.resultSlot}>
-          <InlineResult />
-        </View>
+        <InlineResult isSpaceReserved />
       </Column>
     );
 
@@ -145,9 +147,7 @@ const styles = StyleSheet.create({
   widePanes: { flexDirection: 'row' },
   sideLists: { width: SIDE_PANE_WIDTH, gap: SPACING.md },
   sideSteps: { flex: 1.3 },
-  bottomLists: { flexDirection: 'row', height: '37%', gap: SPACING.md },
+  bottomLists: { flexDirection: 'row', height: '34%', gap: SPACING.md },
   landscapeColumn: { flexGrow: 0, width: 270 },
   bottomSteps: { flex: 1 },
-  // Reserved, so that a result does not shift the buttons above it.
-  resultSlot: { minHeight: TOUCH_TARGET_SIZE },
 });

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { StepListRow } from '@/components/checklist/StepListRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { useChecklistExcerpt } from '@/hooks/checklist/useChecklistExcerpt';
 import { useStepActions } from '@/hooks/checklist/useStepActions';
 import { countBlockingMappings } from '@/lib/rules/stepTransitions';
 import type { StepRow } from '@/types/checklist';
+
+import { CutoverStepRow } from './CutoverStepRow';
 
 function DoneButton({ step }: { step: StepRow }): ReactElement {
   const { complete } = useStepActions(step);
@@ -19,7 +20,7 @@ export function DueStepCard(): ReactElement | null {
   if (!step || countBlockingMappings(step) > 0) return null;
   return (
     <Card>
-      <StepListRow isCompact isSelected step={step} controls={<DoneButton step={step} />} />
+      <CutoverStepRow isCurrent step={step} controls={<DoneButton step={step} />} />
     </Card>
   );
 }

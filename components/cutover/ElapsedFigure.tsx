@@ -11,10 +11,13 @@ const TICK_INTERVAL_MS = 1000;
 
 /** The time since the cutover started, against the time that the window left for it. */
 export function ElapsedFigure(): ReactElement {
-  const { cutoverStartedAt, signedAt, windowEnd } = useProject();
+  const { archived, cutoverStartedAt, signedAt, windowEnd } = useProject();
   const { isPhone } = useLayout();
   const now = useNow(TICK_INTERVAL_MS);
-  if (cutoverStartedAt === null) return <Figure label="Elapsed" value="–" tone="secondaryText" />;
+  const isAbandoned = archived && signedAt === null;
+  if (cutoverStartedAt === null || isAbandoned) {
+    return <Figure label="Elapsed" value="–" tone="secondaryText" />;
+  }
 
   const startMs = Date.parse(cutoverStartedAt);
   const elapsedMs = (signedAt === null ? now.getTime() : Date.parse(signedAt)) - startMs;

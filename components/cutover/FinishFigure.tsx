@@ -20,7 +20,7 @@ function formatSpareTime(spareMs: number): string {
 
 /** When the last cable will be moved at the measured pace, or when it was. */
 export function FinishFigure(): ReactElement {
-  const { signedAt, windowEnd } = useProject();
+  const { archived, signedAt, windowEnd } = useProject();
   const { isPhone } = useLayout();
   const now = useNow(TICK_INTERVAL_MS);
   const counts = useMappingCounts().data;
@@ -28,6 +28,7 @@ export function FinishFigure(): ReactElement {
   const label = isPhone ? 'Finish' : 'Finish at this pace';
 
   if (signedAt !== null) return <Figure label="Finished" value={formatTime(signedAt)} />;
+  if (archived) return <Figure label="Finished" value="–" tone="secondaryText" />;
   if (!counts || !pace) return <Figure label={label} value="–" tone="secondaryText" />;
   if (counts.mapped === 0 && pace.lastMovedAt !== null) {
     return <Figure label="Last move" value={formatTime(pace.lastMovedAt)} />;

@@ -19,10 +19,15 @@ export function InlineResultProvider({ children }: { children: ReactNode }): Rea
   return <ToastStoreContext value={store}>{children}</ToastStoreContext>;
 }
 
+interface InlineResultProps {
+  /** Keeps the height of a result while there is none, so that nothing shifts. */
+  isSpaceReserved?: boolean;
+}
+
 /** The last result with its Undo. Without one, the gap between a card and the buttons under it. */
-export function InlineResult(): ReactElement {
+export function InlineResult({ isSpaceReserved }: InlineResultProps): ReactElement {
   const result = useToastStore((state) => state.toast);
-  if (!result) return <View style={styles.gap} />;
+  if (!result) return <View style={isSpaceReserved ? styles.result : styles.gap} />;
 
   const { message, isError } = result;
   return (
@@ -30,9 +35,9 @@ export function InlineResult(): ReactElement {
       {isError ? (
         <Icon name="alert-circle-outline" tone="danger" />
       ) : (
-        <Icon name="check" tone="success" />
+        <Icon name="history" tone="secondaryText" />
       )}
-      <AppText tone={isError ? 'danger' : 'secondaryText'} style={styles.message}>
+      <AppText tone={isError ? 'danger' : 'text'} style={styles.message}>
         {message}
       </AppText>
       <ToastActionButton />

@@ -14,7 +14,7 @@ import type { Action } from '@/types/ui';
 export function NoCableState({ counts }: { counts: MappingCounts }): ReactElement {
   const openLink = useOpenLink();
   const openSection = useOpenSection();
-  const { switchCheckAction } = useCutoverLinks();
+  const { portMapAction, switchCheckAction } = useCutoverLinks();
 
   function createSectionAction(label: string, section: SectionName): Action {
     return { label, icon: SECTIONS[section].icon, onPress: () => openSection(section) };
@@ -32,7 +32,7 @@ export function NoCableState({ counts }: { counts: MappingCounts }): ReactElemen
         icon="ethernet"
         title="No cables to move"
         message="Give each port a destination in the port map."
-        actions={[createSectionAction('Open port map', 'PortMap')]}
+        actions={[portMapAction]}
       />
     );
   }

@@ -4,7 +4,6 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
-import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { useCableCommands } from '@/hooks/cutover/useCableCommands';
 import { useOpenLink } from '@/hooks/useAppNavigation';
 import { useMappingCounts } from '@/hooks/useMappingCounts';
@@ -13,6 +12,7 @@ import { formatNumber } from '@/lib/format/numbers';
 import { joinSummary } from '@/lib/format/recordLabels';
 import { listQueueExcerpt } from '@/lib/queries/cutoverLists';
 
+import { PaneBoundary } from './PaneBoundary';
 import { PaneMessage } from './PaneMessage';
 import { QueueRow } from './QueueRow';
 
@@ -27,8 +27,7 @@ export function QueuePane({
   const counts = useMappingCounts().data;
   const query = useProjectQuery(['queueExcerpt'], listQueueExcerpt);
   const title = joinSummary([
-    'To verify',
-    counts && formatNumber(counts.moved),
+    counts?.moved ? `${formatNumber(counts.moved)} to verify` : 'To verify',
     counts && counts.failed > 0 && `${formatNumber(counts.failed)} failed`,
   ]);
 
@@ -40,7 +39,7 @@ export function QueuePane({
 
   return (
     <Card title={title} link={showAllLink} style={styles.card}>
-      <QueryBoundary query={query}>
+      <PaneBoundary query={query}>
         {(cables) =>
           cables.length === 0 ? (
             <PaneMessage
@@ -65,7 +64,7 @@ export function QueuePane({
             </ScrollView>
           )
         }
-      </QueryBoundary>
+      </PaneBoundary>
     </Card>
   );
 }

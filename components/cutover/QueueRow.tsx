@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import type { Tone } from '@/constants/palette';
 import type { CableCommands } from '@/hooks/cutover/useCableCommands';
+import { describeLocation } from '@/lib/format/cableText';
 import { formatMappingSource } from '@/lib/format/recordLabels';
 import type { MappingState } from '@/types/entities';
 import type { MappingRow } from '@/types/mappingRow';
@@ -28,14 +29,17 @@ interface QueueRowProps {
   cable: MappingRow;
   /** Shared by the whole list, whose rows shift after each action. Null hides the buttons. */
   commands: CableCommands | null;
+  isSelected?: boolean;
   /** Defaults to opening the cable's details. */
   onPress?: (mappingId: string) => void;
 }
 
-export function QueueRow({ cable, commands, onPress }: QueueRowProps): ReactElement {
+export function QueueRow({ cable, commands, isSelected, onPress }: QueueRowProps): ReactElement {
   return (
     <CableRow
       cable={cable}
+      text={describeLocation(cable)}
+      isSelected={isSelected}
       onPress={onPress}
       controls={
         commands &&

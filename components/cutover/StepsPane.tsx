@@ -2,18 +2,19 @@ import { Fragment, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { StepButtons } from '@/components/checklist/StepButtons';
-import { StepListRow } from '@/components/checklist/StepListRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { Column } from '@/components/ui/Flex';
-import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { useLayout } from '@/components/ui/useLayout';
 import { SPACING } from '@/constants/dimensions';
 import { useAddStepActions } from '@/hooks/checklist/useAddStepActions';
 import { useChecklistExcerpt } from '@/hooks/checklist/useChecklistExcerpt';
 import { useOpenLink } from '@/hooks/useAppNavigation';
 import type { ChecklistExcerpt } from '@/lib/queries/steps';
 
+import { CutoverStepRow } from './CutoverStepRow';
+import { PaneBoundary } from './PaneBoundary';
 import { PaneMessage } from './PaneMessage';
 
 function NoStepsMessage(): ReactElement {
@@ -29,13 +30,18 @@ function NoStepsMessage(): ReactElement {
 }
 
 function StepExcerpt({ steps, currentStep }: ChecklistExcerpt): ReactElement {
+  const { isPhone } = useLayout();
   return (
     <>
       {/* The key resets the scroll offset, so that a new current step is in view. */}
       <ScrollView key={currentStep?.id}>
         {steps.map((step) => (
           <Fragment key={step.id}>
-            <StepListRow isCompact step={step} isSelected={step.id === currentStep?.id} />
+            <CutoverStepRow
+              step={step}
+              isCurrent={step.id === currentStep?.id}
+              isMultiline={step.id === currentStep?.id}
+            />
             <Divider />
           </Fragment>
         ))}
@@ -44,7 +50,7 @@ function StepExcerpt({ steps, currentStep }: ChecklistExcerpt): ReactElement {
         <>
           <Divider />
           <Column style={styles.buttons}>
-            <StepButtons step={currentStep} />
+            <StepButtons step={currentStep} isLarge={isPhone} />
           </Column>
         </>
       )}
@@ -62,9 +68,9 @@ export function StepsPane(): ReactElement {
       link={{ label: 'All steps', onPress: () => openLink({ screen: 'Checklist' }) }}
       style={styles.card}
     >
-      <QueryBoundary query={query}>
+      <PaneBoundary query={query}>
         {(excerpt) => (excerpt.stepCount === 0 ? <NoStepsMessage /> : <StepExcerpt {...excerpt} />)}
-      </QueryBoundary>
+      </PaneBoundary>
     </Card>
   );
 }

@@ -29,7 +29,7 @@ export function Figure({ label, value, caption, tone }: FigureProps): ReactEleme
       <AppText variant="label" numberOfLines={1}>
         {label}
       </AppText>
-      <View style={styles.valueLine}>
+      <View style={[styles.valueLine, !isPhone && styles.wideValueLine]}>
         <AppText variant={isPhone ? 'figureSmall' : 'figure'} tone={tone}>
           {value}
         </AppText>
@@ -47,4 +47,5 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: SPACING.xs,
   },
+  wideValueLine: { columnGap: SPACING.sm },
 });

@@ -9,22 +9,31 @@ import { useLayout } from './useLayout';
 /** Clears the bottom bar and a field's error line when the keyboard is open. */
 const KEYBOARD_CLEARANCE = 120;
 
-/** The padded content of a screen whose list does the scrolling. */
-export function FixedBody({ children }: { children: ReactNode }): ReactElement {
-  const { isPhone } = useLayout();
-  return (
-    <View style={[styles.fixed, styles.content, isPhone && styles.phoneContent]}>{children}</View>
-  );
-}
-
-interface ScrollBodyProps {
+interface BodyProps {
   /** Centers the content at the width of a form. */
   isNarrow?: boolean;
   children: ReactNode;
 }
 
+/** The padded content of a screen whose list does the scrolling. */
+export function FixedBody({ isNarrow, children }: BodyProps): ReactElement {
+  const { isPhone } = useLayout();
+  return (
+    <View
+      style={[
+        styles.fixed,
+        styles.content,
+        isPhone && styles.phoneContent,
+        isNarrow && styles.narrow,
+      ]}
+    >
+      {children}
+    </View>
+  );
+}
+
 /** The padded content of a screen that scrolls as a whole and keeps the focused field visible. */
-export function ScrollBody({ isNarrow, children }: ScrollBodyProps): ReactElement {
+export function ScrollBody({ isNarrow, children }: BodyProps): ReactElement {
   const { isPhone } = useLayout();
   return (
     <KeyboardAwareScrollView

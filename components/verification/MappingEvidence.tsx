@@ -4,10 +4,9 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { VERDICT_LABELS } from '@/constants/labels';
 import { VERDICT_APPEARANCE } from '@/constants/verdicts';
-import { useProjectQuery } from '@/hooks/useProjectQuery';
+import { useStoredVerdict } from '@/hooks/verification/useStoredVerdict';
 import { formatDateTime } from '@/lib/format/dates';
 import { joinSummary } from '@/lib/format/recordLabels';
-import { findStoredVerdict } from '@/lib/queries/verification';
 import { describeEvidence, parseEvidence } from '@/lib/rules/verdictEvidence';
 import { FAILING_VERDICTS } from '@/types/entities';
 
@@ -15,9 +14,7 @@ import { VerdictSummary } from './VerdictSummary';
 
 /** The last verdict applied to a mapping. Renders nothing without one. */
 export function MappingEvidence({ mappingId }: { mappingId: string }): ReactElement | null {
-  const { data: mapping } = useProjectQuery(['storedVerdict', mappingId], (database, projectId) =>
-    findStoredVerdict(database, projectId, mappingId),
-  );
+  const mapping = useStoredVerdict(mappingId);
   if (!mapping?.verdict) return null;
 
   const checkedAt = mapping.verdictAt && formatDateTime(mapping.verdictAt);

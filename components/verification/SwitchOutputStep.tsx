@@ -9,6 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { ScrollBody } from '@/components/ui/ScreenBody';
 import { useLayout } from '@/components/ui/useLayout';
+import { useCutoverLinks } from '@/hooks/cutover/useCutoverLinks';
 import { useOpenLink } from '@/hooks/useAppNavigation';
 import { useProjectQuery } from '@/hooks/useProjectQuery';
 import { useSwitchOutputSource } from '@/hooks/verification/useSwitchOutputSource';
@@ -26,6 +27,7 @@ interface SwitchOutputStepProps {
 export function SwitchOutputStep({ onCheck }: SwitchOutputStepProps): ReactElement {
   const { isWide } = useLayout();
   const openLink = useOpenLink();
+  const { portMapAction } = useCutoverLinks();
   const query = useProjectQuery(['checkPrerequisites'], getCheckPrerequisites);
   const { readSource, overrideHostname } = useSwitchOutputSource(onCheck);
 
@@ -34,13 +36,7 @@ export function SwitchOutputStep({ onCheck }: SwitchOutputStepProps): ReactEleme
       icon="ethernet"
       title="Nothing to check yet"
       message="Map ports to a target switch, and its output can verify them all at once."
-      actions={[
-        {
-          label: 'Open port map',
-          icon: 'ethernet',
-          onPress: () => openLink({ screen: 'PortMap' }),
-        },
-      ]}
+      actions={[portMapAction]}
     />
   );
   const sourceColumn = (

@@ -19,9 +19,9 @@ import {
   type VerdictResult,
 } from '@/types/verification';
 
+import { DestinationPane } from './DestinationPane';
 import { OutputNotices } from './OutputNotices';
 import { VerdictDetail, type VerdictDetailAction } from './VerdictDetail';
-import { VerdictPane } from './VerdictPane';
 import { VerdictPanel } from './VerdictPanel';
 import { VerdictRow } from './VerdictRow';
 
@@ -74,13 +74,13 @@ export function VerdictBrowser(props: VerdictBrowserProps): ReactElement {
   }
 
   const detail = selectedResult ? (
-    <VerdictPane result={selectedResult}>
+    <DestinationPane title={selectedResult.evidence.endpoint} mapping={selectedResult.mapping}>
       <VerdictDetail
         result={selectedResult}
         canPass={onPass !== null}
         onAction={(action) => runAction(selectedResult, action)}
       />
-    </VerdictPane>
+    </DestinationPane>
   ) : null;
 
   return (

@@ -12,7 +12,7 @@ export const CUTOVER_TOPICS = {
       },
       {
         heading: 'Verifying',
-        text: 'Moved cables wait in the verification queue. Pass or fail each one, or check them all from the switch’s output.',
+        text: 'A moved cable waits to be verified. Tap Pass or Fail for each one, or verify them all with Check from switch output.',
       },
       {
         heading: 'When a link fails',
@@ -20,7 +20,7 @@ export const CUTOVER_TOPICS = {
       },
       {
         heading: 'Backing out',
-        text: 'Back out lists the moved cables in reverse order. Patchover warns you when moving them back would take longer than the window has left.',
+        text: 'Back out, in the menu of Cutover, shows the moved cables in reverse order. Give the reason once, then tap Moved back for each. Patchover warns you when moving them back would take longer than the window has left.',
       },
     ],
   },

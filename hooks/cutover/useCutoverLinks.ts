@@ -4,12 +4,13 @@ import type { Action } from '@/types/ui';
 
 interface CutoverLinks {
   cutoverAction: Action;
+  portMapAction: Action;
   switchCheckAction: Action;
   rollbacksAction: Action;
   backOutAction: Action;
 }
 
-/** Returns the actions that open the screens belonging to Cutover. */
+/** Returns the actions that open Cutover and the screens around it. */
 export function useCutoverLinks(): CutoverLinks {
   const openLink = useOpenLink();
   const openSection = useOpenSection();
@@ -18,6 +19,11 @@ export function useCutoverLinks(): CutoverLinks {
       label: 'Go to cutover',
       icon: 'lightning-bolt',
       onPress: () => openSection('Cutover'),
+    },
+    portMapAction: {
+      label: 'Open port map',
+      icon: 'ethernet',
+      onPress: () => openSection('PortMap'),
     },
     switchCheckAction: {
       label: 'Check from switch output',

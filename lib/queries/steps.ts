@@ -21,7 +21,7 @@ export interface ChecklistExcerpt extends StepProgress {
 }
 
 const EXCERPT_STEP_COUNT = 12;
-const EXCERPT_PRECEDING_STEP_COUNT = 2;
+const EXCERPT_PRECEDING_STEP_COUNT = 1;
 
 function queryCountedSteps(
   database: Database,

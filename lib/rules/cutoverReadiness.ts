@@ -65,7 +65,9 @@ function checkBaseline({ missingBaselineCount }: ReadinessCounts): ReadinessChec
     title: isReady
       ? 'Link states are recorded'
       : `${formatCount(missingBaselineCount, 'cable')} without a baseline`,
-    detail: 'Import fresh output of the current switches to compare the target with afterwards.',
+    detail: isReady
+      ? 'Import newer output if devices were added or moved since.'
+      : 'Import the output of the current switches, to check the target against it.',
     link: { screen: 'Import' },
   };
 }

@@ -3,7 +3,6 @@ import {
   fillField,
   getButton,
   getVisibleText,
-  isPhone,
   openGeneratedProject,
   openSection,
   pressButton,
@@ -25,6 +24,7 @@ import { expect, test } from './support/fixtures';
 
 /** The sortable list needs a few frames to lift a row, and to reorder under it. */
 const DRAG_PAUSE_MS = 400;
+const DOUBLE_TAP_DELAY_MS = 80;
 
 async function dragStep(page, fromIndex, toIndex) {
   const handles = page.getByTestId('drag-handle');
@@ -90,12 +90,24 @@ test.describe('checklist', () => {
     await showPane(page, 'Steps');
     await getStepRows(page).first().click();
 
-    await pressButton(page, 'All cables');
+    await pressButton(page, 'Mark all');
     await pressDialogButton(page, 'Mark moved');
 
     await pressButton(page, 'Back');
     await showPane(page, 'Move');
     await expectCable(page, 'old-1 Gi1/0/13');
+  });
+
+  test('completes only one step on a double tap @tablet-only', async ({ page }) => {
+    await pressButton(page, 'Add steps');
+    await pressDialogButton(page, 'Add standard checklist');
+    await startCutover(page, { isFirstWrite: false });
+    await openSection(page, 'Checklist');
+
+    await getButton(page, 'Done').dblclick({ delay: DOUBLE_TAP_DELAY_MS });
+
+    await expect(getButton(page, 'Done')).toBeEnabled();
+    await expect(getVisibleText(page, /^1 of \d+ done/)).toBeVisible();
   });
 
   test('has no drag handles once the cutover has started', async ({ page }) => {
@@ -115,10 +127,16 @@ test.describe('cutover', () => {
   });
 
   test('marks only one cable on a double tap', async ({ page }) => {
-    await getButton(page, 'Mark moved').dblclick({ delay: 80 });
+    await getButton(page, 'Mark moved').dblclick({ delay: DOUBLE_TAP_DELAY_MS });
 
     await expect(getButton(page, 'Mark moved')).toBeEnabled();
     await expectCable(page, 'old-1 Gi1/0/2');
+  });
+
+  test('shows both faceplates in a window of little height @tablet-only', async ({ page }) => {
+    await page.setViewportSize({ width: 1194, height: 720 });
+
+    await expect(page.getByRole('img', { name: 'Front of new-1' })).toBeInViewport({ ratio: 1 });
   });
 
   test('returns to the cable of a mis-tap on Undo', async ({ page }) => {
@@ -147,11 +165,7 @@ test.describe('cutover', () => {
     await addDevice(page, ['Target'], { Name: 'spare-1', 'Port count': '8' });
     await openSection(page, 'Cutover');
 
-    if (isPhone(page)) await chooseCableAction(page, 'Use another port');
-    else await pressButton(page, 'Other port');
-    await pressDialogButton(page, 'Device: new-1');
-    await page.getByRole('dialog').getByRole('button', { name: 'spare-1' }).click();
-    await pressDialogButton(page, '7, Unmapped');
+    await chooseSparePort(page);
     await pressDialogButton(page, 'Mark it faulty');
 
     await expect(page.getByLabel('Plug into spare-1 7')).toBeVisible();

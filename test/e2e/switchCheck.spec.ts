@@ -1,7 +1,7 @@
 import { createCiscoLog } from '@/test/factories/switchOutput';
 
 import { getButton, getVisibleText, openSection, pressButton } from './support/actions';
-import { pressDialogButton } from './support/cutover';
+import { pressDialogButton, showPane } from './support/cutover';
 import { expect, test } from './support/fixtures';
 import {
   createBaselinedCutover,
@@ -40,6 +40,16 @@ test('shows the evidence of an applied verdict in History @tablet-only', async (
   await applyOutput(page, MISWIRED_PORTS);
 
   await openSection(page, 'History');
+
+  await expect(getVisibleText(page, REMEDY)).toBeVisible();
+});
+
+test('shows the remedy beside the failed cable in Cutover', async ({ page }) => {
+  await applyOutput(page, MISWIRED_PORTS);
+  await pressButton(page, 'Back');
+  await showPane(page, 'Verify');
+
+  await pressButton(page, /^old-1 Gi1\/0\/2 → /);
 
   await expect(getVisibleText(page, REMEDY)).toBeVisible();
 });

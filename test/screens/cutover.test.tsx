@@ -2,10 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 
 import { TAP_GUARD_DURATION_MS } from '@/hooks/cutover/useTapGuard';
 import { markMappingsMoved } from '@/lib/commands/cutover';
+import { setProjectArchived } from '@/lib/commands/projects';
 import { delay } from '@/lib/delay';
 import { createTestCutover } from '@/test/factories/cutover';
-import { insertStep } from '@/test/factories/records';
-import { createTestProject, setProjectStatus } from '@/test/factories/store';
+import { setProjectStatus } from '@/test/factories/store';
 import { confirmOperator, pressButton, renderProject, TABLET_SIZE } from '@/test/support/renderApp';
 
 const MINUTE_MS = 60_000;
@@ -87,15 +87,23 @@ it('stops the clock at the sign-off', async () => {
   expect(await screen.findByLabelText('Elapsed: 0:00')).toBeOnTheScreen();
 });
 
-it('reorders the sortable checklist through a step’s menu', async () => {
-  const context = await createTestProject();
-  await insertStep(context, { title: 'Back up' });
-  await insertStep(context, { title: 'Announce' });
-  await renderProject(context, 'Checklist');
+it('does not run the clock of an archived cutover', async () => {
+  const { context } = await createTestCutover(['moved']);
+  await setProjectArchived(context, true);
 
-  await pressButton('Actions for step 2');
-  await pressButton('Move up');
-  await confirmOperator();
+  await renderProject(context, 'Cutover');
 
-  expect(await screen.findByRole('button', { name: /^Step 1: Announce/ })).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Elapsed: –')).toBeOnTheScreen();
+});
+
+it.each([
+  ['moved', /^Now in new-1 Te1\/0\/1/],
+  ['rolled_back', /^Back in old-1 Gi1\/0\/1/],
+])('says where a %s cable is', async (state, expectedLabel) => {
+  const { context } = await createTestCutover([state, 'mapped']);
+  await renderProject(context, 'Cutover');
+
+  await pressButton('Previous cable');
+
+  expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
 });

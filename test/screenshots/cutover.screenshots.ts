@@ -3,6 +3,7 @@ import {
   confirmOperator,
   createProject,
   fillField,
+  getButton,
   loadSampleProjects,
   openGeneratedProject,
   openProject,
@@ -11,13 +12,16 @@ import {
 } from '../e2e/support/actions';
 import {
   chooseHeaderAction,
+  chooseSparePort,
   generateSteps,
   markCablesMoved,
   pressDialogButton,
   showPane,
   startCutover,
 } from '../e2e/support/cutover';
+import { addDevice } from '../e2e/support/devices';
 import { test } from '../e2e/support/fixtures';
+import { createCsvFile, importFile, openImport } from '../e2e/support/importFile';
 
 test('checklist', async ({ page }) => {
   await openGeneratedProject(page, { mappingCount: 48, hasCablePaths: true });
@@ -100,11 +104,58 @@ test('backing out', async ({ page }) => {
   await pressDialogButton(page, 'Roll back');
   await pressButton(page, 'Moved back');
   await captureScreen(page, 'back-out');
+  await pressButton(page, 'Roll back all');
+  await pressDialogButton(page, 'Roll back');
+  await captureScreen(page, 'back-out-empty');
   await pressButton(page, 'Back');
+  await captureScreen(page, 'cutover-backed-out');
   await chooseHeaderAction(page, 'Rollbacks');
   await captureScreen(page, 'rollbacks');
   await page.getByRole('radio', { name: 'Corrections' }).click();
   await captureScreen(page, 'rollbacks-empty');
+});
+
+const LONG_NAME_LINES = [
+  'Old switch,Old port,Description,New switch,New port',
+  ...[11, 12, 13].map(
+    (number) =>
+      `harbor-campus-idf3b-access-old,GigabitEthernet2/0/${number},Door controller by the east stairs and lifts,harbor-campus-idf3b-access-new,TwoGigabitEthernet1/0/${number + 20}`,
+  ),
+];
+
+test('cutover with long names and a change of port', async ({ page }) => {
+  await createProject(page);
+  await openImport(page);
+  await importFile(page, createCsvFile('plan.csv', LONG_NAME_LINES));
+  await pressButton(page, 'Back');
+  await openSection(page, 'Devices');
+  await addDevice(page, ['Target'], { Name: 'spare-1', 'Port count': '8' });
+  await openSection(page, 'Checklist');
+  await pressButton(page, 'Add standard checklist');
+  await startCutover(page, { isFirstWrite: false });
+  await markCablesMoved(page, 2);
+  await captureScreen(page, 'cutover-long-names');
+  await showPane(page, 'Steps');
+  await pressButton(page, 'Skip step');
+  await captureScreen(page, 'step-skip-reason');
+  await pressDialogButton(page, 'Cancel');
+  await showPane(page, 'Move');
+  await pressButton(page, 'Previous cable');
+  await pressButton(page, 'Fail');
+  await getButton(page, 'Retest').waitFor();
+  await pressButton(page, 'Cable actions');
+  await captureScreen(page, 'cutover-cable-actions');
+  await pressDialogButton(page, 'Cancel');
+  await chooseSparePort(page);
+  await captureScreen(page, 'cutover-other-port');
+  await pressDialogButton(page, 'Mark it faulty');
+  await captureScreen(page, 'cutover-port-changed');
+  await chooseHeaderAction(page, 'Back out');
+  await captureScreen(page, 'back-out-port-changed');
+  await pressButton(page, 'Back');
+  await chooseHeaderAction(page, 'Rollbacks');
+  await page.getByRole('radio', { name: 'Corrections' }).click();
+  await captureScreen(page, 'rollbacks-corrections');
 });
 
 test('cutover of an empty project', async ({ page }) => {
@@ -118,6 +169,13 @@ test('cutover of the sample projects', async ({ page }) => {
   await openProject(page, 'Floor 3 access refresh');
   await openSection(page, 'Cutover');
   await captureScreen(page, 'cutover-sample');
+  await showPane(page, 'Verify');
+  await pressButton(page, 'Show all');
+  await page.getByRole('radio', { name: 'Failed' }).click();
+  await captureScreen(page, 'verification-queue-failed');
+  await pressButton(page, 'Back');
+  await pressButton(page, / · Failed · /);
+  await captureScreen(page, 'cutover-failed-cable');
   await openSection(page, 'Checklist');
   await captureScreen(page, 'checklist-in-cutover');
   await openSection(page, 'All projects');

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
 import { EmptyChecklist } from '@/components/checklist/EmptyChecklist';
-import { StepDetail } from '@/components/checklist/StepDetail';
 import { StepList } from '@/components/checklist/StepList';
+import { StepPane } from '@/components/checklist/StepPane';
 import { UnlinkedCablesNotice } from '@/components/checklist/UnlinkedCablesNotice';
 import { ProjectScreen } from '@/components/navigation/ProjectScreen';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
@@ -43,13 +43,14 @@ export function ChecklistScreen(): ReactElement {
     if (!firstStep) return <EmptyChecklist actions={addActions} />;
     const selectedStep =
       steps.find((step) => step.id === selectedStepId) ?? currentStep ?? firstStep;
+    const activeStep = status === 'in_cutover' ? currentStep : null;
     return (
-      <SplitView detail={<StepDetail key={selectedStep.id} step={selectedStep} />}>
+      <SplitView detail={<StepPane step={selectedStep} />}>
         <FixedBody>
           <StepList
             steps={steps}
             stepCount={stepCount}
-            selectedStepId={isWide ? selectedStep.id : undefined}
+            selectedStepId={isWide ? selectedStep.id : activeStep?.id}
             onSelect={isWide ? setSelectedStepId : undefined}
             onEndReached={stepsQuery.loadNextPage}
           />

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { StepButtons } from '@/components/checklist/StepButtons';
 import { StepDetail } from '@/components/checklist/StepDetail';
 import { ProjectScreen } from '@/components/navigation/ProjectScreen';
 import { QueryScreen } from '@/components/ui/QueryScreen';
 import { useCloseScreen } from '@/components/ui/useCloseScreen';
 import { useCanArrangeSteps } from '@/hooks/checklist/useCanArrangeSteps';
 import { useStepDeletion } from '@/hooks/checklist/useStepDeletion';
+import { useIsCutoverActive } from '@/hooks/cutover/useIsCutoverActive';
 import { useProject } from '@/hooks/useProject';
 import { useProjectQuery } from '@/hooks/useProjectQuery';
 import { getStep } from '@/lib/queries/steps';
@@ -16,6 +18,7 @@ export function StepDetailScreen({ route }: RouteProps<'StepDetail'>): ReactElem
   const project = useProject();
   const closeScreen = useCloseScreen();
   const canArrangeSteps = useCanArrangeSteps();
+  const isCutoverActive = useIsCutoverActive();
   const { createDeleteAction } = useStepDeletion();
   const query = useProjectQuery(['step', stepId], (database, projectId) =>
     getStep(database, projectId, stepId),
@@ -30,6 +33,7 @@ export function StepDetailScreen({ route }: RouteProps<'StepDetail'>): ReactElem
           actions={
             canArrangeSteps ? [{ ...createDeleteAction(step, closeScreen), display: 'menu' }] : []
           }
+          footer={isCutoverActive ? <StepButtons isLarge step={step} /> : null}
         >
           <StepDetail step={step} />
         </ProjectScreen>

@@ -20,12 +20,15 @@ function PendingCutover(): ReactElement {
   const { windowStart, windowEnd } = useProject();
   const startAction = useStartCutover();
   const countsQuery = useMappingCounts();
+  const { isPhone } = useLayout();
+  const isEmpty = countsQuery.data?.withDestination === 0;
   return (
     <ProjectScreen
       title="Cutover"
-      summary={joinSummary(['Not started', formatWindow(windowStart, windowEnd)])}
+      summary={joinSummary(['Not started', !isPhone && formatWindow(windowStart, windowEnd)])}
       helpTopicId="cutover"
-      primaryAction={startAction}
+      actions={isEmpty ? [{ ...startAction, display: 'labelled' }] : []}
+      primaryAction={isEmpty ? null : startAction}
     >
       <QueryBoundary query={countsQuery}>
         {(counts) =>

@@ -17,7 +17,7 @@ export function RollbacksScreen(): ReactElement {
     <ProjectScreen title="Rollbacks" summary="Newest first" helpTopicId="cutover">
       <QueryBoundary query={countsQuery}>
         {(counts) => (
-          <FixedBody>
+          <FixedBody isNarrow>
             <SegmentedControl<RollbackKind>
               label="Kind"
               options={[

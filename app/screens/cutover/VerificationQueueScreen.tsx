@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
 import { InlineResultProvider } from '@/components/cutover/InlineResult';
-import { QueueList } from '@/components/cutover/QueueList';
+import { QueueBrowser } from '@/components/cutover/QueueBrowser';
 import { ProjectScreen } from '@/components/navigation/ProjectScreen';
 import { SegmentedControl } from '@/components/ui/forms/ChoiceField';
-import { FixedBody } from '@/components/ui/ScreenBody';
 import { useCutoverLinks } from '@/hooks/cutover/useCutoverLinks';
 import { useIsCutoverActive } from '@/hooks/cutover/useIsCutoverActive';
 import { useMappingCounts } from '@/hooks/useMappingCounts';
@@ -38,15 +37,17 @@ export function VerificationQueueScreen({ route }: RouteProps<'VerificationQueue
       actions={isCutoverActive ? [{ ...switchCheckAction, display: 'labelled' }] : []}
     >
       <InlineResultProvider>
-        <FixedBody>
-          <SegmentedControl
-            label="Cable state"
-            options={options}
-            value={state}
-            onChange={setState}
-          />
-          <QueueList key={state} state={state} />
-        </FixedBody>
+        <QueueBrowser
+          state={state}
+          header={
+            <SegmentedControl
+              label="Cable state"
+              options={options}
+              value={state}
+              onChange={setState}
+            />
+          }
+        />
       </InlineResultProvider>
     </ProjectScreen>
   );

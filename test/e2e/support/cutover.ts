@@ -53,3 +53,12 @@ export async function chooseHeaderAction(page: Page, label) {
   await pressButton(page, 'More actions');
   await pressDialogButton(page, label);
 }
+
+/** Starts "Use another port" and picks port 7 of the target switch `spare-1`. */
+export async function chooseSparePort(page: Page) {
+  if (isPhone(page)) await chooseCableAction(page, 'Use another port');
+  else await pressButton(page, 'Other port');
+  await pressDialogButton(page, /^Device: /);
+  await page.getByRole('dialog').getByRole('button', { name: 'spare-1' }).click();
+  await pressDialogButton(page, '7, Unmapped');
+}

@@ -5,24 +5,25 @@ import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Flex';
 import { ScrollBody } from '@/components/ui/ScreenBody';
 import { formatMappingEnds } from '@/lib/format/recordLabels';
-import type { VerdictResult } from '@/types/verification';
+import type { MappingEnds, MappingRow } from '@/types/mappingRow';
 
-interface VerdictPaneProps {
-  result: VerdictResult;
+interface DestinationPaneProps {
+  title: string;
+  mapping: MappingEnds & Pick<MappingRow, 'destDeviceId' | 'destPortId'>;
   children: ReactNode;
 }
 
 /** Names the selected cable and shows where its destination port is on the switch. */
-export function VerdictPane({ result, children }: VerdictPaneProps): ReactElement {
-  const { destDeviceId, destPortId } = result.mapping;
+export function DestinationPane({ title, mapping, children }: DestinationPaneProps): ReactElement {
+  const { destDeviceId, destPortId } = mapping;
   return (
     <ScrollBody>
       <Column gap="xs">
         <AppText variant="heading" role="heading" aria-level={2}>
-          {result.evidence.endpoint}
+          {title}
         </AppText>
         <AppText variant="secondary" isMonospace>
-          {formatMappingEnds(result.mapping)}
+          {formatMappingEnds(mapping)}
         </AppText>
       </Column>
       {destDeviceId !== null && destPortId !== null && (
