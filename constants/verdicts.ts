@@ -20,7 +20,7 @@ export const OUTCOME_APPEARANCE: Record<VerdictOutcome, { label: string; tone: T
   fault: { label: 'Faults', tone: 'danger' },
   undecided: { label: 'Undecided', tone: 'warning' },
   not_moved: { label: 'Not moved', tone: 'info' },
-  accepted: { label: 'Passed by hand', tone: 'accent' },
+  accepted: { label: 'Already verified', tone: 'accent' },
   passed: { label: 'Passed', tone: 'success' },
 };
 

@@ -55,7 +55,12 @@ function CableEnd({ end, isCompact, hasPrefixLine }: CableEndProps): ReactElemen
         {deviceName}
       </AppText>
       {prefix !== '' && (
-        <AppText isMonospace variant={isCompact ? 'secondaryStrong' : 'bodyStrong'}>
+        <AppText
+          isMonospace
+          adjustsFontSizeToFit
+          numberOfLines={1}
+          variant={isCompact ? 'secondaryStrong' : 'bodyStrong'}
+        >
           {prefix}
         </AppText>
       )}

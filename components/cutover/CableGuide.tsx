@@ -21,10 +21,12 @@ interface CableGuideProps {
 
 /** One cable's ends, in large type and on both faceplates. */
 export function CableGuide({ cable, route, header }: CableGuideProps): ReactElement {
-  const { isPhone } = useLayout();
+  const { isPhone, isShort } = useLayout();
   const facts = <CableFacts cable={cable} isEndpointHidden={isPhone} />;
   return (
-    <ScrollView contentContainerStyle={[styles.content, isPhone && styles.phoneContent]}>
+    <ScrollView
+      contentContainerStyle={[styles.content, (isPhone || isShort) && styles.compactContent]}
+    >
       <Column>
         {header}
         {isPhone && facts}
@@ -42,11 +44,13 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     justifyContent: 'space-between',
-    gap: SPACING.sm,
+    gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.sm,
+    paddingTop: SPACING.md,
   },
-  phoneContent: {
+  compactContent: {
+    gap: SPACING.sm,
+    paddingTop: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingBottom: SPACING.md,
   },

@@ -21,6 +21,11 @@ interface CableRowProps {
   isSelected?: boolean;
 }
 
+/** Adds a zero-width space, so that `GigabitEthernet1/0/31` does not wrap inside its numbers. */
+function allowBreakAfterPrefix(portText: string): string {
+  return portText.replace(/([a-z]{5})(\d)/gi, '$1\u200B$2');
+}
+
 /** A cable in a list of the cutover or of a step. */
 export function CableRow({
   cable,
@@ -44,7 +49,7 @@ export function CableRow({
       isMultiline
       title={
         <AppText isMonospace variant={controls ? 'bodyStrong' : 'secondaryStrong'}>
-          {text.title}
+          {allowBreakAfterPrefix(text.title)}
         </AppText>
       }
       subtitle={joinSummary([

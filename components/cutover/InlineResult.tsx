@@ -48,5 +48,5 @@ export function InlineResult({ isSpaceReserved }: InlineResultProps): ReactEleme
 const styles = StyleSheet.create({
   gap: { height: SPACING.md },
   result: { minHeight: TOUCH_TARGET_SIZE },
-  message: { flexShrink: 1 },
+  message: { flexShrink: 1, paddingVertical: SPACING.xs },
 });

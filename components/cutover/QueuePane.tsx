@@ -11,10 +11,23 @@ import { useProjectQuery } from '@/hooks/useProjectQuery';
 import { formatNumber } from '@/lib/format/numbers';
 import { joinSummary } from '@/lib/format/recordLabels';
 import { listQueueExcerpt } from '@/lib/queries/cutoverLists';
+import type { MappingCounts } from '@/lib/rules/progress';
 
 import { PaneBoundary } from './PaneBoundary';
 import { PaneMessage } from './PaneMessage';
 import { QueueRow } from './QueueRow';
+
+const MAX_TITLE_PART_COUNT = 2;
+
+function formatTitle(counts: MappingCounts | undefined): string {
+  if (!counts) return 'To verify';
+  const parts = [
+    counts.moved > 0 && `${formatNumber(counts.moved)} to verify`,
+    counts.failed > 0 && `${formatNumber(counts.failed)} failed`,
+    counts.rolled_back > 0 && `${formatNumber(counts.rolled_back)} rolled back`,
+  ];
+  return joinSummary(parts.filter(Boolean).slice(0, MAX_TITLE_PART_COUNT)) || 'To verify';
+}
 
 /** The first cables to verify, followed by those that failed or were rolled back. */
 export function QueuePane({
@@ -26,11 +39,6 @@ export function QueuePane({
   const commands = useCableCommands();
   const counts = useMappingCounts().data;
   const query = useProjectQuery(['queueExcerpt'], listQueueExcerpt);
-  const title = joinSummary([
-    counts?.moved ? `${formatNumber(counts.moved)} to verify` : 'To verify',
-    counts && counts.failed > 0 && `${formatNumber(counts.failed)} failed`,
-  ]);
-
   const queuedCount = counts ? counts.moved + counts.failed + counts.rolled_back : 0;
   const showAllLink = {
     label: 'Show all',
@@ -38,7 +46,7 @@ export function QueuePane({
   };
 
   return (
-    <Card title={title} link={showAllLink} style={styles.card}>
+    <Card title={formatTitle(counts)} link={showAllLink} style={styles.card}>
       <PaneBoundary query={query}>
         {(cables) =>
           cables.length === 0 ? (

@@ -4,8 +4,8 @@ import { ProjectScreen } from '@/components/navigation/ProjectScreen';
 import { Button } from '@/components/ui/Button';
 import { DoubleTapBlocker } from '@/components/ui/DoubleTapBlocker';
 import { Row } from '@/components/ui/Flex';
-import { IconButton } from '@/components/ui/IconButton';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import type { ScreenHeaderProps } from '@/components/ui/ScreenHeader';
 import { useCloseScreen } from '@/components/ui/useCloseScreen';
 import { useLayout } from '@/components/ui/useLayout';
 import { useProjectQuery } from '@/hooks/useProjectQuery';
@@ -28,28 +28,38 @@ interface VerdictsStepProps {
 
 export function VerdictsStep({ check, onCheckAgain }: VerdictsStepProps): ReactElement {
   const closeScreen = useCloseScreen();
-  const { isPhone } = useLayout();
+  const { isWide, isShort } = useLayout();
   // The verdicts follow the live plan, so an edit made from a result shows on return.
   const resultsQuery = useProjectQuery(['verdicts', check.readAt], async (database, projectId) =>
     calculateVerdicts(await getVerificationPlan(database, projectId), check.targetOutputs),
   );
   const results = resultsQuery.data ?? [];
   const resultsByOutcome = groupResultsByOutcome(results);
-  const { nextAction, guidance, passResult } = useVerdictActions(resultsByOutcome);
+  const { applyAction, passUndecidedAction, guidance, passResult } =
+    useVerdictActions(resultsByOutcome);
 
   const checkAgainAction: Action = { label: 'Check again', icon: 'refresh', onPress: onCheckAgain };
   const doneAction: Action = { label: 'Done', icon: 'check', onPress: closeScreen };
-  const mainAction =
-    nextAction ?? (resultsByOutcome.fault.length > 0 ? checkAgainAction : doneAction);
-  const primaryAction = { ...mainAction, isDisabled: resultsQuery.isFetching };
-  const secondaryAction = mainAction === checkAgainAction ? null : checkAgainAction;
 
-  const phoneFooter = (
-    <Row>
-      {secondaryAction && <IconButton isLarge {...secondaryAction} />}
+  function chooseActions(): [main: Action, secondary: Action | null] {
+    if (applyAction) return [applyAction, checkAgainAction];
+    if (resultsByOutcome.fault.length > 0) return [checkAgainAction, passUndecidedAction];
+    return [passUndecidedAction ?? doneAction, checkAgainAction];
+  }
+
+  const [mainAction, secondaryAction] = chooseActions();
+  const primaryAction = { ...mainAction, isDisabled: resultsQuery.isFetching };
+  const headerProps: Pick<ScreenHeaderProps, 'actions' | 'primaryAction'> = {
+    actions: secondaryAction ? [{ ...secondaryAction, display: 'labelled' }] : [],
+    primaryAction,
+  };
+  const footer = (
+    <Row align="stretch">
+      {secondaryAction && <Button isLarge isFlexible {...secondaryAction} icon={undefined} />}
       <Button isLarge isFlexible variant="filled" {...primaryAction} />
     </Row>
   );
+  const isLandscape = isWide || isShort;
 
   return (
     <>
@@ -57,9 +67,7 @@ export function VerdictsStep({ check, onCheckAgain }: VerdictsStepProps): ReactE
         title="Switch check"
         summary={joinSummary([formatSwitchNames(results), `read at ${formatTime(check.readAt)}`])}
         helpTopicId="switchOutput"
-        actions={secondaryAction && !isPhone ? [{ ...secondaryAction, display: 'labelled' }] : []}
-        primaryAction={primaryAction}
-        footer={isPhone ? phoneFooter : null}
+        {...(isLandscape ? headerProps : { footer })}
       >
         <QueryBoundary query={resultsQuery}>
           {() => (

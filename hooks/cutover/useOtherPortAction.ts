@@ -1,17 +1,21 @@
 import { useDialogs } from '@/components/ui/dialogs/useDialogs';
-import { useShowToast } from '@/components/ui/toastStore';
 import { usePickDestination } from '@/hooks/mappings/usePickDestination';
 import { useProjectCommand } from '@/hooks/useCommand';
 import { changeDestination } from '@/lib/commands/changeDestination';
-import { formatMappingDestination, formatPortReference } from '@/lib/format/recordLabels';
+import {
+  formatMappingDestination,
+  formatPortReference,
+  formatStandalonePort,
+} from '@/lib/format/recordLabels';
 import type { MappingRow } from '@/types/mappingRow';
 
 import type { CableAction } from './useCableActions';
+import { useReportResult } from './useReportResult';
 
 /** Returns "Use another port", which picks a port and asks whether the planned one is faulty. */
 export function useOtherPortAction(mapping: MappingRow): CableAction {
   const dialogs = useDialogs();
-  const showToast = useShowToast();
+  const reportResult = useReportResult();
   const pickDestination = usePickDestination();
   const command = useProjectCommand(changeDestination);
 
@@ -19,11 +23,11 @@ export function useOtherPortAction(mapping: MappingRow): CableAction {
     const port = await pickDestination({ initialPortId: mapping.destPortId });
     if (!port || port.portId === mapping.destPortId) return;
     const destPortId = port.portId;
-    const destination = formatPortReference(port.deviceName, port.portLabel);
+    const destination = formatPortReference(port.deviceName, formatStandalonePort(port.portLabel));
 
     function changePort(isPreviousPortFaulty: boolean): void {
       command.run({ mapping, destPortId, isPreviousPortFaulty }, () =>
-        showToast({ message: `Use ${destination} instead of ${mapping.destPortLabel}` }),
+        reportResult(`Port changed to ${destination}`),
       );
     }
 

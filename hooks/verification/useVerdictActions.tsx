@@ -12,9 +12,11 @@ import type { Action } from '@/types/ui';
 import type { ResultsByOutcome, VerdictResult } from '@/types/verification';
 
 interface VerdictActions {
-  /** Apply, then pass the undecided cables; null when the output has nothing more to give. */
-  nextAction: Action | null;
-  /** Says what `nextAction` does, or what is left to do. */
+  /** Null when no verdict would change anything. */
+  applyAction: Action | null;
+  /** Null when no cable is undecided. */
+  passUndecidedAction: Action | null;
+  /** Says what `applyAction` does, or what is left to do. */
   guidance: string;
   /** Null unless the project is in cutover and writable. */
   passResult: ((result: VerdictResult) => void) | null;
@@ -62,30 +64,28 @@ export function useVerdictActions(resultsByOutcome: ResultsByOutcome): VerdictAc
 
   if (!isCutoverActive) {
     const guidance = 'Verdicts can be applied only during the cutover.';
-    return { nextAction: null, guidance, passResult: null };
+    return { applyAction: null, passUndecidedAction: null, guidance, passResult: null };
   }
-  const passResult = (result: VerdictResult): void => passResults([result]);
-  if (applicableResults.length > 0) {
-    return {
-      nextAction: {
-        label: 'Apply verdicts',
-        icon: 'check-all',
-        isLoading: applyCommand.isPending,
-        onPress: applyResults,
-      },
-      guidance: `Once applied: ${formatVerdictEffects(countVerdictEffects(applicableResults))}.`,
-      passResult,
-    };
-  }
-  const passAction: Action = {
+
+  const canApply = applicableResults.length > 0;
+  const applyAction: Action = {
+    label: 'Apply verdicts',
+    icon: 'check-all',
+    isLoading: applyCommand.isPending,
+    onPress: applyResults,
+  };
+  const passUndecidedAction: Action = {
     label: 'Pass undecided',
     icon: 'account-check-outline',
     isLoading: passCommand.isPending,
     onPress: () => void confirmAndPass(),
   };
   return {
-    nextAction: resultsByOutcome.undecided.length > 0 ? passAction : null,
-    guidance: describeRemainingWork(resultsByOutcome),
-    passResult,
+    applyAction: canApply ? applyAction : null,
+    passUndecidedAction: resultsByOutcome.undecided.length > 0 ? passUndecidedAction : null,
+    guidance: canApply
+      ? `Once applied: ${formatVerdictEffects(countVerdictEffects(applicableResults))}.`
+      : describeRemainingWork(resultsByOutcome),
+    passResult: (result) => passResults([result]),
   };
 }

@@ -56,7 +56,7 @@ export function describeResult(result: VerdictResult): string {
     case 'not_moved':
       return `Move it from ${formatMappingSource(mapping)} and mark it moved.`;
     case 'accepted':
-      return `${finding} It was passed by hand.`;
+      return `${finding} It is already verified.`;
     case 'passed':
       return finding;
   }

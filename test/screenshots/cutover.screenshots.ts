@@ -33,6 +33,10 @@ test('checklist', async ({ page }) => {
   await captureScreen(page, 'checklist-generate');
   await pressButton(page, 'Add 4 steps');
   await captureScreen(page, 'checklist');
+  await pressButton(page, 'Add steps');
+  await pressDialogButton(page, 'Generate from port map');
+  await captureScreen(page, 'checklist-generate-empty');
+  await pressButton(page, 'Back');
   await page.getByRole('button', { name: /^Step 6:/ }).click();
   await captureScreen(page, 'step-detail');
   await pressButton(page, 'Choose cables');

@@ -3,12 +3,14 @@ import { createCiscoLog } from '@/test/factories/switchOutput';
 
 import { captureScreen } from './captureScreen';
 import {
+  confirmOperator,
   loadSampleProjects,
   openGeneratedProject,
   openProject,
   openSection,
   pressButton,
 } from '../e2e/support/actions';
+import { showPane } from '../e2e/support/cutover';
 import { test } from '../e2e/support/fixtures';
 import {
   createBaselinedCutover,
@@ -68,6 +70,12 @@ test('switch check of a sample project', async ({ page }) => {
   await openSwitchCheck(page);
   await enterSwitchOutput(page, createSampleTargetLog());
   await captureScreen(page, 'switch-check-sample');
+  await pressGuardedButton(page, 'Apply verdicts');
+  await confirmOperator(page);
+  await pressButton(page, 'Back');
+  await showPane(page, 'Verify');
+  await pressButton(page, / · Failed · Desk 3-29/);
+  await captureScreen(page, 'cutover-fault');
 });
 
 test('switch check of an incomplete log', async ({ page }) => {

@@ -8,8 +8,8 @@ import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { FixedBody } from '@/components/ui/ScreenBody';
 import { useShowToast } from '@/components/ui/toastStore';
 import { useCloseScreen } from '@/components/ui/useCloseScreen';
+import { useCutoverLinks } from '@/hooks/cutover/useCutoverLinks';
 import { useProjectCommand } from '@/hooks/useCommand';
-import { useOpenSection } from '@/hooks/useOpenSection';
 import { useIsReadOnly } from '@/hooks/useProject';
 import { useProjectQuery } from '@/hooks/useProjectQuery';
 import { generateSteps } from '@/lib/commands/addSteps';
@@ -30,7 +30,7 @@ export function GenerateStepsScreen({ route }: RouteProps<'GenerateSteps'>): Rea
   const mappingIds = route.params?.mappingIds;
   const isReadOnly = useIsReadOnly();
   const closeScreen = useCloseScreen();
-  const openSection = useOpenSection();
+  const { portMapAction } = useCutoverLinks();
   const showToast = useShowToast();
   const command = useProjectCommand(generateSteps);
   const [grouping, setGrouping] = useState<StepGrouping>('block');
@@ -83,13 +83,7 @@ export function GenerateStepsScreen({ route }: RouteProps<'GenerateSteps'>): Rea
                 icon="format-list-checks"
                 title="No steps to generate"
                 message="These ports have no destination yet, or are already in a step."
-                actions={[
-                  {
-                    label: 'Open port map',
-                    icon: 'ethernet',
-                    onPress: () => openSection('PortMap'),
-                  },
-                ]}
+                actions={[portMapAction]}
               />
             )
           }
