@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { MappingProgressBar } from '@/components/mappings/MappingProgressBar';
 import { Figure } from '@/components/ui/Figure';
@@ -16,6 +16,8 @@ import { sumMappingCounts } from '@/lib/rules/progress';
 import { ElapsedFigure } from './ElapsedFigure';
 import { FinishFigure } from './FinishFigure';
 
+/** On a smaller tablet in landscape, the faceplates need the legend's height. */
+const LEGEND_MIN_WINDOW_HEIGHT = 810;
 const ZERO_COUNTS = sumMappingCounts([]);
 
 interface CountFigureProps {
@@ -34,9 +36,11 @@ function CountFigure({ label, count, total }: CountFigureProps): ReactElement {
 /** `isVertical` fills a narrow column beside the content, for a phone in landscape. */
 export function CutoverStatusPanel({ isVertical }: { isVertical?: boolean }): ReactElement {
   const { isPhone } = useLayout();
+  const { height } = useWindowDimensions();
   const counts = useMappingCounts().data;
   const checklist = useChecklistExcerpt().data;
   const isCompact = isPhone || isVertical;
+  const hasLegend = !isCompact && height >= LEGEND_MIN_WINDOW_HEIGHT;
   const FigureGroup = isVertical ? Column : Row;
 
   const secondFigure =
@@ -50,14 +54,14 @@ export function CutoverStatusPanel({ isVertical }: { isVertical?: boolean }): Re
       <CountFigure label="Steps done" count={checklist?.doneCount} total={checklist?.stepCount} />
     );
   return (
-    <InversePanel style={[isCompact && styles.compact, isVertical && styles.vertical]}>
+    <InversePanel style={[!hasLegend && styles.compact, isVertical && styles.vertical]}>
       <FigureGroup isFlexible={isVertical}>
         <CountFigure label="Verified" count={counts?.verified} total={counts?.withDestination} />
         {!isCompact && secondFigure}
         <ElapsedFigure />
         <FinishFigure />
       </FigureGroup>
-      <MappingProgressBar counts={counts ?? ZERO_COUNTS} hasLegend={!isCompact} />
+      <MappingProgressBar counts={counts ?? ZERO_COUNTS} hasLegend={hasLegend} />
     </InversePanel>
   );
 }

@@ -10,6 +10,7 @@ import {
 import {
   chooseCableAction,
   chooseHeaderAction,
+  chooseSparePort,
   expectCable,
   generateSteps,
   getStepRows,
