@@ -26,10 +26,9 @@ const SEARCHED_COLUMNS = [
   'destPort.labelKey',
   'mappings.note',
 ];
-const SEARCHED_HOP_COLUMNS = ['hop.cableLabel', 'hopDevice.name', 'hopPort.label'];
 
 function matchesAny(conditions: readonly Condition[]): Condition {
-  return sql`(${sql.join(conditions, sql` OR `)})`;
+  return conditions.length === 0 ? sql`FALSE` : sql`(${sql.join(conditions, sql` OR `)})`;
 }
 
 /** `condition` can refer to `hop`, `hopPort` and `hopDevice`. */
@@ -42,48 +41,43 @@ export function hasHopWhere(condition: Expression<SqlBool>): Condition {
   )`;
 }
 
-function containsMac(column: string, macDigits: string | null): Condition {
-  if (macDigits === null) return sql`FALSE`;
-  return containsWord(sql`replace(${sql.ref(column)}, ':', '')`, macDigits);
-}
-
 function matchesPortOrMac({ portKey, macDigits }: SearchTerm): Condition {
-  return matchesAny([
-    sql`${portKey} IN (sourcePort.labelKey, destPort.labelKey)`,
-    containsMac('sourcePort.macAddresses', macDigits),
-  ]);
+  const conditions: Condition[] = [];
+  if (portKey !== null) {
+    conditions.push(sql`${portKey} IN (sourcePort.labelKey, destPort.labelKey)`);
+  }
+  if (macDigits !== null) {
+    conditions.push(containsWord(sql`replace(sourcePort.macAddresses, ':', '')`, macDigits));
+  }
+  return matchesAny(conditions);
 }
 
 /**
- * False if no mapping can match `term`; it must cover every column that `matchesTerm` reads. SQLite
- * evaluates it once and without joins, in a third of the time that testing each mapping takes.
+ * Matches `word` in a cable label, port or device of the path. SQLite builds the list once, in a
+ * third of the time that joining the hops of every mapping takes. CROSS JOIN fixes the join order.
  */
-function occursInProject(projectId: string, { word, portKey, macDigits }: SearchTerm): Condition {
-  const conditionByTable = {
-    devices: containsAllWords(['name'], [word]),
-    ports: matchesAny([
-      containsAllWords(['label', 'labelKey', 'description', 'vlan'], [word]),
-      sql`labelKey = ${portKey}`,
-      containsMac('macAddresses', macDigits),
-    ]),
-    cableHops: containsAllWords(['cableLabel'], [word]),
-    mappings: containsAllWords(['note'], [word]),
-  };
-  return matchesAny(
-    Object.entries(conditionByTable).map(
-      ([table, condition]) =>
-        sql`EXISTS (SELECT 1 FROM ${sql.table(table)} WHERE projectId = ${projectId} AND ${condition})`,
-    ),
-  );
+function matchesPath(projectId: string, word: string): Condition {
+  return sql`mappings.id IN (
+    SELECT mappingId FROM cableHops
+    WHERE cableHops.projectId = ${projectId} AND ${containsWord(sql`cableLabel`, word)}
+    UNION ALL
+    SELECT mappingId FROM ports
+    CROSS JOIN cableHops ON cableHops.portId = ports.id
+    WHERE ports.projectId = ${projectId} AND ${containsWord(sql`ports.label`, word)}
+    UNION ALL
+    SELECT mappingId FROM devices
+    CROSS JOIN ports ON ports.deviceId = devices.id
+    CROSS JOIN cableHops ON cableHops.portId = ports.id
+    WHERE devices.projectId = ${projectId} AND ${containsWord(sql`devices.name`, word)}
+  )`;
 }
 
 function matchesTerm(projectId: string, term: SearchTerm): Condition {
-  const matchesMapping = matchesAny([
+  return matchesAny([
     containsAllWords(SEARCHED_COLUMNS, [term.word]),
     matchesPortOrMac(term),
-    hasHopWhere(containsAllWords(SEARCHED_HOP_COLUMNS, [term.word])),
+    matchesPath(projectId, term.word),
   ]);
-  return sql`${occursInProject(projectId, term)} AND ${matchesMapping}`;
 }
 
 function matchesSearch(projectId: string, searchText: string): Condition {
