@@ -40,6 +40,7 @@ test('runs a migration from a cut sheet to a signed PDF', async ({ page, context
   await test.step('move three cables', async () => {
     await startCutover(page, { isFirstWrite: false });
     await markCablesMoved(page, 3);
+    await expect(page.getByRole('img', { name: '3 moved, 65 to move' })).toBeVisible();
     await expectCable(page, 'idf3-old GigabitEthernet1/0/8');
   });
 
