@@ -17,17 +17,12 @@ import { EntryOverview } from './EntryOverview';
 import { GroupHeading } from './GroupHeading';
 import { RecordRow } from './RecordRow';
 
-/** The records of a larger entry load after its overview has painted. */
-const MAX_IMMEDIATE_RECORD_COUNT = 100;
-
 type EntryDetailProps = ProjectRoutes['HistoryEntry'];
 
 function EntryWithRecords(props: EntryDetailProps & { entry: AuditEntryRow }): ReactElement {
   const { entry, recordId, searchWords = [], isBroken = false } = props;
-  const query = useProjectQuery(
-    ['auditRecords', entry.seq],
-    (database, projectId) => listAuditRecords(database, projectId, entry.seq),
-    { isDeferred: entry.recordCount > MAX_IMMEDIATE_RECORD_COUNT },
+  const query = useProjectQuery(['auditRecords', entry.seq], (database, projectId) =>
+    listAuditRecords(database, projectId, entry.seq),
   );
   const records = sortRecordsByRelevance(query.data ?? [], { recordId, searchWords });
   const onlyRecord = records.length === 1 ? records[0] : undefined;
