@@ -1,14 +1,15 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { IssueDraft } from '@/lib/rules/issues';
+import type { MappingStateFilter } from '@/lib/rules/mappingSearch';
 
 import type { QueueState } from './cutover';
-import type { Device, IssueTarget, MappingState } from './entities';
+import type { Device, IssueTarget } from './entities';
 import type { HelpTopicId } from './help';
 import type { PickedPort } from './portReference';
 
 /** The screens outside a project. */
-export type RootRoutes = {
+type RootRoutes = {
   Projects: undefined;
   ProjectEditor: { projectId: string } | undefined;
   Project: { projectId: string };
@@ -35,8 +36,7 @@ export type ProjectRoutes = {
 
   Import: undefined;
 
-  /** The filter `undecided` shows ports in use that are neither mapped nor marked Not moving. */
-  PortMap: { stateFilter?: MappingState | 'undecided'; deviceId?: string } | undefined;
+  PortMap: { stateFilter?: MappingStateFilter; deviceId?: string } | undefined;
   MappingDetail: { mappingId: string };
   /** `addedPort` starts in the cable path as an unsaved hop. */
   MappingEditor: { mappingId: string; addedPort?: PickedPort };

@@ -2,9 +2,9 @@
 
 import { formatChainStatus } from '@/lib/format/auditText';
 import { formatCount } from '@/lib/format/numbers';
-import type { MappingState } from '@/types/entities';
 import type { ScreenLink } from '@/types/navigation';
 
+import type { MappingStateFilter } from './mappingSearch';
 import type { MappingCounts } from './progress';
 
 export interface SignOffFinding {
@@ -41,7 +41,7 @@ export interface SignOffWarningFacts {
   brokenAtSeq: number | null;
 }
 
-function createPortMapLink(stateFilter: MappingState | 'undecided'): ScreenLink {
+function createPortMapLink(stateFilter: MappingStateFilter): ScreenLink {
   return { screen: 'PortMap', params: { stateFilter } };
 }
 
@@ -149,7 +149,7 @@ export function listSignOffWarnings(facts: SignOffWarningFacts): SignOffFinding[
       count: facts.excludedPortCount,
       message: `${formatCount(facts.excludedPortCount, 'port was', 'ports were')} marked Not moving during the cutover`,
       remedy: 'Confirm that nothing was left on the old switch.',
-      link: createPortMapLink('unmapped'),
+      link: createPortMapLink('excluded'),
     },
   ]);
 }

@@ -123,6 +123,18 @@ describe('warnings', () => {
     expect(listMessages((await getReview(context)).warnings)).toEqual([expectedMessage]);
   });
 
+  it('links the ports marked Not moving to the port map with that filter', async () => {
+    const context = await createFinishedCutover();
+    await updateRecord(context, 'mappings', context.spare.id, {
+      isExcluded: true,
+      excludedAt: DURING_CUTOVER,
+    });
+
+    const [{ link }] = (await getReview(context)).warnings;
+
+    expect(link).toEqual({ screen: 'PortMap', params: { stateFilter: 'excluded' } });
+  });
+
   it.each([
     [
       'a skipped step',
