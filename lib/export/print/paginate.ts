@@ -26,6 +26,19 @@ export function createBlock(className: string, height: number, innerHtml: string
   return { html, height };
 }
 
+/** Allows no page break within the first `minHeight` px of `blocks`. */
+export function* keepStartTogether(blocks: Iterable<Block>, minHeight: number): Generator<Block> {
+  let previousBlock: Block | undefined;
+  let height = 0;
+  for (const block of blocks) {
+    if (previousBlock)
+      yield height < minHeight ? { ...previousBlock, keepsWithNext: true } : previousBlock;
+    previousBlock = block;
+    height += block.height;
+  }
+  if (previousBlock) yield previousBlock;
+}
+
 type BlockGroup = [Block, ...Block[]];
 
 /** Yields the runs of blocks that must share a page. */

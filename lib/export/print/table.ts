@@ -1,6 +1,6 @@
 import { PRINT_WIDTH } from '@/constants/paper';
 
-import { createBlock, type Block } from './paginate';
+import { createBlock, keepStartTogether, type Block } from './paginate';
 import {
   renderLines,
   sliceColumns,
@@ -16,8 +16,8 @@ export const CELL_PADDING = 5;
 export const ROW_PADDING = 5;
 /** A taller row becomes several blocks, so it can continue on the next page. */
 const MAX_LINES_PER_BLOCK = 6;
-/** The rows within this many px of a table's start share a page, so a short table is not split. */
-const KEPT_START_HEIGHT = 120;
+/** A header and five one-line rows. */
+const MIN_START_HEIGHT = 144;
 
 export interface TableColumn {
   title?: string;
@@ -80,33 +80,32 @@ function layOutHeader(columns: readonly SizedColumn[]): Block | undefined {
   return layOutRow(columns, { cells }, 'row tableHeader')[0];
 }
 
-/**
- * Lays out one row per item. If the columns have titles, they repeat on every page. A page break
- * falls neither among the first few rows nor, unless a long row precedes it, before the last.
- */
-export function* layOutTable<Item>(
-  columns: readonly TableColumn[],
+function* layOutRows<Item>(
+  columns: readonly SizedColumn[],
   items: readonly Item[],
   createRow: (item: Item) => TableRow,
 ): Generator<Block> {
-  if (items.length === 0) return;
-  const sizedColumns = sizeColumns(columns);
-  const repeatedHeader = layOutHeader(sizedColumns);
-  if (repeatedHeader) yield { ...repeatedHeader, keepsWithNext: true };
-  let tableHeight = 0;
+  const repeatedHeader = layOutHeader(columns);
+  if (repeatedHeader) yield repeatedHeader;
   for (const [index, item] of items.entries()) {
     const row = createRow(item);
-    const className = row.isHighlighted ? 'row highlighted' : 'row';
-    const blocks = layOutRow(sizedColumns, row, className);
-    const remainingRowCount = items.length - 1 - index;
-    const precedesLastRow = remainingRowCount === 1 && blocks.length === 1;
+    const blocks = layOutRow(columns, row, row.isHighlighted ? 'row highlighted' : 'row');
+    // The last row, often a total, must not be alone on a page.
+    const keepsWithLastRow = index === items.length - 2 && blocks.length === 1;
     for (const block of blocks) {
-      tableHeight += block.height;
-      const isAtStart = tableHeight <= KEPT_START_HEIGHT && remainingRowCount > 0;
-      const keepsWithNext = block.keepsWithNext || isAtStart || precedesLastRow;
-      yield { ...block, keepsWithNext, repeatedHeader };
+      yield { ...block, keepsWithNext: block.keepsWithNext || keepsWithLastRow, repeatedHeader };
     }
   }
+}
+
+/** Lays out one row per item. If the columns have titles, they repeat on every page. */
+export function layOutTable<Item>(
+  columns: readonly TableColumn[],
+  items: readonly Item[],
+  createRow: (item: Item) => TableRow,
+): Iterable<Block> {
+  if (items.length === 0) return [];
+  return keepStartTogether(layOutRows(sizeColumns(columns), items, createRow), MIN_START_HEIGHT);
 }
 
 export type Fact = readonly [label: string, ...value: TextContent];

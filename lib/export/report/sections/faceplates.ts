@@ -1,7 +1,7 @@
 import { MAPPING_STATE_LABELS } from '@/constants/labels';
 import { PRINT_WIDTH } from '@/constants/paper';
 import { PRINT_PALETTE } from '@/constants/printPalette';
-import { createBlock, type Block } from '@/lib/export/print/paginate';
+import { createBlock, keepStartTogether, type Block } from '@/lib/export/print/paginate';
 import { layOutSubheading } from '@/lib/export/print/textBlocks';
 import {
   escapeHtml,
@@ -28,6 +28,8 @@ import type { PortStatus } from '@/types/portStatus';
 
 import { layOutStateLegend, renderStateMarks, type MarkCell } from '../stateMarks';
 
+/** Three faceplates share the page of the legend. */
+const MIN_START_HEIGHT = 200;
 const CHASSIS_HEIGHT = 76;
 const CAPTION_MARGIN = 3;
 /** The remaining sizes are in the units of a faceplate. */
@@ -100,5 +102,8 @@ export function* layOutFaceplates(
   }));
   yield layOutSubheading('Switch faceplates');
   yield { ...layOutStateLegend(legendEntries), keepsWithNext: true };
-  for (const device of switches) yield* layOutSwitch(device, portsByDeviceId.get(device.id) ?? []);
+  const faceplates = switches.flatMap((device) => [
+    ...layOutSwitch(device, portsByDeviceId.get(device.id) ?? []),
+  ]);
+  yield* keepStartTogether(faceplates, MIN_START_HEIGHT);
 }
