@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { DialogCard } from './DialogCard';
 import type { CloseDialog } from './dialogStore';
-import { DoubleTapBlocker } from '../DoubleTapBlocker';
 
 export interface ConfirmOptions {
   title: string;
@@ -17,19 +16,16 @@ export interface ConfirmOptions {
 export function ConfirmDialog(props: ConfirmOptions & { close: CloseDialog<true> }): ReactElement {
   const { title, message, confirmLabel, isDestructive, close } = props;
   return (
-    <>
-      <DialogCard
-        title={title}
-        message={message}
-        cancelLabel={props.cancelLabel ?? (confirmLabel ? 'Cancel' : 'Close')}
-        onCancel={() => close(null)}
-        confirmAction={
-          confirmLabel
-            ? { label: confirmLabel, isDestructive, onPress: () => close(true) }
-            : undefined
-        }
-      />
-      <DoubleTapBlocker />
-    </>
+    <DialogCard
+      title={title}
+      message={message}
+      cancelLabel={props.cancelLabel ?? (confirmLabel ? 'Cancel' : 'Close')}
+      onCancel={() => close(null)}
+      confirmAction={
+        confirmLabel
+          ? { label: confirmLabel, isDestructive, onPress: () => close(true) }
+          : undefined
+      }
+    />
   );
 }

@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/dimensions';
 
+import { DoubleTapGuard } from '../DoubleTapGuard';
 import { createStyleHook } from '../styling';
 import { useLayout } from '../useLayout';
 import { useDialogStore } from './dialogStore';
@@ -29,7 +30,7 @@ export function DialogHost({ children }: { children: ReactNode }): ReactElement 
   }
 
   return (
-    <>
+    <DoubleTapGuard contentKey={topDialog?.id}>
       {/* If collapsable, each change of aria-hidden would re-parent the native navigator. */}
       <View collapsable={false} aria-hidden={topDialog !== undefined} style={styles.content}>
         {children}
@@ -55,7 +56,7 @@ export function DialogHost({ children }: { children: ReactNode }): ReactElement 
           </KeyboardAvoidingView>
         </View>
       ))}
-    </>
+    </DoubleTapGuard>
   );
 }
 
