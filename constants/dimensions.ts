@@ -6,6 +6,7 @@ export const STRIPE_WIDTH = 3;
 export const TOUCH_TARGET_SIZE = 44;
 export const LARGE_TOUCH_TARGET_SIZE = 56;
 export const HEADER_HEIGHT = 72;
+export const SHORT_HEADER_HEIGHT = 56;
 
 export const TABLET_MIN_WIDTH = 600;
 export const SPLIT_VIEW_MIN_WIDTH = 900;

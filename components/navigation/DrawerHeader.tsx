@@ -7,21 +7,21 @@ import { Column, Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { useLayout } from '@/components/ui/useLayout';
-import { BORDER_WIDTH, HEADER_HEIGHT, SPACING } from '@/constants/dimensions';
+import { BORDER_WIDTH, HEADER_HEIGHT, SHORT_HEADER_HEIGHT, SPACING } from '@/constants/dimensions';
 import { useSessionStore } from '@/hooks/sessionStore';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 export function DrawerHeader({ isExpanded }: { isExpanded: boolean }): ReactElement {
   const navigation = useAppNavigation();
   const sessionStore = useSessionStore();
-  const { isWide } = useLayout();
+  const { isWide, isShort } = useLayout();
   return (
     <Row>
       <Touchable
         role="link"
         aria-label="All projects"
         onPress={() => navigation.popTo('Projects')}
-        style={styles.link}
+        style={[styles.link, isShort && styles.shortLink]}
       >
         <AppLogo />
         {isExpanded && (
@@ -58,4 +58,5 @@ const styles = StyleSheet.create({
     minHeight: HEADER_HEIGHT - BORDER_WIDTH,
     paddingHorizontal: 14,
   },
+  shortLink: { minHeight: SHORT_HEADER_HEIGHT - BORDER_WIDTH },
 });

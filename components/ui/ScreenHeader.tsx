@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { BORDER_WIDTH, HEADER_HEIGHT, SPACING } from '@/constants/dimensions';
+import { BORDER_WIDTH, HEADER_HEIGHT, SHORT_HEADER_HEIGHT, SPACING } from '@/constants/dimensions';
 import type { Action } from '@/types/ui';
 
 import { AppText } from './AppText';
@@ -44,7 +44,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const styles = useStyles();
   const dialogs = useDialogs();
-  const { isPhone } = useLayout();
+  const { isPhone, isShort } = useLayout();
   const menuCandidates = listMenuActions(actions, isPhone);
   // A menu of one row would cost a tap and save no space.
   const menuActions = menuCandidates.length > 1 ? menuCandidates : [];
@@ -54,7 +54,10 @@ export function ScreenHeader({
   );
 
   return (
-    <Row gap="md" style={[styles.header, isPhone && styles.phoneHeader]}>
+    <Row
+      gap="md"
+      style={[styles.header, isPhone && styles.phoneHeader, isShort && styles.shortHeader]}
+    >
       {leading}
       <Column isFlexible>
         <AppText
@@ -99,4 +102,5 @@ const useStyles = createStyleHook((palette) => ({
     borderBottomColor: palette.separator,
   },
   phoneHeader: { minHeight: 64, paddingHorizontal: SPACING.md },
+  shortHeader: { minHeight: SHORT_HEADER_HEIGHT },
 }));

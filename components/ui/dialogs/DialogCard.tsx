@@ -28,6 +28,7 @@ interface DialogCardProps {
   children?: ReactNode;
   /** Full-width content that does its own scrolling. */
   list?: ReactElement;
+  isWide?: boolean;
 }
 
 export function DialogCard(props: DialogCardProps): ReactElement {
@@ -41,7 +42,7 @@ export function DialogCard(props: DialogCardProps): ReactElement {
       aria-modal
       aria-label={title}
       onAccessibilityEscape={onCancel}
-      style={styles.card}
+      style={[styles.card, props.isWide && styles.wideCard]}
     >
       <ScrollView
         keyboardShouldPersistTaps="handled"
@@ -83,6 +84,7 @@ const useStyles = createStyleHook((palette) => ({
     backgroundColor: palette.card,
     boxShadow: `0 8px 32px ${palette.shadow}`,
   },
+  wideCard: { maxWidth: 760 },
   listHeader: { flexGrow: 0, flexShrink: 0 },
   content: { gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.sm },
   buttons: { padding: SPACING.lg, paddingTop: SPACING.md },
