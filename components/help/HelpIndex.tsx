@@ -1,11 +1,19 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
-import { ScrollBody } from '@/components/ui/ScreenBody';
-import { HELP_TOPICS } from '@/constants/help';
-import { HELP_TOPIC_IDS, type HelpTopicId } from '@/types/help';
+import { GroupHeading } from '@/components/history/GroupHeading';
+import { VirtualList } from '@/components/ui/VirtualList';
+import { HELP_TOPIC_GROUPS, type HelpTopicId } from '@/types/help';
+
+import { HelpTopicRow } from './HelpTopicRow';
+
+type IndexItem = { groupTitle: string } | HelpTopicId;
+
+const INDEX_ITEMS = HELP_TOPIC_GROUPS.flatMap(({ title, topicIds }): IndexItem[] => [
+  { groupTitle: title },
+  ...topicIds,
+]);
+/** The list opens with this many items above the selected topic. */
+const LEADING_ITEM_COUNT = 3;
 
 interface HelpIndexProps {
   selectedTopicId?: HelpTopicId;
@@ -13,25 +21,20 @@ interface HelpIndexProps {
 }
 
 export function HelpIndex({ selectedTopicId, onSelect }: HelpIndexProps): ReactElement {
+  const selectedIndex = INDEX_ITEMS.findIndex((item) => item === selectedTopicId);
+  const [initialScrollIndex] = useState(Math.max(selectedIndex - LEADING_ITEM_COUNT, 0));
   return (
-    <ScrollBody isNarrow>
-      <Card>
-        {HELP_TOPIC_IDS.map((topicId) => {
-          const { title, summary, icon } = HELP_TOPICS[topicId];
-          const isSelected = topicId === selectedTopicId;
-          return (
-            <ListRow
-              key={topicId}
-              hasChevron
-              title={title}
-              subtitle={summary}
-              leading={<IconTile icon={icon} tone={isSelected ? 'accent' : undefined} />}
-              isSelected={isSelected}
-              onPress={() => onSelect(topicId)}
-            />
-          );
-        })}
-      </Card>
-    </ScrollBody>
+    <VirtualList
+      data={INDEX_ITEMS}
+      initialScrollIndex={initialScrollIndex}
+      getItemType={(item) => typeof item}
+      renderItem={({ item }) =>
+        typeof item === 'string' ? (
+          <HelpTopicRow topicId={item} isSelected={item === selectedTopicId} onSelect={onSelect} />
+        ) : (
+          <GroupHeading title={item.groupTitle} />
+        )
+      }
+    />
   );
 }

@@ -4,7 +4,7 @@ import { ChoiceField, type ChoiceOption } from '@/components/ui/forms/ChoiceFiel
 import { usePreference, useSavePreferences } from '@/hooks/usePreferences';
 import type { PaperSize } from '@/lib/rules/preferences';
 
-const PAPER_SIZE_OPTIONS: ChoiceOption<PaperSize>[] = [
+export const PAPER_SIZE_OPTIONS: ChoiceOption<PaperSize>[] = [
   { value: 'a4', label: 'A4' },
   { value: 'letter', label: 'Letter' },
 ];

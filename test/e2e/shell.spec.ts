@@ -44,6 +44,25 @@ test('opens the help topic of a screen', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'What it checks' })).toBeVisible();
 });
 
+test('continues from a help topic to the next', async ({ page }) => {
+  await createProject(page);
+  await openSection(page, 'History');
+  await pressButton(page, 'Help for this screen');
+
+  await getButton(page, 'Sign-off, Close the job').last().click();
+
+  await expect(page.getByRole('heading', { name: 'After signing' })).toBeVisible();
+});
+
+test('keeps a menu open after a double tap on its button', async ({ page }) => {
+  await createProject(page, 'Annex');
+  await openSection(page, 'All projects');
+
+  await getButton(page, 'Actions for Annex').dblclick();
+
+  await expect(page.getByRole('dialog', { name: 'Annex' })).toBeVisible();
+});
+
 test('rejects a window that ends before it starts @tablet-only', async ({ page }) => {
   await createProject(page);
   await pressButton(page, 'Edit project');

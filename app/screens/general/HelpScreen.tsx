@@ -6,47 +6,51 @@ import { HelpIndex } from '@/components/help/HelpIndex';
 import { BackButton } from '@/components/ui/BackButton';
 import { Column, Row } from '@/components/ui/Flex';
 import { Screen } from '@/components/ui/Screen';
+import { FixedBody } from '@/components/ui/ScreenBody';
 import { useLayout } from '@/components/ui/useLayout';
-import { HELP_TOPICS } from '@/constants/help';
-import { useAppNavigation, useOpenLink } from '@/hooks/useAppNavigation';
+import { SPACING } from '@/constants/dimensions';
+import { useOpenLink } from '@/hooks/useAppNavigation';
 import type { HelpTopicId } from '@/types/help';
 import type { RouteProps } from '@/types/navigation';
 
-function SideBySideHelp({ topicId = 'overview' }: { topicId?: HelpTopicId }): ReactElement {
-  const navigation = useAppNavigation();
-  return (
-    <Row isFlexible align="stretch">
-      <View style={styles.index}>
-        <HelpIndex
-          selectedTopicId={topicId}
-          onSelect={(id) => navigation.setParams({ topicId: id })}
-        />
-      </View>
-      <Column isFlexible>
-        <HelpArticle key={topicId} topic={HELP_TOPICS[topicId]} />
-      </Column>
-    </Row>
-  );
-}
-
-function StackedHelp({ topicId }: { topicId?: HelpTopicId }): ReactElement {
+/** Shows the index beside a topic. A phone shows one of the two. */
+export function HelpScreen({ route, navigation }: RouteProps<'Help'>): ReactElement {
   const openLink = useOpenLink();
-  if (topicId) return <HelpArticle topic={HELP_TOPICS[topicId]} />;
-  return <HelpIndex onSelect={(id) => openLink({ screen: 'Help', params: { topicId: id } })} />;
-}
+  const { isPhone } = useLayout();
+  const topicId = route.params?.topicId ?? 'overview';
+  const showsOnlyIndex = isPhone && !route.params;
 
-export function HelpScreen({ route }: RouteProps<'Help'>): ReactElement {
-  const { isWide } = useLayout();
-  const topicId = route.params?.topicId;
+  function replaceTopic(nextTopicId: HelpTopicId): void {
+    navigation.setParams({ topicId: nextTopicId });
+  }
+
+  function pushTopic(nextTopicId: HelpTopicId): void {
+    openLink({ screen: 'Help', params: { topicId: nextTopicId } });
+  }
+
   return (
-    <Screen
-      title="Help"
-      summary={topicId ? HELP_TOPICS[topicId].title : 'The Patchover manual'}
-      leading={<BackButton />}
-    >
-      {isWide ? <SideBySideHelp topicId={topicId} /> : <StackedHelp topicId={topicId} />}
+    <Screen title="Help" summary="The Patchover manual" leading={<BackButton />}>
+      {showsOnlyIndex ? (
+        <FixedBody>
+          <HelpIndex onSelect={pushTopic} />
+        </FixedBody>
+      ) : (
+        <Row isFlexible align="stretch" style={styles.columns}>
+          {!isPhone && (
+            <View style={styles.index}>
+              <HelpIndex selectedTopicId={topicId} onSelect={replaceTopic} />
+            </View>
+          )}
+          <Column isFlexible>
+            <HelpArticle key={topicId} topicId={topicId} onSelect={replaceTopic} />
+          </Column>
+        </Row>
+      )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ index: { width: 400 } });
+const styles = StyleSheet.create({
+  columns: { gap: 0 },
+  index: { width: '42%', maxWidth: 420, padding: SPACING.lg, paddingRight: 0 },
+});

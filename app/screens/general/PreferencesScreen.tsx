@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { AboutCard } from '@/components/preferences/AboutCard';
-import { PaperSizeField } from '@/components/reports/PaperSizeField';
+import { ChoicePreferenceRow, TogglePreferenceRow } from '@/components/preferences/PreferenceRows';
+import { PAPER_SIZE_OPTIONS } from '@/components/reports/PaperSizeField';
 import { BackButton } from '@/components/ui/BackButton';
 import { Card } from '@/components/ui/Card';
-import { CheckRow } from '@/components/ui/forms/CheckRow';
-import { ChoiceField, type ChoiceOption } from '@/components/ui/forms/ChoiceField';
+import type { ChoiceOption } from '@/components/ui/forms/ChoiceField';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScreenBody';
 import { usePreference, useSavePreferences } from '@/hooks/usePreferences';
@@ -21,25 +21,36 @@ export function PreferencesScreen(): ReactElement {
   const savePreferences = useSavePreferences();
   const theme = usePreference('theme');
   const isHapticsEnabled = usePreference('isHapticsEnabled');
+  const paperSize = usePreference('paperSize');
 
   return (
     <Screen title="Preferences" summary="For every project on this device" leading={<BackButton />}>
       <ScrollBody isNarrow>
-        <Card title="Display and paper" layout="padded">
-          <ChoiceField
+        <Card title="Look and feel">
+          <ChoicePreferenceRow
             label="Theme"
+            description="System follows the device’s setting"
+            icon="theme-light-dark"
             options={THEME_OPTIONS}
             value={theme}
             onChange={(value) => savePreferences({ theme: value })}
           />
-          <PaperSizeField />
-        </Card>
-        <Card title="At the rack">
-          <CheckRow
+          <TogglePreferenceRow
             label="Haptics"
             description="Vibrate when a cable is marked or a label is scanned"
-            isChecked={isHapticsEnabled}
-            onPress={() => savePreferences({ isHapticsEnabled: !isHapticsEnabled })}
+            icon="vibrate"
+            value={isHapticsEnabled}
+            onChange={(value) => savePreferences({ isHapticsEnabled: value })}
+          />
+        </Card>
+        <Card title="Printing">
+          <ChoicePreferenceRow
+            label="Paper size"
+            description="For reports, cut sheets and labels"
+            icon="printer-outline"
+            options={PAPER_SIZE_OPTIONS}
+            value={paperSize}
+            onChange={(value) => savePreferences({ paperSize: value })}
           />
         </Card>
         <AboutCard />
