@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -10,6 +11,7 @@ import { SegmentBar, type Segment } from '@/components/ui/SegmentBar';
 import { useLayout } from '@/components/ui/useLayout';
 import type { Appearance } from '@/constants/appearance';
 import { BROKEN_ENTRY_APPEARANCE } from '@/constants/audit';
+import { SPACING } from '@/constants/dimensions';
 import { getUserMessage } from '@/lib/errors';
 import { formatChainStatus } from '@/lib/format/auditText';
 import { formatCount } from '@/lib/format/numbers';
@@ -22,10 +24,14 @@ interface ChainStatusPanelProps {
   onShowEntry: (seq: number) => void;
 }
 
-function describeStatus({
-  data: status,
-  error,
-}: QueryState<AuditChainStatus>): Appearance & { title: string; message: string } {
+function abbreviateHash(hash: string): string {
+  return hash.slice(0, SHORT_HASH_LENGTH);
+}
+
+function describeStatus(
+  { data: status, error }: QueryState<AuditChainStatus>,
+  isPhone: boolean,
+): Appearance & { title: string; message: string } {
   if (error) {
     const message = getUserMessage(error);
     return { tone: 'warning', icon: 'shield-off-outline', title: 'History not checked', message };
@@ -38,7 +44,10 @@ function describeStatus({
   if (status.brokenAtSeq !== null) {
     return { ...BROKEN_ENTRY_APPEARANCE, title, message: 'Changed or removed outside Patchover' };
   }
-  const message = `${formatCount(status.entryCount, 'entry', 'entries')} checked, none altered`;
+  const countText = formatCount(status.entryCount, 'entry', 'entries');
+  const message = isPhone
+    ? `${countText} · head hash ${abbreviateHash(status.headHash)}`
+    : `${countText} checked, none altered`;
   return { tone: 'success', icon: 'shield-check-outline', title, message };
 }
 
@@ -52,17 +61,18 @@ function listSegments({ brokenAtSeq, entryCount }: AuditChainStatus): Segment[] 
 }
 
 export function ChainStatusPanel({ query, onShowEntry }: ChainStatusPanelProps): ReactElement {
-  const { isPhone } = useLayout();
-  const { tone, icon, title, message } = describeStatus(query);
+  const { isPhone, isShort } = useLayout();
+  const { tone, icon, title, message } = describeStatus(query, isPhone);
+  const isCompact = isPhone || isShort;
   const status = query.data;
   const brokenAtSeq = status?.brokenAtSeq ?? null;
 
   return (
-    <InversePanel>
+    <InversePanel style={isCompact && styles.compactPanel}>
       <Row gap="md">
         <IconTile icon={icon} tone={tone} size={44} />
         <Column isFlexible accessible role={brokenAtSeq === null ? undefined : 'alert'}>
-          <AppText variant={isPhone ? 'heading' : 'figureSmall'} tone={tone}>
+          <AppText variant={isCompact ? 'heading' : 'figureSmall'} tone={tone}>
             {title}
           </AppText>
           <AppText variant="secondary">{message}</AppText>
@@ -79,12 +89,19 @@ export function ChainStatusPanel({ query, onShowEntry }: ChainStatusPanelProps):
           <Column gap="xs" align="flex-end">
             <AppText variant="label">Head hash</AppText>
             <AppText variant="bodyStrong" isMonospace>
-              {status.headHash.slice(0, SHORT_HASH_LENGTH)}
+              {abbreviateHash(status.headHash)}
             </AppText>
           </Column>
         )}
       </Row>
-      <SegmentBar segments={status ? listSegments(status) : []} hasLegend={brokenAtSeq !== null} />
+      {!isCompact && (
+        <SegmentBar
+          segments={status ? listSegments(status) : []}
+          hasLegend={brokenAtSeq !== null}
+        />
+      )}
     </InversePanel>
   );
 }
+
+const styles = StyleSheet.create({ compactPanel: { padding: SPACING.md } });

@@ -19,7 +19,7 @@ interface EntryRowProps {
   entry: AuditEntryRow;
   onPress: () => void;
   searchWords?: readonly string[];
-  /** Shows the action as an icon instead of a badge. */
+  /** Shows the action as a leading icon instead of a badge, and the number in the subtitle. */
   isCompact?: boolean;
   /** For a list without day headings. */
   showsDate?: boolean;
@@ -29,10 +29,14 @@ interface EntryRowProps {
 }
 
 export function EntryRow(props: EntryRowProps): ReactElement {
-  const { entry, searchWords = [], isBroken } = props;
+  const { entry, searchWords = [], isCompact, isBroken } = props;
   const appearance = isBroken ? BROKEN_ENTRY_APPEARANCE : getAuditActionAppearance(entry.action);
   const formatInstant = props.showsDate ? formatDateTime : formatTime;
-  const byline = joinSummary([entry.at && formatInstant(entry.at), entry.operator]);
+  const byline = joinSummary([
+    isCompact && `#${entry.seq}`,
+    entry.at && formatInstant(entry.at),
+    entry.operator,
+  ]);
   const context = describeEntryContext(entry, searchWords);
   const subtitle = context === null ? byline : `${byline}\n${context}`;
 
@@ -42,19 +46,17 @@ export function EntryRow(props: EntryRowProps): ReactElement {
       accessibilityLabel={`Entry ${entry.seq}, ${appearance.label}, ${entry.summary}, ${subtitle}`}
       stripeTone={appearance.tone}
       leading={
-        <AppText variant="secondary" style={styles.seq}>
-          {formatRowNumber(entry.seq)}
-        </AppText>
+        isCompact ? (
+          <Icon name={appearance.icon} tone={appearance.tone} />
+        ) : (
+          <AppText variant="secondary" style={styles.seq}>
+            {formatRowNumber(entry.seq)}
+          </AppText>
+        )
       }
       title={<HighlightedText text={entry.summary} searchWords={searchWords} />}
       subtitle={<HighlightedText text={subtitle} searchWords={searchWords} />}
-      trailing={
-        props.isCompact && !isBroken ? (
-          <Icon name={appearance.icon} tone={appearance.tone} />
-        ) : (
-          <Badge {...appearance} />
-        )
-      }
+      trailing={(!isCompact || isBroken) && <Badge {...appearance} />}
       isSelected={props.isSelected}
       onPress={props.onPress}
     />

@@ -23,16 +23,19 @@ interface FieldChangeTableProps {
 export function FieldChangeTable({ changes, searchWords }: FieldChangeTableProps): ReactElement {
   const styles = useStyles();
   const sides = SIDES.filter(({ name }) => changes.some((change) => change[name] !== null));
+  const hasBeforeColumn = sides.some(({ name }) => name === 'before');
   return (
     <Card style={styles.table}>
-      <Row aria-hidden style={styles.row}>
-        <Column style={styles.labelCell} />
-        {sides.map(({ label }) => (
-          <AppText key={label} variant="label" style={styles.valueCell}>
-            {label}
-          </AppText>
-        ))}
-      </Row>
+      {hasBeforeColumn && (
+        <Row aria-hidden style={styles.row}>
+          <Column style={styles.labelCell} />
+          {sides.map(({ label }) => (
+            <AppText key={label} variant="label" style={styles.valueCell}>
+              {label}
+            </AppText>
+          ))}
+        </Row>
+      )}
       {changes.map((change) => (
         <Row
           key={change.fieldName}
@@ -61,6 +64,6 @@ export function FieldChangeTable({ changes, searchWords }: FieldChangeTableProps
 const useStyles = createStyleHook((palette) => ({
   table: { backgroundColor: palette.page },
   row: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
-  labelCell: { width: '28%' },
+  labelCell: { width: '30%' },
   valueCell: { flex: 1, minWidth: 0 },
 }));

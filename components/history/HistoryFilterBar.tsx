@@ -86,7 +86,7 @@ export function HistoryFilterBar({ filter, onChange }: HistoryFilterBarProps): R
         <Column isFlexible>
           <SearchField
             label="Search history"
-            placeholder="Search entries, notes, issues"
+            placeholder="Entries, notes and issues"
             value={filter.searchQuery}
             onChangeText={(searchQuery) => onChange({ ...filter, searchQuery })}
           />

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { SaveProjectFileRow } from '@/components/projects/SaveProjectFileRow';
 import { ActionRow } from '@/components/ui/ActionRow';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { SECTIONS } from '@/constants/sections';
-import { useSaveProjectFile } from '@/hooks/projectFile/useSaveProjectFile';
 import { useOpenSection } from '@/hooks/useOpenSection';
 import { useProject } from '@/hooks/useProject';
 
@@ -13,7 +13,6 @@ import { useProject } from '@/hooks/useProject';
 export function HandoverCard(): ReactElement {
   const project = useProject();
   const openSection = useOpenSection();
-  const createSaveAction = useSaveProjectFile();
   const hasOverride = project.overrideReason !== null;
   return (
     <Card title="Hand over">
@@ -32,7 +31,7 @@ export function HandoverCard(): ReactElement {
         icon={SECTIONS.Reports.icon}
         onPress={() => openSection('Reports')}
       />
-      <ActionRow {...createSaveAction(project.id)} />
+      <SaveProjectFileRow />
     </Card>
   );
 }

@@ -17,6 +17,7 @@ import { useProjectQuery } from '@/hooks/useProjectQuery';
 import { formatCount, formatNumber, pluralize } from '@/lib/format/numbers';
 import { getReportSectionCounts } from '@/lib/queries/reportSections';
 import { countFindingsToReview } from '@/lib/rules/comparison';
+import { countPortsToMap } from '@/lib/rules/progress';
 import type { ProjectOverview } from '@/types/projectOverview';
 
 interface SectionTileProps {
@@ -64,6 +65,7 @@ export function SectionTiles({ overview }: { overview: ProjectOverview }): React
     reportCounts && Object.values(reportCounts).filter((count) => count > 0).length;
   const { mappingCounts, deviceCount, stepCount, auditEntryCount, openCriticalIssueCount } =
     overview;
+  const portCount = countPortsToMap(mappingCounts);
   const cablesToMoveCount = mappingCounts.mapped;
 
   return (
@@ -71,12 +73,12 @@ export function SectionTiles({ overview }: { overview: ProjectOverview }): React
       <SectionTile
         sectionName="Devices"
         count={deviceCount}
-        caption={`${pluralize(deviceCount, 'device')}, ${formatCount(overview.switchCount, 'switch', 'switches')}`}
+        caption={pluralize(deviceCount, 'device')}
       />
       <SectionTile
         sectionName="PortMap"
         count={mappingCounts.withDestination}
-        caption={`of ${formatCount(mappingCounts.total, 'port')} mapped`}
+        caption={portCount === 0 ? 'ports' : `of ${formatCount(portCount, 'port')} mapped`}
       />
       <SectionTile
         sectionName="Comparison"

@@ -6,16 +6,40 @@ import { Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { createStyleHook } from '@/components/ui/styling';
 import { BORDER_WIDTH, SPACING } from '@/constants/dimensions';
+import { useReopenProject } from '@/hooks/signOff/useReopenProject';
 import { useProjectCommand } from '@/hooks/useCommand';
 import { useProject, useReadOnlyReason } from '@/hooks/useProject';
 import { setProjectArchived } from '@/lib/commands/projects';
 
-/** Says why the open project cannot be changed. */
+function RestoreButton(): ReactElement {
+  const command = useProjectCommand(setProjectArchived);
+  return (
+    <Button
+      variant="text"
+      label="Restore"
+      isDisabled={command.isPending}
+      onPress={() => command.run(false)}
+    />
+  );
+}
+
+function ReopenButton(): ReactElement {
+  const { onPress } = useReopenProject();
+  return (
+    <Button
+      variant="text"
+      label="Reopen"
+      accessibilityLabel="Reopen this project"
+      onPress={onPress}
+    />
+  );
+}
+
+/** Says why the open project cannot be changed, and offers to unlock it. */
 export function ReadOnlyBar(): ReactElement | null {
   const styles = useStyles();
   const project = useProject();
   const readOnlyReason = useReadOnlyReason();
-  const archiveCommand = useProjectCommand(setProjectArchived);
   if (readOnlyReason === null) return null;
 
   return (
@@ -24,9 +48,7 @@ export function ReadOnlyBar(): ReactElement | null {
       <AppText variant="secondary" style={styles.text}>
         {readOnlyReason}
       </AppText>
-      {project.archived && (
-        <Button variant="text" label="Restore" onPress={() => archiveCommand.run(false)} />
-      )}
+      {project.archived ? <RestoreButton /> : <ReopenButton />}
     </Row>
   );
 }

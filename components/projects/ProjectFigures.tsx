@@ -1,28 +1,43 @@
+import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 
 import { Figure } from '@/components/ui/Figure';
 import { Row } from '@/components/ui/Flex';
+import { useLayout } from '@/components/ui/useLayout';
 import { useNow } from '@/hooks/useNow';
-import { formatDay, formatDuration, formatTime } from '@/lib/format/dates';
+import { formatDuration, formatTime } from '@/lib/format/dates';
 import { formatNumber } from '@/lib/format/numbers';
-import { calculateProgressPercent, type MappingCounts } from '@/lib/rules/progress';
+import { joinSummary } from '@/lib/format/recordLabels';
+import {
+  calculateProgressPercent,
+  countPortsToMap,
+  type MappingCounts,
+} from '@/lib/rules/progress';
 import type { ProjectDetails } from '@/types/entities';
 
 export function VerifiedFigure({ counts }: { counts: MappingCounts }): ReactElement {
   const { verified, withDestination } = counts;
   const caption = `${formatNumber(verified)} of ${formatNumber(withDestination)}`;
   return (
-    <Figure label="Verified" value={`${calculateProgressPercent(counts)}%`} caption={caption} />
+    <Figure
+      label="Verified"
+      value={`${calculateProgressPercent(counts)}%`}
+      caption={verified < withDestination ? caption : undefined}
+    />
   );
 }
 
 function WindowFigure({ windowStart }: Pick<ProjectDetails, 'windowStart'>): ReactElement {
   const now = useNow();
-  if (windowStart === null) return <Figure label="Window" value="–" caption="not set" />;
+  const { isPhone } = useLayout();
+  if (windowStart === null) return <Figure label="Window" value="Not set" tone="secondaryText" />;
 
   const remainingMs = Date.parse(windowStart) - now.getTime();
-  const caption = remainingMs > 0 ? `in ${formatDuration(remainingMs)}` : formatDay(windowStart);
-  return <Figure label="Window" value={formatTime(windowStart)} caption={caption} />;
+  const caption = joinSummary([
+    formatTime(windowStart),
+    remainingMs > 0 && !isPhone && `in ${formatDuration(remainingMs)}`,
+  ]);
+  return <Figure label="Window" value={format(windowStart, 'd MMM')} caption={caption} />;
 }
 
 interface ProjectFiguresProps {
@@ -30,22 +45,18 @@ interface ProjectFiguresProps {
   counts: MappingCounts;
 }
 
-/** The verified and mapped counts, and the time of the sign-off or else of the window. */
+/** The verified and mapped counts, and the start of the window. */
 export function ProjectFigures({ project, counts }: ProjectFiguresProps): ReactElement {
-  const { signedAt, windowStart } = project;
+  const portCount = countPortsToMap(counts);
   return (
     <Row>
       <VerifiedFigure counts={counts} />
       <Figure
         label="Mapped"
         value={formatNumber(counts.withDestination)}
-        caption={`of ${formatNumber(counts.total)}`}
+        caption={portCount > 0 ? `of ${formatNumber(portCount)}` : 'ports'}
       />
-      {signedAt ? (
-        <Figure label="Signed" value={formatTime(signedAt)} caption={formatDay(signedAt)} />
-      ) : (
-        <WindowFigure windowStart={windowStart} />
-      )}
+      <WindowFigure windowStart={project.windowStart} />
     </Row>
   );
 }

@@ -3,6 +3,7 @@ import { addHours } from 'date-fns/addHours';
 import { startOfHour } from 'date-fns/startOfHour';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { FormScreen } from '@/components/ui/forms/FormScreen';
@@ -55,7 +56,7 @@ export function ProjectForm<Result>({
   return (
     <FormScreen
       title={project ? 'Edit project' : 'New project'}
-      summary={project?.name ?? 'One switch replacement, planned and recorded'}
+      summary={project?.name ?? 'One switch replacement'}
       form={form}
       readOnlyReason={readOnlyReason}
       onSubmit={onSubmit}
@@ -67,7 +68,7 @@ export function ProjectForm<Result>({
           name="name"
           label="Project name"
           kind="name"
-          placeholder="Floor 3 access refresh"
+          placeholder="For example, Floor 3 refresh"
           autoFocus={!project}
           isReadOnly={isReadOnly}
         />
@@ -86,10 +87,11 @@ export function ProjectForm<Result>({
           kind="name"
           placeholder="Your name or team"
           hint="History records this name with every change."
+          onSubmit={() => Keyboard.dismiss()}
           isReadOnly={isReadOnly}
         />
       </Card>
-      <Card layout="padded">
+      <Card title="Migration window (optional)" layout="padded">
         <DateTimeField
           label="Window start"
           value={windowStart.field.value ?? null}
@@ -103,7 +105,7 @@ export function ProjectForm<Result>({
           value={windowEnd.field.value ?? null}
           getSuggestedValue={getSuggestedEnd}
           onChange={windowEnd.field.onChange}
-          hint="Optional. Cutover compares your pace with the window, and never stops you working past it."
+          hint="Cutover compares your pace with the window, and never stops you working past it."
           errorMessage={windowEnd.fieldState.error?.message}
           isReadOnly={isReadOnly}
         />

@@ -15,10 +15,11 @@ function describeSignature({ signOff, reopening }: EarlierSignature): string {
     Boolean(overrideReason) && `Override: ${overrideReason}`,
   ]);
   const reopeningLine = joinSummary([
+    `Reopened by ${reopening.operator}`,
     reopening.at && formatDateTime(reopening.at),
-    `Reopened by ${reopening.operator}: ${reopening.values?.reason ?? 'no reason recorded'}`,
   ]);
-  return `${signOffLine}\n${reopeningLine}`;
+  const reasonLine = `Reason: ${reopening.values?.reason ?? 'not recorded'}`;
+  return [signOffLine, reopeningLine, reasonLine].join('\n');
 }
 
 /** Null until the project has been reopened. */

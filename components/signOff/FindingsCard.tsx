@@ -15,6 +15,8 @@ interface FindingsCardProps {
   emptyTitle: string;
   /** Names the checks that passed. */
   emptyMessage: string;
+  /** Adds an Override link to the title row. */
+  onOverride?: () => void;
 }
 
 /** Blockers or warnings, each linked to the screen where it is fixed. */
@@ -24,11 +26,12 @@ export function FindingsCard({
   findings,
   emptyTitle,
   emptyMessage,
+  onOverride,
 }: FindingsCardProps): ReactElement {
   const openLink = useOpenLink();
   const isReadOnly = useIsReadOnly();
   return (
-    <Card title={title}>
+    <Card title={title} link={onOverride && { label: 'Override', onPress: onOverride }}>
       {findings.map(({ message, remedy, link }) => (
         <ListRow
           key={message}

@@ -13,7 +13,16 @@ import { EarlierSignatures } from './EarlierSignatures';
 import { FindingsCard } from './FindingsCard';
 import { SignOffPanel } from './SignOffPanel';
 
-function Findings({ blockers }: { blockers: SignOffBlockers }): ReactElement {
+interface FindingsProps {
+  blockers: SignOffBlockers;
+  onOverride?: () => void;
+}
+
+interface SignOffBodyProps extends Pick<FindingsProps, 'onOverride'> {
+  children: ReactNode;
+}
+
+function Findings({ blockers, onOverride }: FindingsProps): ReactElement {
   const { overrideReason } = useProject();
   const reviewQuery = useSignOffReview();
   return (
@@ -24,6 +33,7 @@ function Findings({ blockers }: { blockers: SignOffBlockers }): ReactElement {
         findings={listSignOffBlockers(blockers)}
         emptyTitle="No blockers"
         emptyMessage="No unverified cable, forgotten port or open critical issue."
+        onOverride={onOverride}
       />
       <QueryBoundary query={reviewQuery}>
         {({ warnings }) => (
@@ -41,7 +51,7 @@ function Findings({ blockers }: { blockers: SignOffBlockers }): ReactElement {
 }
 
 /** The review, with `children` beside it. In one column they follow it until the project is signed. */
-export function SignOffBody({ children }: { children: ReactNode }): ReactElement {
+export function SignOffBody({ onOverride, children }: SignOffBodyProps): ReactElement {
   const { isWide } = useLayout();
   const isSigned = useProject().status === 'signed_off';
   const blockersQuery = useSigningBlockers();
@@ -56,7 +66,7 @@ export function SignOffBody({ children }: { children: ReactNode }): ReactElement
           {areChildrenFirst && children}
           <Column gap="md" style={isWide && styles.sideBySide}>
             <Column gap="md" isFlexible={isWide}>
-              <Findings blockers={blockers} />
+              <Findings blockers={blockers} onOverride={onOverride} />
               <EarlierSignatures />
             </Column>
             {!areChildrenFirst && (

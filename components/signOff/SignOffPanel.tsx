@@ -22,7 +22,7 @@ interface SignOffPanelProps {
 
 function describeReadiness(
   project: ProjectDetails,
-  blockerCount: number,
+  { blockers, warningCount }: SignOffPanelProps,
 ): Appearance & { label: string; message: string } {
   if (project.status === 'signed_off') {
     return {
@@ -31,25 +31,42 @@ function describeReadiness(
       message: project.overrideReason === null ? 'With no blockers' : 'With an override',
     };
   }
-  if (blockerCount === 0) {
+  if (project.archived) {
     return {
-      tone: 'success',
-      icon: 'check',
-      label: 'Ready to sign',
-      message: 'Nothing blocks sign-off',
+      tone: 'neutral',
+      icon: 'archive-outline',
+      label: 'Archived',
+      message: 'Without a signature',
+    };
+  }
+  if (blockers.totalCount > 0) {
+    return {
+      tone: 'danger',
+      icon: 'cancel',
+      label: 'Has blockers',
+      message: 'Fix or override them',
+    };
+  }
+  if (warningCount) {
+    return {
+      tone: 'warning',
+      icon: 'alert-outline',
+      label: 'Has warnings',
+      message: 'Read them, then sign',
     };
   }
   return {
-    tone: 'danger',
-    icon: 'cancel',
-    label: 'Has blockers',
-    message: 'Fix them, or give a reason below',
+    tone: 'success',
+    icon: 'check',
+    label: 'Ready to sign',
+    message: 'Nothing blocks sign-off',
   };
 }
 
-export function SignOffPanel({ blockers, warningCount }: SignOffPanelProps): ReactElement {
+export function SignOffPanel(props: SignOffPanelProps): ReactElement {
+  const { blockers, warningCount } = props;
   const { mappingCounts, totalCount } = blockers;
-  const { message, ...badge } = describeReadiness(useProject(), totalCount);
+  const { message, ...badge } = describeReadiness(useProject(), props);
   return (
     <InversePanel>
       <Row gap="md">

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/forms/TextField';
 import type { SignatureForm } from '@/hooks/signOff/useSignatureForm';
-import { useIsReadOnly } from '@/hooks/useProject';
 
 export function SignatureFormCard({
   control,
   hasBlockers,
-}: Omit<SignatureForm, 'signAction'>): ReactElement {
-  const isReadOnly = useIsReadOnly();
+}: Pick<SignatureForm, 'control' | 'hasBlockers'>): ReactElement {
   return (
     <Card title="Signature" layout="padded">
       <AppText variant="secondary">
@@ -22,7 +21,7 @@ export function SignatureFormCard({
         label="Signer name"
         kind="name"
         placeholder="Who accepts the work"
-        isReadOnly={isReadOnly}
+        onSubmit={hasBlockers ? undefined : () => Keyboard.dismiss()}
       />
       {hasBlockers && (
         <FormTextField
@@ -32,7 +31,6 @@ export function SignatureFormCard({
           kind="note"
           placeholder="Why the work is accepted as it is"
           hint="Required while there are blockers. Every report prints it."
-          isReadOnly={isReadOnly}
         />
       )}
     </Card>

@@ -13,6 +13,8 @@ import { useLayout } from './useLayout';
 
 interface EmptyStateProps {
   icon: IconName;
+  /** Replaces the icon, except in a short window. */
+  illustration?: ReactElement;
   title: string;
   /** One sentence that says what to do next. */
   message: string;
@@ -23,18 +25,19 @@ interface EmptyStateProps {
 
 export function EmptyState({
   icon,
+  illustration,
   title,
   message,
   actions = [],
   tone = 'accent',
 }: EmptyStateProps): ReactElement {
-  const { isPhone } = useLayout();
+  const { isPhone, isShort } = useLayout();
   const buttons = actions.map((action, index) => (
     <Button key={action.label} {...action} variant={index === 0 ? 'filled' : 'outlined'} />
   ));
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-      <IconTile icon={icon} tone={tone} size={64} />
+      {illustration && !isShort ? illustration : <IconTile icon={icon} tone={tone} size={64} />}
       <AppText variant="heading" role="heading" aria-level={2} style={styles.title}>
         {title}
       </AppText>

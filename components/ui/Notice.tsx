@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BORDER_WIDTH, CORNER_RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/dimensions';
 import { applyOpacity, TINT_OPACITY } from '@/constants/palette';
@@ -31,13 +31,13 @@ interface NoticeProps {
 /** An inline message. The `neutral` tone explains why something is locked. */
 export function Notice({ tone, message, title, icon, action }: NoticeProps): ReactElement {
   useAnnouncement(tone === 'danger' ? message : null);
-  const color = usePalette()[tone];
-  const colors = {
-    borderColor: applyOpacity(color, 0.5),
-    backgroundColor: applyOpacity(color, TINT_OPACITY),
-  };
+  const palette = usePalette();
+  // The tint lies on the card color, because blue turns grey on the warmer page color.
+  const colors = { borderColor: applyOpacity(palette[tone], 0.5), backgroundColor: palette.card };
+  const tint = { backgroundColor: applyOpacity(palette[tone], TINT_OPACITY) };
   return (
     <Row gap="md" style={[styles.notice, colors, action && styles.withAction]}>
+      <View pointerEvents="none" style={[StyleSheet.absoluteFill, tint]} />
       <Icon name={icon ?? ICON_BY_TONE[tone]} tone={tone} />
       <Column
         isFlexible
@@ -61,6 +61,7 @@ export function Notice({ tone, message, title, icon, action }: NoticeProps): Rea
 
 const styles = StyleSheet.create({
   notice: {
+    overflow: 'hidden',
     minHeight: TOUCH_TARGET_SIZE,
     paddingLeft: SPACING.md,
     paddingRight: SPACING.md,

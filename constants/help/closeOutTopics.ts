@@ -11,6 +11,10 @@ export const CLOSE_OUT_TOPICS = {
         text: 'Each entry holds the operator, the time and the values before and after. Entries cannot be edited or deleted. Change the operator from the menu when someone takes over.',
       },
       {
+        heading: 'Finding a change',
+        text: 'Search for any part of a port, name, reason or note. An entry must contain every word. The two filters narrow the list by kind of record and by action.',
+      },
+      {
         heading: 'Integrity',
         text: 'Each entry is chained to the one before it, and History checks the chain when it opens. This makes the log tamper-evident. To confirm a copy, compare its head hash with the one printed in the report.',
       },
@@ -23,11 +27,15 @@ export const CLOSE_OUT_TOPICS = {
     entries: [
       {
         heading: 'Blockers',
-        text: 'Cables that are not verified, ports in use without a decision, and open critical issues. To sign with blockers, give an override reason. The report prints it.',
+        text: 'Cables that are not verified, ports in use without a decision, and open critical issues. To sign with blockers, choose Override and give a reason. The report prints it.',
+      },
+      {
+        heading: 'Warnings',
+        text: 'Unfinished steps, VLAN or speed mismatches, broken paths and a broken history do not block signing. The report lists them.',
       },
       {
         heading: 'After signing',
-        text: 'The project is read-only, and exports still work. Reopening needs a reason, and the earlier signature stays in History.',
+        text: 'The project is read-only, and exports still work. Reopen, at the top of the screen, needs a reason, and the earlier signature stays in History.',
       },
     ],
   },
@@ -57,11 +65,15 @@ export const CLOSE_OUT_TOPICS = {
     entries: [
       {
         heading: 'Your only backup',
-        text: 'Patchover never syncs, and its data is left out of device backups. Save a project file from the project’s menu in the Projects list. It holds everything, including photos and history.',
+        text: 'Patchover never syncs, and its data is left out of device backups. Choose Save project file in Reports, or in the project’s menu in the Projects list. The file holds everything, including photos and history.',
       },
       {
         heading: 'Another device',
         text: 'Choose Open project file in the Projects list. If the project is already there and the file continues its history, you can update it. If both copies have changed, nothing is overwritten.',
+      },
+      {
+        heading: 'Finished projects',
+        text: 'Archive keeps a project read-only until you restore it. Delete removes it and its photos from this device for good. Both are in the project’s menu.',
       },
     ],
   },

@@ -23,7 +23,7 @@ export function useSaveProjectFile(): (projectId: string) => Action {
   });
   return (projectId) => ({
     label: 'Save project file',
-    description: 'Your only backup, with photos and history',
+    description: 'The only backup of this project',
     icon: 'content-save-outline',
     isLoading: isPending,
     onPress: () => mutate(projectId),

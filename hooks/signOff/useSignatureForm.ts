@@ -15,6 +15,7 @@ export interface SignatureForm {
   control: Control<SignOffInput, unknown, Signature>;
   hasBlockers: boolean;
   signAction: Action;
+  focusOverrideReason: () => void;
 }
 
 export function useSignatureForm(): SignatureForm {
@@ -23,7 +24,7 @@ export function useSignatureForm(): SignatureForm {
   const command = useProjectCommand(signOffProject);
   const showToast = useShowToast();
   const playHaptics = useHaptics();
-  const { control, handleSubmit } = useForm<SignOffInput, unknown, Signature>({
+  const { control, handleSubmit, setFocus } = useForm<SignOffInput, unknown, Signature>({
     resolver: zodResolver(createSignOffSchema(hasBlockers)),
     defaultValues: { signedBy: '', overrideReason: '' },
   });
@@ -41,6 +42,7 @@ export function useSignatureForm(): SignatureForm {
   return {
     control,
     hasBlockers,
+    focusOverrideReason: () => setFocus('overrideReason'),
     signAction: {
       label: 'Sign',
       icon: 'draw-pen',

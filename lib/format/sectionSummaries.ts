@@ -1,7 +1,7 @@
 /** The one-line descriptions of the drawer's rows. */
 
 import type { SectionName } from '@/constants/sections';
-import { calculateProgressPercent } from '@/lib/rules/progress';
+import { calculateProgressPercent, countPortsToMap } from '@/lib/rules/progress';
 import type { ProjectDetails } from '@/types/entities';
 import type { ProjectOverview } from '@/types/projectOverview';
 
@@ -70,7 +70,7 @@ export function describeSections({
   }
   if (rackCount > 0) summaries.Racks = formatCount(rackCount, 'rack');
   if (mappingCounts.total > 0) {
-    summaries.PortMap = `${formatNumber(mappingCounts.withDestination)} of ${formatNumber(mappingCounts.total)} mapped`;
+    summaries.PortMap = `${formatNumber(mappingCounts.withDestination)} of ${formatNumber(countPortsToMap(mappingCounts))} mapped`;
   }
   if (stepCount > 0) {
     summaries.Checklist = `${formatNumber(overview.doneStepCount)} of ${formatCount(stepCount, 'step')}`;

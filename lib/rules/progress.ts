@@ -34,6 +34,11 @@ export function sumMappingCounts(groups: readonly MappingCountGroup[]): MappingC
   return counts;
 }
 
+/** Counts the source ports that are not marked Not moving, with or without a destination. */
+export function countPortsToMap(counts: MappingCounts): number {
+  return counts.total - counts.excluded;
+}
+
 /** Multiplies before dividing: `29 / 100 * 100` is 28.999… in floating point. */
 export function calculateProgressPercent(
   counts: Pick<MappingCounts, 'verified' | 'withDestination'>,

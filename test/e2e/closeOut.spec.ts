@@ -27,8 +27,8 @@ async function createSignedProject(page) {
   await expect(getButton(page, 'Reopen project')).toBeVisible();
 }
 
-async function reopenProject(page) {
-  await pressButton(page, 'Reopen project');
+async function reopenProject(page, buttonName = 'Reopen project') {
+  await pressButton(page, buttonName);
   await fillField(page, 'Reason', 'One desk was missed');
   await pressButton(page, 'Reopen');
 }
@@ -67,6 +67,18 @@ test.describe('History', () => {
 
     await expect(getVisibleText(page, 'Integrity broken at #2')).toBeVisible();
     await expect(getEntryRow(page, 2)).toHaveAccessibleName(/^Entry 2, Altered, /);
+  });
+
+  test('checks the chain too when the list is retried @tablet-only', async ({ page }) => {
+    await createProject(page);
+    await page.evaluate(() => window.patchoverDev.setDatabaseCondition('failing'));
+    await openSection(page, 'History');
+    await expect(getVisibleText(page, 'History not checked')).toBeVisible();
+    await page.evaluate(() => window.patchoverDev.setDatabaseCondition('working'));
+
+    await pressButton(page, 'Retry');
+
+    await expect(getVisibleText(page, 'History intact')).toBeVisible();
   });
 
   test('shows the values before and after a change', async ({ page }) => {
@@ -152,6 +164,24 @@ test.describe('Sign-off', () => {
     await page.getByRole('button', { name: '3 cables have not been moved' }).click();
 
     await expect(page.getByRole('radio', { name: 'Mapped 3' })).toBeChecked();
+  });
+
+  test('goes from the blockers to the override reason', async ({ page }) => {
+    await openGeneratedProject(page, { mappingCount: 3 });
+    await openSection(page, 'Sign-off');
+
+    await pressButton(page, 'Override');
+
+    await expect(page.getByRole('textbox', { name: 'Override reason' })).toBeFocused();
+  });
+
+  test('reopens the project from the read-only bar of another screen', async ({ page }) => {
+    await createSignedProject(page);
+    await openSection(page, 'Home');
+
+    await reopenProject(page, 'Reopen this project');
+
+    await expect(getButton(page, 'Edit project')).toBeVisible();
   });
 
   test('signs despite blockers when a reason is given', async ({ page }) => {

@@ -52,7 +52,7 @@ test('runs a migration from a cut sheet to a signed PDF', async ({ page, context
 
   await test.step('roll back the third cable', async () => {
     await pressButton(page, 'Previous cable');
-    await expectCable(page, 'idf3-old GigabitEthernet1/0/7');
+    await expect(page.getByLabel('Was in idf3-old GigabitEthernet1/0/7')).toBeVisible();
     await chooseCableAction(page, 'Roll back');
     await fillField(page, 'Reason', ROLLBACK_REASON);
     await pressDialogButton(page, 'Roll back');

@@ -61,6 +61,31 @@ test('sample projects', async ({ page }) => {
   }
 });
 
+test('long names', async ({ page }) => {
+  const name =
+    'Northern regional distribution center, mezzanine and loading dock access layer refresh';
+  await pressButton(page, 'Create project');
+  await fillField(page, 'Project name', name);
+  await fillField(
+    page,
+    'Site',
+    'Building 14, second floor, telecommunications room behind the canteen',
+  );
+  await fillField(page, 'Operator', 'Contracted night shift, team of Alexandria Montgomery');
+  await pressButton(page, 'Window start: Not set');
+  await pressButton(page, 'Set');
+  await captureScreen(page, 'project-editor');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'home-long-names');
+  await openSection(page, 'History');
+  await captureScreen(page, 'history-long-names');
+  await openSection(page, 'All projects');
+  await loadSampleProjects(page);
+  await captureScreen(page, 'projects-long-names');
+  await page.getByRole('radio', { name: 'Archived 0' }).click();
+  await captureScreen(page, 'projects-none-archived');
+});
+
 test('planning guide without a file', async ({ page }) => {
   await createProject(page);
   await pressButton(page, 'Bring in the current switch');

@@ -7,6 +7,8 @@ import { HistoryFilterBar } from '@/components/history/HistoryFilterBar';
 import { HistoryList } from '@/components/history/HistoryList';
 import { ProjectScreen } from '@/components/navigation/ProjectScreen';
 import { EmptyState, NoResultsState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/Flex';
+import { IconTile } from '@/components/ui/IconTile';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { FixedBody } from '@/components/ui/ScreenBody';
 import { SplitView } from '@/components/ui/SplitView';
@@ -21,6 +23,14 @@ import { joinSummary } from '@/lib/format/recordLabels';
 import type { HistoryFilter } from '@/types/history';
 import type { ProjectRoutes, RouteProps } from '@/types/navigation';
 
+function NoEntryPlaceholder(): ReactElement {
+  return (
+    <Column isFlexible align="center" justify="center">
+      <IconTile icon="history" size={64} />
+    </Column>
+  );
+}
+
 export function HistoryScreen({ route }: RouteProps<'History'>): ReactElement {
   const record = route.params?.record;
   const openLink = useOpenLink();
@@ -32,6 +42,8 @@ export function HistoryScreen({ route }: RouteProps<'History'>): ReactElement {
   const [pressedSeq, setPressedSeq] = useState<number>();
   const selectedSeq = isWide ? (pressedSeq ?? itemsQuery.newestSeq) : undefined;
   const brokenAtSeq = chainQuery.data?.brokenAtSeq ?? null;
+  // A short window has room for the panel only as a warning.
+  const showsChainPanel = !isShort || brokenAtSeq !== null;
 
   function getEntryParams(seq: number): ProjectRoutes['HistoryEntry'] {
     const { searchWords } = itemsQuery;
@@ -59,20 +71,26 @@ export function HistoryScreen({ route }: RouteProps<'History'>): ReactElement {
     />
   );
 
+  // The pane stays without an entry, so that the search field keeps its width during typing.
+  const detail =
+    selectedSeq === undefined ? (
+      <NoEntryPlaceholder />
+    ) : (
+      <EntryDetail {...getEntryParams(selectedSeq)} />
+    );
+
   return (
     <ProjectScreen
       title="History"
       summary={joinSummary([
-        isShort && chainQuery.data && formatChainStatus(chainQuery.data),
+        !showsChainPanel && chainQuery.data && formatChainStatus(chainQuery.data),
         record?.label ?? 'Every change, newest first',
       ])}
       helpTopicId="history"
     >
-      <SplitView
-        detail={selectedSeq === undefined ? null : <EntryDetail {...getEntryParams(selectedSeq)} />}
-      >
+      <SplitView detail={detail}>
         <FixedBody>
-          {!isShort && <ChainStatusPanel query={chainQuery} onShowEntry={showEntry} />}
+          {showsChainPanel && <ChainStatusPanel query={chainQuery} onShowEntry={showEntry} />}
           <HistoryFilterBar filter={filter} onChange={changeFilter} />
           <QueryBoundary query={itemsQuery}>
             {(items) =>

@@ -5,6 +5,7 @@ import { NextStepsCard } from '@/components/signOff/NextStepsCard';
 import { SignatureCard } from '@/components/signOff/SignatureCard';
 import { SignatureFormCard } from '@/components/signOff/SignatureFormCard';
 import { SignOffBody } from '@/components/signOff/SignOffBody';
+import { Notice } from '@/components/ui/Notice';
 import { SECTIONS } from '@/constants/sections';
 import { useSignatureForm } from '@/hooks/signOff/useSignatureForm';
 import { useOpenSection } from '@/hooks/useOpenSection';
@@ -12,27 +13,34 @@ import { useIsReadOnly, useProject } from '@/hooks/useProject';
 
 function UnsignedScreen(): ReactElement {
   const isReadOnly = useIsReadOnly();
-  const { signAction, ...form } = useSignatureForm();
+  const { name } = useProject();
+  const { control, hasBlockers, signAction, focusOverrideReason } = useSignatureForm();
+  const canOverride = hasBlockers && !isReadOnly;
   return (
     <ProjectScreen
       title="Sign-off"
-      summary="Review the work, then sign"
+      summary={name}
       helpTopicId="signOff"
       primaryAction={isReadOnly ? null : signAction}
     >
-      <SignOffBody>
-        <SignatureFormCard {...form} />
+      <SignOffBody onOverride={canOverride ? focusOverrideReason : undefined}>
+        {isReadOnly ? (
+          <Notice tone="neutral" title="Not signed" message="Restore the project to sign it." />
+        ) : (
+          <SignatureFormCard control={control} hasBlockers={hasBlockers} />
+        )}
       </SignOffBody>
     </ProjectScreen>
   );
 }
 
 function SignedScreen(): ReactElement {
+  const { name } = useProject();
   const openSection = useOpenSection();
   return (
     <ProjectScreen
       title="Sign-off"
-      summary="Ready to hand over"
+      summary={name}
       helpTopicId="signOff"
       primaryAction={{
         label: 'Create report',

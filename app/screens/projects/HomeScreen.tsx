@@ -20,9 +20,11 @@ import type { Action } from '@/types/ui';
 export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactElement {
   const project = useProject();
   const isReadOnly = useIsReadOnly();
-  const { isPhone } = useLayout();
+  const { isPhone, isShort } = useLayout();
+  const areTilesLast = isPhone || isShort;
   const overviewQuery = useProjectOverview();
   const nextAction = useNextAction(overviewQuery.data);
+  const windowText = formatWindow(project.windowStart, project.windowEnd);
   const editAction: Action = {
     label: 'Edit project',
     description: 'Name, site, window and operator',
@@ -33,7 +35,7 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactElement {
   return (
     <ProjectScreen
       title={project.name}
-      summary={joinSummary([project.site, formatWindow(project.windowStart, project.windowEnd)])}
+      summary={isPhone ? (project.site ?? windowText) : joinSummary([project.site, windowText])}
       actions={isReadOnly ? [] : [editAction]}
       primaryAction={nextAction}
     >
@@ -42,13 +44,13 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactElement {
           <ScrollBody>
             <StatusPanel counts={overview.mappingCounts} />
             {project.status === 'planning' && !isReadOnly && <PlanningGuide overview={overview} />}
-            {!isPhone && <SectionTiles overview={overview} />}
+            {!areTilesLast && <SectionTiles overview={overview} />}
             {project.status === 'signed_off' ? (
               <HandoverCard />
             ) : (
               <AttentionCard overview={overview} />
             )}
-            {isPhone && <SectionTiles overview={overview} />}
+            {areTilesLast && <SectionTiles overview={overview} />}
           </ScrollBody>
         )}
       </QueryBoundary>

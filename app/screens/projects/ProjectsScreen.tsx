@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
+import { MigrationDrawing } from '@/components/projects/MigrationDrawing';
 import { ProjectList } from '@/components/projects/ProjectList';
 import { AppLogo } from '@/components/ui/AppLogo';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -57,8 +58,9 @@ export function ProjectsScreen({ navigation }: RouteProps<'Projects'>): ReactEle
           ) : (
             <EmptyState
               icon="lan"
+              illustration={<MigrationDrawing />}
               title="No projects yet"
-              message="Create a project to plan a switch replacement, move every cable and hand over a signed report."
+              message="Plan a switch replacement, move every cable and hand over a signed report. It all works offline and stays on this device."
               actions={[createAction, openFileAction]}
             />
           )

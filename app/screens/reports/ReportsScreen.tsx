@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { ProjectScreen } from '@/components/navigation/ProjectScreen';
+import { SaveProjectFileRow } from '@/components/projects/SaveProjectFileRow';
 import { CsvExportCard } from '@/components/reports/CsvExportCard';
 import { PaperSizeField } from '@/components/reports/PaperSizeField';
 import { PdfJobBar } from '@/components/reports/PdfJobBar';
-import { ProjectFileCard } from '@/components/reports/ProjectFileCard';
 import { RackPaperCard } from '@/components/reports/RackPaperCard';
 import { ReportSectionsCard } from '@/components/reports/ReportSectionsCard';
 import { ReportStatusNotice } from '@/components/reports/ReportStatusNotice';
@@ -70,7 +70,9 @@ export function ReportsScreen(): ReactElement {
                   onCreate={job.startJob}
                 />
                 <CsvExportCard />
-                <ProjectFileCard />
+                <Card title="Backup and handover">
+                  <SaveProjectFileRow />
+                </Card>
               </Column>
             </Grid>
           </ScrollBody>
