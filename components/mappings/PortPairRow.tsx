@@ -4,10 +4,13 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
+import { useLayout } from '@/components/ui/useLayout';
 import { SPACING } from '@/constants/dimensions';
-import { joinSummary } from '@/lib/format/recordLabels';
+import { formatPortReference, joinSummary } from '@/lib/format/recordLabels';
 
 import { PortName, type PortNameProps } from './PortName';
+
+const ICON_SIZE = 16;
 
 interface PortPairRowProps {
   from: PortNameProps;
@@ -18,7 +21,7 @@ interface PortPairRowProps {
 }
 
 function formatPortName({ deviceName, portLabel }: PortNameProps): string {
-  return deviceName ? `${deviceName} ${portLabel}` : portLabel;
+  return deviceName ? formatPortReference(deviceName, portLabel) : portLabel;
 }
 
 /** One line of a preview: two ports that a bulk action joins, or the reason that it cannot. */
@@ -31,7 +34,7 @@ export function PortPairRow({ from, to, note, problem }: PortPairRowProps): Reac
       </Column>
       <Icon
         name={problem ? 'alert-outline' : 'arrow-right'}
-        size={16}
+        size={ICON_SIZE}
         tone={problem ? 'warning' : 'info'}
       />
       <Column isFlexible>
@@ -51,8 +54,29 @@ export function PortPairRow({ from, to, note, problem }: PortPairRowProps): Reac
   );
 }
 
+/** The column headings above a list of `PortPairRow`. */
+export function PortPairHeader({
+  from,
+  to,
+  note,
+}: Record<'from' | 'to' | 'note', string>): ReactElement {
+  const { isWide } = useLayout();
+  return (
+    <Row aria-hidden gap="md" style={styles.row}>
+      <AppText variant="label" numberOfLines={1} style={styles.from}>
+        {from}
+      </AppText>
+      <AppText variant="label" numberOfLines={1} style={styles.toHeading}>
+        {to}
+      </AppText>
+      {isWide && <AppText variant="label">{note}</AppText>}
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { minHeight: 40, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   from: { minWidth: '28%', maxWidth: '50%' },
+  toHeading: { flex: 1, marginLeft: ICON_SIZE + SPACING.md },
   note: { maxWidth: '30%' },
 });

@@ -1,11 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { ReadOnlyBar } from '@/components/navigation/ReadOnlyBar';
-import { BackButton } from '@/components/ui/BackButton';
+import { ProjectScreen } from '@/components/navigation/ProjectScreen';
 import { Column, Row } from '@/components/ui/Flex';
 import { SegmentedControl } from '@/components/ui/forms/ChoiceField';
-import { Screen } from '@/components/ui/Screen';
 import { FixedBody } from '@/components/ui/ScreenBody';
 import { useShowToast } from '@/components/ui/toastStore';
 import { useCloseScreen } from '@/components/ui/useCloseScreen';
@@ -17,8 +15,10 @@ import { useIsReadOnly } from '@/hooks/useProject';
 import { applyAutoMap } from '@/lib/commands/mappings/applyAutoMap';
 import { formatCount } from '@/lib/format/numbers';
 
+import { AutoMapFaceplates } from './AutoMapFaceplates';
 import { AutoMapOptionFields } from './AutoMapOptionFields';
-import { AutoMapPairList, AutoMapSummary } from './AutoMapPreview';
+import { AutoMapPairList } from './AutoMapPairList';
+import { AutoMapProblems, AutoMapSummary } from './AutoMapSummary';
 
 const PHONE_TABS = [
   { value: 'options', label: 'Options' },
@@ -31,11 +31,15 @@ function PhoneLayout({ draft }: { draft: AutoMapDraft }): ReactElement {
     <>
       <SegmentedControl label="View" options={PHONE_TABS} value={tab} onChange={setTab} />
       {tab === 'preview' ? (
-        <AutoMapPairList draft={draft} />
+        <>
+          <AutoMapProblems draft={draft} />
+          <AutoMapPairList draft={draft} />
+        </>
       ) : (
         <ScrollView contentContainerStyle={styles.options}>
           <AutoMapSummary draft={draft} />
           <AutoMapOptionFields draft={draft} />
+          <AutoMapFaceplates draft={draft} />
         </ScrollView>
       )}
     </>
@@ -50,6 +54,7 @@ function TabletLayout({ draft }: { draft: AutoMapDraft }): ReactElement {
         <ScrollView contentContainerStyle={styles.options}>
           {isShort && <AutoMapSummary draft={draft} />}
           <AutoMapOptionFields draft={draft} />
+          <AutoMapFaceplates draft={draft} />
         </ScrollView>
       </Column>
       <Column isFlexible gap="md">
@@ -76,10 +81,10 @@ export function AutoMapEditor({ draft }: { draft: AutoMapDraft }): ReactElement 
   }
 
   return (
-    <Screen
+    <ProjectScreen
       title="Auto-map"
       summary={`${setup.sourceDeviceNames.join(', ')} to ${setup.targetDeviceName}`}
-      leading={<BackButton />}
+      helpTopicId="portMap"
       primaryAction={{
         label:
           plan.assignments.length > 0
@@ -91,11 +96,10 @@ export function AutoMapEditor({ draft }: { draft: AutoMapDraft }): ReactElement 
         onPress: applyPlan,
       }}
     >
-      <ReadOnlyBar />
       <FixedBody>
         {isPhone ? <PhoneLayout draft={draft} /> : <TabletLayout draft={draft} />}
       </FixedBody>
-    </Screen>
+    </ProjectScreen>
   );
 }
 
