@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { InversePanel } from '@/components/ui/InversePanel';
+import { useLayout } from '@/components/ui/useLayout';
 import { SPACING, STRIPE_WIDTH } from '@/constants/dimensions';
 import { DARK_PALETTE } from '@/constants/palette';
 import { useServices } from '@/hooks/useServices';
@@ -15,9 +15,10 @@ const CORNER_SIZE = 28;
 /** The live camera with an aiming frame and the torch. It holds the camera while mounted. */
 export function Viewfinder(props: Omit<CameraPreviewProps, 'isTorchOn'>): ReactElement {
   const { CameraPreview } = useServices().scanner;
+  const { isShort } = useLayout();
   const [isTorchOn, setIsTorchOn] = useState(false);
   return (
-    <InversePanel style={styles.panel}>
+    <InversePanel style={[styles.panel, isShort && styles.shortPanel]}>
       <CameraPreview {...props} isTorchOn={isTorchOn} />
       <View style={styles.frameArea}>
         <View style={styles.frame}>
@@ -28,8 +29,10 @@ export function Viewfinder(props: Omit<CameraPreviewProps, 'isTorchOn'>): ReactE
           <View style={styles.centerLine} />
         </View>
       </View>
-      <Row gap="md" style={styles.toolbar}>
-        <AppText style={styles.instruction}>Hold a QR code or barcode in the frame.</AppText>
+      <View style={styles.toolbar}>
+        {!isShort && (
+          <AppText style={styles.instruction}>Hold a QR code or barcode in the frame.</AppText>
+        )}
         <IconButton
           isLarge
           label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
@@ -37,13 +40,14 @@ export function Viewfinder(props: Omit<CameraPreviewProps, 'isTorchOn'>): ReactE
           tone={isTorchOn ? 'warning' : 'text'}
           onPress={() => setIsTorchOn(!isTorchOn)}
         />
-      </Row>
+      </View>
     </InversePanel>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { flex: 1, gap: 0, overflow: 'hidden', padding: 0 },
+  shortPanel: { flexDirection: 'row' },
   frameArea: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.lg },
   frame: { flex: 1, justifyContent: 'center', width: '80%', maxWidth: 380, maxHeight: 240 },
   corner: {
@@ -57,6 +61,12 @@ const styles = StyleSheet.create({
   left: { left: 0, borderLeftWidth: STRIPE_WIDTH },
   right: { right: 0, borderRightWidth: STRIPE_WIDTH },
   centerLine: { height: 2, marginHorizontal: SPACING.lg, backgroundColor: DARK_PALETTE.accent },
-  toolbar: { padding: SPACING.md, paddingLeft: SPACING.lg, backgroundColor: DARK_PALETTE.scrim },
-  instruction: { flex: 1 },
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+    backgroundColor: DARK_PALETTE.scrim,
+  },
+  instruction: { flex: 1, paddingLeft: SPACING.xs },
 });

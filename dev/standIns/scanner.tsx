@@ -1,3 +1,5 @@
+import { CORNER_RADIUS, SPACING } from '@/constants/dimensions';
+import { DARK_PALETTE } from '@/constants/palette';
 import type { CameraPermission, CameraPreviewProps, Scanner } from '@/lib/services/scanner';
 import { useState, type CSSProperties, type ReactElement } from 'react';
 
@@ -5,11 +7,21 @@ import { usePreviewStore } from '../previewStore';
 
 const FORM_STYLE: CSSProperties = {
   position: 'absolute',
-  top: 8,
-  left: 8,
+  top: '35%',
+  left: '50%',
+  transform: 'translate(-50%, -100%)',
   zIndex: 1,
   display: 'flex',
-  gap: 4,
+  gap: SPACING.xs,
+};
+const CONTROL_STYLE: CSSProperties = {
+  padding: SPACING.sm,
+  border: `1px dashed ${DARK_PALETTE.outline}`,
+  borderRadius: CORNER_RADIUS.control,
+  background: DARK_PALETTE.card,
+  color: DARK_PALETTE.text,
+  fontSize: 13,
+  whiteSpace: 'nowrap',
 };
 
 function SimulatedCameraPreview({ onCodeScanned }: CameraPreviewProps): ReactElement {
@@ -19,11 +31,12 @@ function SimulatedCameraPreview({ onCodeScanned }: CameraPreviewProps): ReactEle
       <input
         aria-label="Simulated code"
         placeholder="Simulated code"
-        size={14}
+        size={12}
+        style={CONTROL_STYLE}
         value={code}
         onChange={(event) => setCode(event.target.value)}
       />
-      <button>Emit code</button>
+      <button style={CONTROL_STYLE}>Emit code</button>
     </form>
   );
 }

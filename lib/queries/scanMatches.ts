@@ -3,7 +3,11 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { containsWord } from '@/lib/database/predicates';
 import type { Database } from '@/lib/database/schema';
-import { formatMappingSource, formatPortReference } from '@/lib/format/recordLabels';
+import {
+  formatMappingSource,
+  formatPortReference,
+  isNumericPortLabel,
+} from '@/lib/format/recordLabels';
 import { groupBy } from '@/lib/rules/groupBy';
 import { parseLabelCode } from '@/lib/rules/labelCodes';
 import { normalizePortLabel } from '@/lib/rules/portLabels';
@@ -78,7 +82,7 @@ async function listPortMatches(
   code: string,
 ): Promise<ScanMatch[]> {
   // A port's key ignores leading zeros, but the asset tag 0042 does not name port 42.
-  const isNumeric = /^\d+$/.test(code);
+  const isNumeric = isNumericPortLabel(code);
   const ports = await database
     .selectFrom('devices')
     .crossJoin('ports')
@@ -105,13 +109,13 @@ async function listPortMatches(
     .orderBy('devices.sortKey')
     .execute();
 
-  // A mapping's source and destination often have the same label, and its match names both.
+  // A mapping's source and destination often have the same label, and each gets a line.
   const portsByRecordId = groupBy(ports, (port) => port.mappingId ?? port.deviceId);
   return Array.from(portsByRecordId.values(), (recordPorts) => {
     const [{ deviceId, deviceType, mappingId, state, description }] = recordPorts;
     const label = recordPorts
       .map((port) => formatPortReference(port.deviceName, port.label))
-      .join(', ');
+      .join('\n');
     const match = { matchedBy: 'port_label', label, description } as const;
     return mappingId !== null && state !== null
       ? { ...match, recordType: 'mapping', recordId: mappingId, state }

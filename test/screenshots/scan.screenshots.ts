@@ -15,6 +15,9 @@ test('scan', async ({ page }) => {
   await captureScreen(page, 'scan-denied');
   await pressButton(page, 'Find');
   await captureScreen(page, 'scan-no-match');
+  await pressButton(page, 'Label a cable');
+  await captureScreen(page, 'scan-label-cable');
+  await pressButton(page, 'Cancel');
   await page.evaluate(() => window.patchoverDev.setCameraPermission('granted'));
   await pressButton(page, 'Create a device');
   await pressButton(page, 'Scan asset tag');

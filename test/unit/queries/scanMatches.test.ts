@@ -71,7 +71,7 @@ it('names both ends of a mapping whose ports have the same label', async () => {
 
   const matches = await listScanMatches(context.database, context.projectId, 'Gi1/0/7');
 
-  expect(matches).toMatchObject([{ label: 'old-1 Gi1/0/7, new-1 Gi1/0/7' }]);
+  expect(matches).toMatchObject([{ label: 'old-1 Gi1/0/7\nnew-1 Gi1/0/7' }]);
 });
 
 it('resolves an unused port to its device', async () => {
