@@ -8,7 +8,7 @@ import { splitSearchWords } from '@/lib/rules/text';
 import type { IssueTarget } from '@/types/entities';
 import type { Page } from '@/types/page';
 
-import { listDeviceOptions } from './pickerOptions';
+import { listDevicePage } from './deviceList';
 import { listPortMapRows } from './portMap';
 
 export interface IssueTargetOption {
@@ -35,7 +35,7 @@ export async function listIssueTargetOptions(
       }));
     }
     case 'device': {
-      const devices = await listDeviceOptions(database, projectId, { searchText }, page);
+      const devices = await listDevicePage(database, projectId, { searchText }, page);
       return devices.map((device) => ({
         target: { targetType, targetId: device.id },
         label: device.name,

@@ -21,31 +21,27 @@ export interface PortOptions {
   hasOtherDevices: boolean;
 }
 
-/**
- * Searches by name, model or asset tag. A device with exactly that name comes first. Without a
- * `deviceKind`, the order is current, target and other switches, then panels, then endpoints.
- */
+/** Searches by name or asset tag. A device with exactly that name comes first. */
 export function listDeviceOptions(
   database: Database,
   projectId: string,
-  { deviceKind, searchText }: { deviceKind?: PickableDeviceKind; searchText: string },
+  { deviceKind, searchText }: { deviceKind: PickableDeviceKind; searchText: string },
   page: Page,
 ): Promise<Device[]> {
-  const searchQuery = database
+  return database
     .selectFrom('devices')
     .selectAll()
     .where('projectId', '=', projectId)
-    .where(containsAllWords(['name', 'model', 'assetTag'], splitSearchWords(searchText)))
+    .where('role', '=', deviceKind.role)
+    .where('type', '=', deviceKind.type)
+    .where(containsAllWords(['name', 'assetTag'], splitSearchWords(searchText)))
     .$if(searchText !== '', (query) =>
       query.orderBy((builder) => builder('nameKey', '=', foldCase(searchText)), 'desc'),
-    );
-  const kindQuery = deviceKind
-    ? searchQuery.where('role', '=', deviceKind.role).where('type', '=', deviceKind.type)
-    : searchQuery
-        .orderBy('type', 'desc')
-        .orderBy((builder) => builder('role', '=', 'none'))
-        .orderBy('role');
-  return kindQuery.orderBy('sortKey').offset(page.offset).limit(page.limit).execute();
+    )
+    .orderBy('sortKey')
+    .offset(page.offset)
+    .limit(page.limit)
+    .execute();
 }
 
 /**

@@ -11,7 +11,7 @@ import { VirtualList } from '@/components/ui/VirtualList';
 import { DEVICE_TYPE_ICONS } from '@/constants/appearance';
 import { usePickerSearch } from '@/hooks/mappings/usePickerSearch';
 import { formatDeviceOption } from '@/lib/format/deviceSummary';
-import { listDeviceOptions } from '@/lib/queries/pickerOptions';
+import { listDevicePage } from '@/lib/queries/deviceList';
 import type { MappingFilter } from '@/lib/rules/mappingSearch';
 import type { Device } from '@/types/entities';
 
@@ -32,7 +32,7 @@ export function DeviceFilterDialog({
 }: DeviceFilterDialogProps): ReactElement {
   const { query, searchText, setSearchText, loadMore } = usePickerSearch(
     [projectId, 'deviceFilterOptions'],
-    (database, text, page) => listDeviceOptions(database, projectId, { searchText: text }, page),
+    (database, text, page) => listDevicePage(database, projectId, { searchText: text }, page),
   );
 
   /** A null `device` is the option that clears the filter. */
@@ -76,7 +76,7 @@ export function DeviceFilterDialog({
     >
       <SearchField
         label="Search devices"
-        placeholder="Name, model or asset tag"
+        placeholder="Name, model, rack or tag"
         value={searchText}
         onChangeText={setSearchText}
       />
