@@ -55,15 +55,20 @@ export interface PagedQuery<Item> extends QueryState<Item[]> {
   loadNextPage: () => void;
 }
 
+export interface PagedProjectQuery<Item> extends PagedQuery<Item> {
+  /** True while `data` is still that of the previous key. */
+  isPlaceholderData: boolean;
+}
+
 /** Reads a long list one page at a time, so that opening it costs the same at any size. */
 export function usePagedProjectQuery<Item>(
   key: readonly unknown[],
   readPage: (database: Database, projectId: string, page: Page) => Promise<Item[]>,
-): PagedQuery<Item> {
+): PagedProjectQuery<Item> {
   const { database } = useServices();
   const projectId = useProject().id;
   const navigation = useNavigation();
-  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const { data, error, refetch, isPlaceholderData, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: [projectId, ...key],
     queryFn: ({ pageParam, signal }) =>
       readPage(withCancellation(database, signal), projectId, {
@@ -83,5 +88,5 @@ export function usePagedProjectQuery<Item>(
     if (hasNextPage && navigation.isFocused()) void fetchNextPage({ cancelRefetch: false });
   }
 
-  return { data: data?.pages.flat(), error, refetch, loadNextPage };
+  return { data: data?.pages.flat(), error, refetch, isPlaceholderData, loadNextPage };
 }

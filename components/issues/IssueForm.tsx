@@ -7,6 +7,7 @@ import { ChoiceField } from '@/components/ui/forms/ChoiceField';
 import { FormScreen } from '@/components/ui/forms/FormScreen';
 import { FormTextField } from '@/components/ui/forms/TextField';
 import { useShowToast } from '@/components/ui/toastStore';
+import { useLayout } from '@/components/ui/useLayout';
 import { ISSUE_SEVERITY_APPEARANCE } from '@/constants/appearance';
 import { ISSUE_SEVERITY_LABELS } from '@/constants/labels';
 import { useProjectCommand } from '@/hooks/useCommand';
@@ -19,12 +20,6 @@ import { ISSUE_SEVERITIES } from '@/types/entities';
 import { IssuePhotosField } from './IssuePhotosField';
 import { IssueTargetField } from './IssueTargetField';
 
-const SEVERITY_OPTIONS = ISSUE_SEVERITIES.map((severity) => ({
-  value: severity,
-  label: ISSUE_SEVERITY_LABELS[severity],
-  swatchTone: ISSUE_SEVERITY_APPEARANCE[severity].tone,
-}));
-
 interface IssueFormProps {
   /** Omit for a new issue. */
   issueId?: string;
@@ -35,6 +30,7 @@ interface IssueFormProps {
 
 export function IssueForm({ issueId, initialValues, restoredDraft }: IssueFormProps): ReactElement {
   const showToast = useShowToast();
+  const { isPhone } = useLayout();
   const readOnlyReason = useReadOnlyReason();
   const isReadOnly = readOnlyReason !== null;
   const command = useProjectCommand((context, input: IssueInput) =>
@@ -48,6 +44,12 @@ export function IssueForm({ issueId, initialValues, restoredDraft }: IssueFormPr
   const { control } = form;
   const { field: severityField } = useController({ control, name: 'severity' });
   const { field: targetField } = useController({ control, name: 'target' });
+  const severityOptions = ISSUE_SEVERITIES.map((severity) => ({
+    value: severity,
+    label: ISSUE_SEVERITY_LABELS[severity],
+    // On a phone the labels need the whole width when the text is enlarged.
+    swatchTone: isPhone ? undefined : ISSUE_SEVERITY_APPEARANCE[severity].tone,
+  }));
 
   async function saveIssue(input: IssueInput): Promise<void> {
     try {
@@ -80,7 +82,7 @@ export function IssueForm({ issueId, initialValues, restoredDraft }: IssueFormPr
         <ChoiceField
           label="Severity"
           hint="An open critical issue blocks sign-off."
-          options={SEVERITY_OPTIONS}
+          options={severityOptions}
           value={severityField.value}
           onChange={severityField.onChange}
           isDisabled={isReadOnly}

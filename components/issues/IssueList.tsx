@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { NoResultsState } from '@/components/ui/EmptyState';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
@@ -6,6 +6,7 @@ import { FixedBody } from '@/components/ui/ScreenBody';
 import { SplitView } from '@/components/ui/SplitView';
 import { useLayout } from '@/components/ui/useLayout';
 import { VirtualList } from '@/components/ui/VirtualList';
+import { useActiveRow } from '@/hooks/useActiveRow';
 import { useOpenLink } from '@/hooks/useAppNavigation';
 import { usePagedProjectQuery } from '@/hooks/useProjectQuery';
 import { useSessionFilter } from '@/hooks/useSessionFilter';
@@ -26,10 +27,7 @@ export function IssueList({ counts }: { counts: IssueCounts }): ReactElement {
   const query = usePagedProjectQuery(['issues', filter], (database, projectId, page) =>
     listIssues(database, projectId, filter, page),
   );
-  const [selectedId, setSelectedId] = useState<string | null>(null);
-  // The first issue is selected once. Resolving it reorders the list, and the pane must not follow.
-  const firstId = query.data?.[0]?.id;
-  if (selectedId === null && firstId !== undefined) setSelectedId(firstId);
+  const [selectedId, setSelectedId] = useActiveRow(query, filter);
 
   function openIssue(issueId: string): void {
     setSelectedId(issueId);

@@ -41,7 +41,7 @@ export function IssueTargetField({
   return (
     <PickerField
       label="Linked item"
-      placeholder="Cable, device or step (optional)"
+      placeholder="A cable, device or step"
       icon="link-variant"
       valueText={target && (record?.label ?? '')}
       isMonospace={target?.targetType !== 'step'}

@@ -1,20 +1,22 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Faceplate } from '@/components/devices/Faceplate';
 import { Column } from '@/components/ui/Flex';
+import { InversePanel } from '@/components/ui/InversePanel';
 import type { MappingDetail } from '@/lib/queries/mappingDetail';
 import type { PortStatus } from '@/types/portStatus';
 
 interface MappingFaceplatesProps {
-  detail: MappingDetail;
-  onPortPress?: (port: PortStatus) => void;
+  /** While it loads, the faceplates' height is reserved so that the content below does not shift. */
+  detail: MappingDetail | undefined;
+  onPortPress: (port: PortStatus) => void;
 }
 
 /** Both switches of a mapping, with the cable's two ends marked. */
-export function MappingFaceplates({
-  detail: { mapping, targetDeviceId },
-  onPortPress,
-}: MappingFaceplatesProps): ReactElement {
+export function MappingFaceplates({ detail, onPortPress }: MappingFaceplatesProps): ReactElement {
+  if (!detail) return <InversePanel aria-busy style={styles.placeholder} />;
+  const { mapping, targetDeviceId } = detail;
   return (
     <Column gap="sm">
       <Faceplate
@@ -32,3 +34,5 @@ export function MappingFaceplates({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ placeholder: { height: 200 } });

@@ -5,6 +5,12 @@ import { MAPPING_STATE_APPEARANCE } from '@/constants/appearance';
 import { MAPPING_STATE_LABELS } from '@/constants/labels';
 import type { MappingState } from '@/types/entities';
 
-export function MappingStateBadge({ state }: { state: MappingState }): ReactElement {
+interface MappingStateBadgeProps {
+  state: MappingState;
+  isExcluded?: boolean;
+}
+
+export function MappingStateBadge({ state, isExcluded }: MappingStateBadgeProps): ReactElement {
+  if (isExcluded) return <Badge label="Not moving" tone="neutral" icon="cancel" />;
   return <Badge label={MAPPING_STATE_LABELS[state]} {...MAPPING_STATE_APPEARANCE[state]} />;
 }

@@ -11,16 +11,21 @@ export interface PortNameProps {
   portLabel: string;
 }
 
-/** A muted device name and its port label. They wrap, since names often differ only at the end. */
+/** A muted device name and its port label. The label is never truncated: its number comes last. */
 export function PortName({ deviceName, portLabel }: PortNameProps): ReactElement {
   return (
     <Row isWrapping align="baseline" style={styles.container}>
       {Boolean(deviceName) && (
-        <AppText variant="secondary" numberOfLines={1} style={styles.deviceName}>
+        <AppText
+          variant="secondary"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          style={styles.deviceName}
+        >
           {deviceName}
         </AppText>
       )}
-      <AppText variant="secondaryStrong" isMonospace numberOfLines={1} style={styles.portLabel}>
+      <AppText variant="secondaryStrong" isMonospace style={styles.portLabel}>
         {deviceName ? portLabel : formatStandalonePort(portLabel)}
       </AppText>
     </Row>
@@ -28,7 +33,7 @@ export function PortName({ deviceName, portLabel }: PortNameProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  container: { flexShrink: 1, gap: 6, rowGap: 0 },
+  container: { flexShrink: 1, maxWidth: '100%', gap: 6, rowGap: 0 },
   deviceName: { flexShrink: 1 },
   portLabel: { flexShrink: 0, maxWidth: '100%' },
 });

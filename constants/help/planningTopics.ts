@@ -85,7 +85,7 @@ export const PLANNING_TOPICS = {
       },
       {
         heading: 'One port at a time',
-        text: 'Open a row and choose Edit. If the destination is already taken, you can swap the two.',
+        text: 'Open a row and tap Choose destination, or Edit to change one. If the new destination is already taken, Edit offers to swap the two. Tapping a port on a faceplate opens its cable.',
       },
       {
         heading: 'Not moving',

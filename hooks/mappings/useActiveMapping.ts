@@ -1,9 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
 
 import { AppError } from '@/lib/errors';
 import type { MappingDetail } from '@/lib/queries/mappingDetail';
+import type { MappingFilter } from '@/lib/rules/mappingSearch';
+import type { MappingRow } from '@/types/mappingRow';
 
+import { useActiveRow } from '../useActiveRow';
+import type { PagedProjectQuery } from '../useProjectQuery';
 import { useMappingDetail } from './useMappingDetail';
 
 interface ActiveMapping {
@@ -12,20 +15,17 @@ interface ActiveMapping {
   detailQuery: UseQueryResult<MappingDetail>;
 }
 
-/**
- * Tracks the mapping in the detail pane. It starts as the first row and stays when it leaves the
- * filtered list, so that a second tap on Mark moved never reaches another cable.
- */
+/** Loads the mapping of the active row, and returns to the first row if it is deleted. */
 export function useActiveMapping(
-  firstMappingId: string | null,
+  rowsQuery: PagedProjectQuery<MappingRow>,
+  filter: MappingFilter,
   isDetailVisible: boolean,
 ): ActiveMapping {
-  const [activeMappingId, setActiveMappingId] = useState<string | null>(null);
+  const [activeMappingId, setActiveMappingId] = useActiveRow(rowsQuery, filter);
   const detailQuery = useMappingDetail(isDetailVisible ? activeMappingId : null);
+  const firstMappingId = rowsQuery.data?.[0]?.id ?? null;
   const isDeleted =
     detailQuery.error instanceof AppError && detailQuery.error.errorCode === 'not_found';
-  if ((activeMappingId === null || isDeleted) && activeMappingId !== firstMappingId) {
-    setActiveMappingId(firstMappingId);
-  }
+  if (isDeleted && activeMappingId !== firstMappingId) setActiveMappingId(firstMappingId);
   return { activeMappingId, setActiveMappingId, detailQuery };
 }

@@ -1,4 +1,5 @@
 import type { HeaderAction } from '@/components/ui/ScreenHeader';
+import { useLayout } from '@/components/ui/useLayout';
 
 import { useOpenLink } from '../useAppNavigation';
 
@@ -8,6 +9,7 @@ type PortMapActionName =
 /** Returns the actions that lead from the port map to the screens that fill it. */
 export function usePortMapActions(): Record<PortMapActionName, HeaderAction> {
   const openLink = useOpenLink();
+  const { isWide } = useLayout();
   return {
     autoMapAction: {
       label: 'Auto-map',
@@ -19,7 +21,7 @@ export function usePortMapActions(): Record<PortMapActionName, HeaderAction> {
       label: 'Import',
       description: 'A cut sheet, patch schedule or switch output',
       icon: 'tray-arrow-down',
-      display: 'labelled',
+      display: isWide ? 'labelled' : 'menu',
       onPress: () => openLink({ screen: 'Import' }),
     },
     connectRangeAction: {

@@ -41,7 +41,11 @@ export function useSaveMapping({
 
     const isConfirmed = await dialogs.confirm({
       title: error.message,
-      message: `Swap sends ${source} to ${formatMappingDestination(other)}, and ${formatMappingSource(other)} to ${formatMappingDestination(mapping)}.`,
+      message: [
+        'You can swap the two destinations:',
+        `${source} → ${formatMappingDestination(other)}`,
+        `${formatMappingSource(other)} → ${formatMappingDestination(mapping)}`,
+      ].join('\n'),
       confirmLabel: 'Swap',
     });
     if (!isConfirmed) throw error;

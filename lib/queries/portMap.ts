@@ -3,7 +3,8 @@ import type { Database } from '@/lib/database/schema';
 import { requireRecord } from '@/lib/errors';
 import { summarizeCablePath, type CablePathSummary } from '@/lib/rules/cablePathSummary';
 import { groupBy } from '@/lib/rules/groupBy';
-import type { MappingFilter } from '@/lib/rules/mappingSearch';
+import { EMPTY_MAPPING_FILTER, type MappingFilter } from '@/lib/rules/mappingSearch';
+import { sumMappingCounts, type MappingCounts } from '@/lib/rules/progress';
 import type { Mapping } from '@/types/entities';
 import type { MappingRow } from '@/types/mappingRow';
 import type { Page } from '@/types/page';
@@ -16,7 +17,8 @@ import { MAPPING_ROW_COLUMNS, queryMappings } from './mappingRows';
 export interface SwitchGroup {
   deviceId: string;
   deviceName: string;
-  portCount: number;
+  /** The ports that are not marked Not moving. */
+  movingCount: number;
   mappedCount: number;
 }
 
@@ -33,7 +35,7 @@ function listSwitchGroups(
     .select(({ fn }) => [
       'sourceDevice.id as deviceId',
       'sourceDevice.name as deviceName',
-      fn.countAll<number>().as('portCount'),
+      fn.countAll<number>().filterWhere('mappings.isExcluded', '=', false).as('movingCount'),
       fn.count<number>('mappings.destPortId').as('mappedCount'),
     ])
     .where(isInList('sourceDevice.id', deviceIds))
@@ -89,6 +91,27 @@ export async function countUndecidedPorts(database: Database, projectId: string)
     .where(matchesStateFilter('undecided'))
     .executeTakeFirstOrThrow();
   return count;
+}
+
+export interface StateFilterCounts extends MappingCounts {
+  undecided: number;
+}
+
+/** Counts the mappings that start at, end at or run through a device. */
+export async function getDeviceStateCounts(
+  database: Database,
+  projectId: string,
+  deviceId: string,
+): Promise<StateFilterCounts> {
+  const query = queryFilteredMappings(database, projectId, { ...EMPTY_MAPPING_FILTER, deviceId })
+    .clearOrderBy()
+    .select(({ fn }) => fn.countAll<number>().as('count'));
+  const groups = await query
+    .select(['mappings.state', 'mappings.isExcluded'])
+    .groupBy(['mappings.state', 'mappings.isExcluded'])
+    .execute();
+  const undecided = await query.where(matchesStateFilter('undecided')).executeTakeFirstOrThrow();
+  return { ...sumMappingCounts(groups), undecided: undecided.count };
 }
 
 export function listMappingStates(

@@ -28,6 +28,15 @@ it('keeps a resolved issue in the detail pane when the list reorders', async () 
   expect(screen.getByRole('heading', { name: 'Uplink down' })).toBeOnTheScreen();
 });
 
+it('shows the first match of a search in the detail pane', async () => {
+  await renderProject(context, 'Issues', { size: TABLET_SIZE });
+  await screen.findByRole('heading', { name: 'Uplink down' });
+
+  await fillField('Search issues', 'latch');
+
+  expect(await screen.findByRole('heading', { name: 'Bent latch' })).toBeOnTheScreen();
+});
+
 it('saves an edited issue', async () => {
   await renderProject(context, 'Issues');
   await pressButton(/Uplink down/);

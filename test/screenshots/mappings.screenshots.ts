@@ -9,7 +9,9 @@ import {
   openSection,
   pressButton,
 } from '../e2e/support/actions';
+import { addDevice } from '../e2e/support/devices';
 import { test } from '../e2e/support/fixtures';
+import { createCsvFile, importFile, openImport } from '../e2e/support/importFile';
 import {
   createDeviceInPicker,
   openConnectRange,
@@ -20,7 +22,22 @@ import {
   startSelecting,
 } from '../e2e/support/portMap';
 
-const SIXTH_SOCKET_POSITION = { x: 77, y: 70 };
+const LONG_NAMES_FILE = createCsvFile('cut-sheet.csv', [
+  'Device,Port,VLAN,Description,Destination device,Destination port,Patch panel,Panel port,Tag',
+  ...[1, 2, 3].map((number) =>
+    [
+      'harbor-campus-building-4-idf3-access-old',
+      `TenGigabitEthernet1/0/${number}`,
+      '110',
+      `Ceiling access point above the east stairwell landing ${number}`,
+      'harbor-campus-building-4-idf3-access-new',
+      `TwentyFiveGigE1/0/${number}`,
+      'Floor 3 east horizontal panel',
+      number,
+      `HC-B4-F3-PATCH-00${number}`,
+    ].join(),
+  ),
+]);
 
 async function openSamplePortMap(page, projectName) {
   await loadSampleProjects(page);
@@ -44,17 +61,28 @@ test('port map of 200 devices', async ({ page }) => {
   await captureScreen(page, 'port-map-200-devices');
   await pressButton(page, 'All devices');
   await captureScreen(page, 'port-map-device-filter');
+  await page.getByRole('searchbox', { name: 'Search devices' }).fill('old-73');
+  await page.getByRole('button', { name: 'old-73,' }).click();
+  await captureScreen(page, 'port-map-one-device');
+});
+
+test('port map with long names', async ({ page }) => {
+  await createProject(page);
+  await openImport(page);
+  await importFile(page, LONG_NAMES_FILE);
+  await pressButton(page, 'Open port map');
+  await pressButton(page, 'All devices');
+  await page.getByRole('button', { name: 'access-old,' }).click();
+  await captureScreen(page, 'port-map-long-names');
+  await getMappedRows(page).first().click();
+  await captureScreen(page, 'mapping-detail-long-names');
+  await pressButton(page, 'Edit');
+  await captureScreen(page, 'mapping-editor-long-names');
 });
 
 test('port map in cutover', async ({ page }) => {
   await openSamplePortMap(page, 'Floor 3 access refresh');
   await captureScreen(page, 'port-map');
-  if (!isPhone(page)) {
-    const sourceFaceplate = page.getByRole('img', { name: /^Front of idf3-old/ });
-    await sourceFaceplate.click({ position: SIXTH_SOCKET_POSITION });
-    await page.getByRole('img', { name: /^Front of idf3-new.*Gi1\/0\/6 marked/ }).waitFor();
-    await captureScreen(page, 'port-map-faceplate-tap');
-  }
   await startSelecting(page);
   await getMappedRows(page, 'checkbox').nth(0).click();
   await getMappedRows(page, 'checkbox').nth(1).click();
@@ -109,6 +137,25 @@ test('auto-map', async ({ page }) => {
   await page.getByRole('button', { name: 'new-2,' }).click();
   if (isPhone(page)) await page.getByRole('radio', { name: 'Preview' }).click();
   await captureScreen(page, 'auto-map-shortfall');
+});
+
+test('auto-map without a target switch', async ({ page }) => {
+  await createProject(page);
+  await openSection(page, 'Devices');
+  await addDevice(page, [], { Name: 'idf3-old' });
+  await openSection(page, 'Port map');
+  await pressButton(page, 'Auto-map');
+  await captureScreen(page, 'auto-map-no-target');
+});
+
+test('bulk actions with nothing to do', async ({ page }) => {
+  await openPortMap(page, { mappingCount: 12, hasCablePaths: true });
+  await openConnectRange(page);
+  await captureScreen(page, 'connect-range-skipped');
+  await pressButton(page, 'Back');
+  if (isPhone(page)) await pressButton(page, 'More actions');
+  await pressButton(page, 'Auto-map');
+  await captureScreen(page, 'auto-map-empty');
 });
 
 test('connect a range', async ({ page }) => {

@@ -20,7 +20,8 @@ function summarizeCounts(
   { total, withDestination, excluded }: MappingCounts,
   isWide: boolean,
 ): string {
-  if (!isWide) return `${formatNumber(withDestination)} of ${formatNumber(total)} mapped`;
+  if (!isWide)
+    return `${formatNumber(withDestination)} of ${formatNumber(total - excluded)} mapped`;
   return joinSummary([
     formatCount(total, 'source port'),
     `${formatNumber(withDestination)} mapped`,

@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -18,6 +18,7 @@ import { createTraceDiagram, type TraceLink, type TraceNode } from '@/lib/rules/
 import { CablePathHeading } from '../CablePathHeading';
 
 const TILE_SIZE = 36;
+const LINE_WIDTH = 2;
 const HOLDS_CABLE_TEXT = 'Plugged in here';
 
 const LINK_APPEARANCE: Record<TraceLink['kind'], { tone: Tone; dashCount: number }> = {
@@ -28,11 +29,12 @@ const LINK_APPEARANCE: Record<TraceLink['kind'], { tone: Tone; dashCount: number
   completed_move: { tone: 'info', dashCount: 1 },
 };
 
+/** Draws the line from a node's icon to the next, however tall the node's text is. */
 function TraceLinkLine({ link }: { link: TraceLink }): ReactElement {
   const palette = usePalette();
   const { tone, dashCount } = LINK_APPEARANCE[link.kind];
   return (
-    <Row gap="md">
+    <>
       <View style={styles.line}>
         {Array.from({ length: dashCount }, (_, index) => (
           <View key={index} style={[styles.dash, { backgroundColor: palette[tone] }]} />
@@ -45,7 +47,7 @@ function TraceLinkLine({ link }: { link: TraceLink }): ReactElement {
       >
         {link.text}
       </AppText>
-    </Row>
+    </>
   );
 }
 
@@ -62,13 +64,15 @@ function TraceNodeRow({ node }: { node: TraceNode }): ReactElement {
   const message = node.breakMessage ?? node.warningMessage;
   const content = (
     <Row gap="md" style={styles.node}>
-      <IconTile
-        icon={device ? DEVICE_TYPE_ICONS[device.type] : 'help'}
-        tone={tone}
-        size={TILE_SIZE}
-      />
+      <View style={styles.tile}>
+        <IconTile
+          icon={device ? DEVICE_TYPE_ICONS[device.type] : 'help'}
+          tone={tone}
+          size={TILE_SIZE}
+        />
+      </View>
       <Column isFlexible>
-        <AppText variant="secondaryStrong" isMonospace={device !== null} numberOfLines={2}>
+        <AppText variant="secondaryStrong" isMonospace={device !== null}>
           {title}
         </AppText>
         <AppText variant="secondary">{subtitle}</AppText>
@@ -106,10 +110,10 @@ export function CableTraceView({ detail }: { detail: MappingDetail }): ReactElem
       <CablePathHeading status={status} />
       <View>
         {nodes.map((node, index) => (
-          <Fragment key={index}>
+          <View key={index}>
             <TraceNodeRow node={node} />
             {index < nodes.length - 1 && <TraceLinkLine link={node.link} />}
-          </Fragment>
+          </View>
         ))}
       </View>
     </Column>
@@ -118,7 +122,18 @@ export function CableTraceView({ detail }: { detail: MappingDetail }): ReactElem
 
 const styles = StyleSheet.create({
   node: { minHeight: TOUCH_TARGET_SIZE, paddingVertical: SPACING.xs },
-  line: { alignSelf: 'stretch', alignItems: 'center', gap: 3, width: TILE_SIZE, minHeight: 26 },
-  dash: { flex: 1, width: 2 },
-  linkText: { flex: 1 },
+  tile: { alignSelf: 'flex-start' },
+  line: {
+    position: 'absolute',
+    top: TILE_SIZE + 2 * SPACING.xs,
+    bottom: 0,
+    left: (TILE_SIZE - LINE_WIDTH) / 2,
+    gap: 3,
+  },
+  dash: { flex: 1, width: LINE_WIDTH },
+  linkText: {
+    minHeight: SPACING.lg,
+    marginLeft: TILE_SIZE + SPACING.md,
+    paddingVertical: SPACING.xs,
+  },
 });

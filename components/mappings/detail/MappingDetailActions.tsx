@@ -1,48 +1,84 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MappingActionBar } from '@/components/cutover/MappingActionBar';
 import { Button } from '@/components/ui/Button';
-import { Column, Row } from '@/components/ui/Flex';
+import { Row } from '@/components/ui/Flex';
+import { useLayout } from '@/components/ui/useLayout';
 import { FORM_MAX_WIDTH, SPACING } from '@/constants/dimensions';
+import { useIsCutoverActive } from '@/hooks/cutover/useIsCutoverActive';
+import { useChooseDestination } from '@/hooks/mappings/useChooseDestination';
 import { useAddPhoto } from '@/hooks/photos/useAddPhoto';
 import { useOpenLink } from '@/hooks/useAppNavigation';
 import { useIsReadOnly } from '@/hooks/useProject';
-import type { MappingRow } from '@/types/mappingRow';
+import type { MappingDetail } from '@/lib/queries/mappingDetail';
 
-export function MappingDetailActions({ mapping }: { mapping: MappingRow }): ReactElement {
+function RecordButtons({
+  mappingId,
+  isLarge,
+}: {
+  mappingId: string;
+  isLarge: boolean;
+}): ReactElement {
   const openLink = useOpenLink();
   const isReadOnly = useIsReadOnly();
-  const photoAction = useAddPhoto({ ownerType: 'mapping', ownerId: mapping.id });
-
+  const photoAction = useAddPhoto({ ownerType: 'mapping', ownerId: mappingId });
+  const target = { targetType: 'mapping', targetId: mappingId } as const;
   return (
-    <Column gap="sm" style={styles.actions}>
-      <Row>
-        <Button
-          isFlexible
-          label="Edit"
-          icon={isReadOnly ? 'lock-outline' : 'pencil-outline'}
-          onPress={() => openLink({ screen: 'MappingEditor', params: { mappingId: mapping.id } })}
-        />
-        <Button {...photoAction} isFlexible label="Photo" />
-        <Button
-          isFlexible
-          label="Issue"
-          icon="plus"
-          isDisabled={isReadOnly}
-          onPress={() =>
-            openLink({
-              screen: 'IssueEditor',
-              params: { target: { targetType: 'mapping', targetId: mapping.id } },
-            })
-          }
-        />
-      </Row>
-      <MappingActionBar mapping={mapping} />
-    </Column>
+    <Row>
+      <Button
+        isFlexible
+        isLarge={isLarge}
+        label="Edit"
+        icon={isReadOnly ? 'lock-outline' : 'pencil-outline'}
+        onPress={() => openLink({ screen: 'MappingEditor', params: { mappingId } })}
+      />
+      <Button {...photoAction} isFlexible isLarge={isLarge} label="Photo" />
+      <Button
+        isFlexible
+        isLarge={isLarge}
+        label="Issue"
+        icon="plus"
+        isDisabled={isReadOnly}
+        onPress={() => openLink({ screen: 'IssueEditor', params: { target } })}
+      />
+    </Row>
+  );
+}
+
+/** Edit, Photo and Issue, then the mapping's next step. A short window has them on one line. */
+export function MappingDetailActions({ detail }: { detail: MappingDetail }): ReactElement {
+  const { mapping } = detail;
+  const { isShort } = useLayout();
+  const isCutoverActive = useIsCutoverActive();
+  const destinationAction = useChooseDestination(detail);
+  const groupStyle = isShort && styles.inlineGroup;
+  return (
+    <View style={[styles.actions, isShort && styles.inlineActions]}>
+      <View style={groupStyle}>
+        <RecordButtons mappingId={mapping.id} isLarge={isShort} />
+      </View>
+      {destinationAction && (
+        <View style={groupStyle}>
+          <Button {...destinationAction} isLarge variant="filled" />
+        </View>
+      )}
+      {isCutoverActive && mapping.state !== 'unmapped' && (
+        <View style={groupStyle}>
+          <MappingActionBar mapping={mapping} />
+        </View>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { alignSelf: 'center', width: '100%', maxWidth: FORM_MAX_WIDTH - 2 * SPACING.lg },
+  actions: {
+    alignSelf: 'center',
+    gap: SPACING.sm,
+    width: '100%',
+    maxWidth: FORM_MAX_WIDTH - 2 * SPACING.lg,
+  },
+  inlineActions: { flexDirection: 'row' },
+  inlineGroup: { flex: 1 },
 });

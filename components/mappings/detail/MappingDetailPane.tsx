@@ -24,7 +24,7 @@ export function MappingDetailPane({ detail, hasActions }: MappingDetailPaneProps
       </ScrollView>
       {hasActions && (
         <BottomBar isInPane>
-          <MappingDetailActions mapping={mapping} />
+          <MappingDetailActions detail={detail} />
         </BottomBar>
       )}
     </>

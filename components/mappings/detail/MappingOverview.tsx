@@ -20,6 +20,7 @@ import { CableTraceView } from './CableTraceView';
 import { PortValueTable } from './PortValueTable';
 
 function describeProgress(mapping: MappingRow): string | null {
+  if (mapping.isExcluded) return null;
   if (mapping.state === 'unmapped') return describeMissingDestination(mapping);
   if (mapping.verifiedAt) return `Verified ${formatDateTime(mapping.verifiedAt)}`;
   return mapping.movedAt && `Moved ${formatDateTime(mapping.movedAt)}`;
@@ -43,7 +44,7 @@ function MappingHeading({
         >
           {formatMappingTitle(mapping, hops)}
         </AppText>
-        <MappingStateBadge state={mapping.state} />
+        <MappingStateBadge state={mapping.state} isExcluded={mapping.isExcluded} />
       </Row>
       <AppText variant="secondary">
         {joinSummary([

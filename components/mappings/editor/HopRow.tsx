@@ -38,7 +38,7 @@ export function HopRow(props: HopRowProps): ReactElement {
         tone={props.isBroken ? 'danger' : undefined}
       />
       <Column isFlexible>
-        <AppText variant="secondaryStrong" isMonospace numberOfLines={2}>
+        <AppText variant="secondaryStrong" isMonospace>
           {formatHop(hop, ' · ')}
         </AppText>
         <AppText variant="secondary">{props.isSource ? 'Source port' : typeLabel}</AppText>
@@ -91,7 +91,8 @@ export function HopCableField({ hop, nextHop, ...fieldProps }: HopCableFieldProp
       <TextField
         {...fieldProps}
         kind="identifier"
-        label={`Cable to ${nextName}`}
+        label="Cable"
+        accessibilityLabel={`Cable to ${nextName}`}
         placeholder="Label (optional)"
         value={hop.cableLabel ?? ''}
         trailing={

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Flex';
@@ -10,37 +10,39 @@ import {
   formatCabling,
   formatMappingSummary,
 } from '@/lib/format/mappingText';
-import { joinSummary } from '@/lib/format/recordLabels';
 
 import { MappingStateBadge } from '../MappingStateBadge';
 import { PortName } from '../PortName';
 import { CellCaption, DestinationCell } from './MappingCells';
 import { MappingRowFrame, type MappingRowProps } from './MappingRowFrame';
 
-/** A mapping on stacked lines, for widths at which the table's columns do not fit. */
+/**
+ * A mapping on two lines, for widths at which the table's columns do not fit. A port that is
+ * neither mapped nor excluded adds its baseline, from which the planner decides between the two.
+ */
 export function CompactMappingRow(props: MappingRowProps): ReactElement {
   const { mapping } = props;
+  const { state, isExcluded } = mapping;
   return (
-    <MappingRowFrame {...props} stripeTone={MAPPING_STATE_APPEARANCE[mapping.state].tone}>
+    <MappingRowFrame {...props} stripeTone={MAPPING_STATE_APPEARANCE[state].tone}>
       <Column isFlexible style={styles.lines}>
-        <Row style={styles.ends}>
-          <View style={styles.source}>
+        <Row isWrapping justify="space-between" style={styles.line}>
+          <Row isWrapping style={styles.line}>
             <PortName portLabel={mapping.sourcePortLabel} />
-          </View>
-          {mapping.destPortId !== null && (
-            <Icon name="arrow-right" size={14} tone="secondaryText" />
-          )}
-          <DestinationCell mapping={mapping} />
+            {state !== 'unmapped' && <Icon name="arrow-right" size={14} tone="secondaryText" />}
+            {!isExcluded && <DestinationCell mapping={mapping} />}
+          </Row>
+          <CellCaption text={formatCabling(mapping)} />
         </Row>
         <Row>
-          <Column isFlexible>
-            <AppText variant="secondary" numberOfLines={1}>
-              {formatMappingSummary(mapping) || 'No description'}
-            </AppText>
-          </Column>
-          <MappingStateBadge state={mapping.state} />
+          <AppText variant="secondary" numberOfLines={1} style={styles.summary}>
+            {formatMappingSummary(mapping) || 'No description'}
+          </AppText>
+          <MappingStateBadge state={state} isExcluded={isExcluded} />
         </Row>
-        <CellCaption text={joinSummary([formatCabling(mapping), formatBaselineSummary(mapping)])} />
+        {state === 'unmapped' && !isExcluded && (
+          <CellCaption text={formatBaselineSummary(mapping)} />
+        )}
       </Column>
     </MappingRowFrame>
   );
@@ -48,6 +50,6 @@ export function CompactMappingRow(props: MappingRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   lines: { gap: 2, paddingVertical: 3 },
-  ends: { gap: 6 },
-  source: { maxWidth: '55%' },
+  line: { maxWidth: '100%', columnGap: 6, rowGap: 0 },
+  summary: { flex: 1 },
 });

@@ -10,9 +10,9 @@ export function DestinationCell({ mapping }: { mapping: MappingRow }): ReactElem
   if (mapping.destPortLabel !== null) {
     return <PortName deviceName={mapping.destDeviceName} portLabel={mapping.destPortLabel} />;
   }
-  const isUndecided = mapping.isInUse && !mapping.isExcluded;
+  if (mapping.isExcluded) return <AppText variant="secondary">None</AppText>;
   return (
-    <AppText variant="secondary" tone={isUndecided ? 'warning' : undefined} numberOfLines={1}>
+    <AppText variant="secondary" tone={mapping.isInUse ? 'warning' : undefined} numberOfLines={1}>
       {describeMissingDestination(mapping)}
     </AppText>
   );

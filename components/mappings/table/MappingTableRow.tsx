@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Flex';
 import { SPACING } from '@/constants/dimensions';
 import { formatBaselineSummary, formatCabling } from '@/lib/format/mappingText';
-import type { PortMapRow } from '@/lib/queries/portMap';
 import { formatSpeed } from '@/lib/rules/speeds';
 import { formatVlan } from '@/lib/rules/vlans';
 
@@ -13,39 +12,9 @@ import { MappingStateBadge } from '../MappingStateBadge';
 import { PortName } from '../PortName';
 import { CellCaption, DestinationCell } from './MappingCells';
 import { MappingRowFrame, type MappingRowProps } from './MappingRowFrame';
+import { COLUMN_NAMES, type ColumnStyles } from './tableColumns';
 
-const COLUMN_NAMES = ['source', 'destination', 'description', 'vlan', 'speed', 'state'] as const;
-const MONOSPACE_CHARACTER_WIDTH = 8;
-const MIN_SOURCE_WIDTH = 88;
-const CABLING_WIDTH = 116;
-const MAX_SOURCE_WIDTH = 176;
 const CHECKBOX_WIDTH = 24;
-
-export type ColumnStyles = Record<(typeof COLUMN_NAMES)[number], ViewStyle>;
-
-function getSourceWidth(mapping: PortMapRow): number {
-  const labelWidth = mapping.sourcePortLabel.length * MONOSPACE_CHARACTER_WIDTH;
-  return mapping.panelName === null ? labelWidth : Math.max(labelWidth, CABLING_WIDTH);
-}
-
-/** Sizes the source column for the widest source of `mappings`. */
-export function createColumnStyles(
-  mappings: readonly PortMapRow[],
-  fontScale: number,
-): ColumnStyles {
-  const sourceWidth = mappings.reduce(
-    (maxWidth, mapping) => Math.max(maxWidth, getSourceWidth(mapping)),
-    MIN_SOURCE_WIDTH,
-  );
-  return {
-    source: { width: Math.min(sourceWidth, MAX_SOURCE_WIDTH) * fontScale },
-    destination: { flex: 1, minWidth: 0 },
-    description: { flex: 1.1, minWidth: 0 },
-    vlan: { width: 48 * fontScale },
-    speed: { width: 46 * fontScale },
-    state: { width: 116 * fontScale, alignItems: 'flex-start' },
-  };
-}
 
 interface MappingTableHeaderProps {
   columnStyles: ColumnStyles;
@@ -104,7 +73,7 @@ export function MappingTableRow({
         <CellText text={mapping.speed && formatSpeed(mapping.speed)} />
       </View>
       <View style={columnStyles.state}>
-        <MappingStateBadge state={mapping.state} />
+        <MappingStateBadge state={mapping.state} isExcluded={mapping.isExcluded} />
       </View>
     </MappingRowFrame>
   );

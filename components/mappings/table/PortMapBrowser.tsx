@@ -1,5 +1,5 @@
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { NoResultsState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Flex';
@@ -24,6 +24,9 @@ import type { MappingListHandle } from './MappingList';
 import { PortMapFilters } from './PortMapFilters';
 import { PortMapTable } from './PortMapTable';
 
+/** In a shorter window the faceplates would leave the table only a few rows. */
+const FACEPLATES_MIN_WINDOW_HEIGHT = 700;
+
 interface PortMapBrowserProps {
   counts: MappingCounts | undefined;
   filter: MappingFilter;
@@ -43,13 +46,16 @@ export function PortMapBrowser({
 }: PortMapBrowserProps): ReactElement {
   const openLink = useOpenLink();
   const { isPhone, isWide, isShort } = useLayout();
+  const { height } = useWindowDimensions();
   const listRef = useRef<MappingListHandle>(null);
   const rowsQuery = usePagedProjectQuery(['portMapRows', filter], (database, projectId, page) =>
     listPortMapRows(database, projectId, filter, page),
   );
   const isTablet = !isPhone && !isShort;
+  const hasFaceplates = isTablet && !isSearching && height >= FACEPLATES_MIN_WINDOW_HEIGHT;
   const { activeMappingId, setActiveMappingId, detailQuery } = useActiveMapping(
-    rowsQuery.data?.[0]?.id ?? null,
+    rowsQuery,
+    filter,
     isTablet,
   );
 
@@ -81,13 +87,13 @@ export function PortMapBrowser({
         {isSearching && (
           <SearchField
             label="Search ports"
-            placeholder="Port, description, cable, endpoint or MAC"
+            placeholder="Port, description, cable or MAC"
             value={filter.searchText}
             autoFocus={filter.searchText === ''}
             onChangeText={(searchText) => changeFilter({ ...filter, searchText })}
           />
         )}
-        {!isSearching && isTablet && detailQuery.data && (
+        {hasFaceplates && activeMappingId !== null && !detailQuery.error && (
           <MappingFaceplates detail={detailQuery.data} onPortPress={revealPort} />
         )}
         <PortMapFilters counts={counts} filter={filter} onChange={changeFilter} />

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Flex';
+import { useLayout } from '@/components/ui/useLayout';
 import { MAPPING_STATE_APPEARANCE } from '@/constants/appearance';
 import { MAPPING_STATE_LABELS } from '@/constants/labels';
 import type { Tone } from '@/constants/palette';
-import { useProjectQuery } from '@/hooks/useProjectQuery';
+import { useStateFilterCounts } from '@/hooks/mappings/useStateFilterCounts';
 import { formatNumber } from '@/lib/format/numbers';
-import { countUndecidedPorts } from '@/lib/queries/portMap';
+import type { StateFilterCounts } from '@/lib/queries/portMap';
 import type { MappingFilter, MappingStateFilter } from '@/lib/rules/mappingSearch';
 import type { MappingCounts } from '@/lib/rules/progress';
 
@@ -28,7 +29,7 @@ const STATE_OPTIONS: readonly StateOption[] = [
     }),
   ),
   { state: 'excluded', label: 'Not moving' },
-  { state: 'undecided', label: 'Needs a destination' },
+  { state: 'undecided', label: 'Needs a destination', tone: 'warning' },
 ];
 
 interface FilterProps {
@@ -36,20 +37,21 @@ interface FilterProps {
   onChange: (filter: MappingFilter) => void;
 }
 
+/** Unmapped includes Not moving, and is left out when both would list the same rows. */
+function hasOwnRows(state: MappingStateFilter, counts: StateFilterCounts): boolean {
+  return counts[state] > (state === 'unmapped' ? counts.excluded : 0);
+}
+
 function StateChips({
   counts,
   filter,
   onChange,
-}: FilterProps & { counts: MappingCounts }): ReactElement {
-  const undecidedQuery = useProjectQuery(['undecidedPortCount'], countUndecidedPorts, {
-    isDeferred: filter.state !== 'undecided',
-  });
-  const countByState = { ...counts, undecided: undecidedQuery.data ?? 0 };
+}: FilterProps & { counts: StateFilterCounts }): ReactElement {
   const options = STATE_OPTIONS.filter(
-    ({ state }) => countByState[state] > 0 || state === filter.state,
+    ({ state }) => hasOwnRows(state, counts) || state === filter.state,
   );
   return (
-    <ChipRow>
+    <>
       <Chip
         label={`All ${formatNumber(counts.total)}`}
         isSelected={filter.state === null}
@@ -58,30 +60,45 @@ function StateChips({
       {options.map(({ state, label, tone }) => (
         <Chip
           key={state}
-          label={`${label} ${formatNumber(countByState[state])}`}
+          label={`${label} ${formatNumber(counts[state])}`}
           swatchTone={tone}
           isSelected={filter.state === state}
           onPress={() => onChange({ ...filter, state })}
         />
       ))}
-    </ChipRow>
+    </>
   );
 }
 
 export function PortMapFilters({
-  counts,
+  counts: projectCounts,
   filter,
   onChange,
 }: FilterProps & { counts: MappingCounts | undefined }): ReactElement {
+  const counts = useStateFilterCounts(filter, projectCounts);
+  const { isPhone } = useLayout();
+  const stateChips = counts && <StateChips counts={counts} filter={filter} onChange={onChange} />;
+  const deviceButton = (
+    <DeviceFilterButton
+      deviceId={filter.deviceId}
+      onChange={({ deviceId }) => onChange({ ...filter, deviceId })}
+    />
+  );
+  // On a phone a long device name would leave the state chips no width, so both scroll.
+  if (isPhone) {
+    return (
+      <ChipRow>
+        {deviceButton}
+        {stateChips}
+      </ChipRow>
+    );
+  }
   return (
     <Row>
       <Column isFlexible>
-        {counts && <StateChips counts={counts} filter={filter} onChange={onChange} />}
+        <ChipRow>{stateChips}</ChipRow>
       </Column>
-      <DeviceFilterButton
-        deviceId={filter.deviceId}
-        onChange={({ deviceId }) => onChange({ ...filter, deviceId })}
-      />
+      {deviceButton}
     </Row>
   );
 }

@@ -11,9 +11,8 @@ import type { PortMapRow } from '@/lib/queries/portMap';
 import { CompactMappingRow } from './CompactMappingRow';
 import { MappingList, type MappingListProps } from './MappingList';
 import type { MappingRowProps } from './MappingRowFrame';
-import { createColumnStyles, MappingTableHeader, MappingTableRow } from './MappingTableRow';
-
-const MIN_TABLE_WIDTH = 620;
+import { MappingTableHeader, MappingTableRow } from './MappingTableRow';
+import { calculateTableColumns } from './tableColumns';
 
 interface PortMapTableProps extends MappingListProps {
   activeMappingId: string | null;
@@ -34,8 +33,8 @@ export function PortMapTable({
   const dimensions = useWindowDimensions();
   const [width, measureWidth] = useMeasuredWidth();
   const fontScale = Math.min(dimensions.fontScale, MAX_FONT_SCALE);
-  const hasColumns = (width ?? dimensions.width) >= MIN_TABLE_WIDTH * fontScale;
-  const columnStyles = createColumnStyles(mappings, fontScale);
+  const { columnStyles, minTableWidth } = calculateTableColumns(mappings, fontScale);
+  const hasColumns = (width ?? dimensions.width) >= minTableWidth;
 
   function toggleMapping(mapping: PortMapRow): void {
     toggleId(mapping.id);

@@ -16,13 +16,13 @@ export function SwitchGroupHeader({ group }: { group: SwitchGroup }): ReactEleme
         role="heading"
         aria-level={2}
         isMonospace
-        numberOfLines={1}
+        numberOfLines={2}
         style={styles.name}
       >
         {group.deviceName}
       </AppText>
       <AppText variant="secondary">
-        {formatNumber(group.mappedCount)} of {formatNumber(group.portCount)} mapped
+        {formatNumber(group.mappedCount)} of {formatNumber(group.movingCount)} mapped
       </AppText>
     </Row>
   );

@@ -34,7 +34,7 @@ export function PickerField(props: PickerFieldProps): ReactElement {
     <AppText
       tone={hasValue ? 'text' : 'neutral'}
       isMonospace={props.isMonospace && hasValue}
-      numberOfLines={1}
+      numberOfLines={hasValue ? undefined : 1}
       style={styles.text}
     >
       {valueText ?? props.placeholder}
@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
   },
-  text: { flex: 1, fontSize: INPUT_FONT_SIZE },
+  text: { flex: 1, paddingVertical: SPACING.sm, fontSize: INPUT_FONT_SIZE },
 });

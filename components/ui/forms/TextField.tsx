@@ -37,6 +37,8 @@ export type TextFieldKind = keyof typeof INPUT_PROPS_BY_KIND;
 interface TextFieldProps extends FieldFrameProps {
   value: string;
   onChangeText: (text: string) => void;
+  /** Replaces `label` for a screen reader, to tell repeated fields apart. */
+  accessibilityLabel?: string;
   kind?: TextFieldKind;
   placeholder?: string;
   autoFocus?: boolean;
@@ -75,11 +77,11 @@ export function TextField({ inputRef, ...props }: TextFieldProps): ReactElement 
       >
         <TextInput
           ref={inputRef}
-          aria-label={label}
+          aria-label={props.accessibilityLabel ?? label}
           accessibilityHint={errorMessage ?? hint}
           value={props.value}
           onChangeText={props.onChangeText}
-          placeholder={isReadOnly ? undefined : props.placeholder}
+          placeholder={isReadOnly ? 'None' : props.placeholder}
           placeholderTextColor={palette.neutral}
           selectionColor={palette.accent}
           maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -39,3 +39,9 @@ export async function searchPorts(page, searchText) {
   await pressButton(page, 'Search');
   await page.getByRole('searchbox', { name: 'Search ports' }).fill(searchText);
 }
+
+/** Sockets are hidden from the accessibility tree, so this taps the position of a socket's number. */
+export async function tapSocket(page, deviceName, socketNumber) {
+  const faceplate = page.getByRole('img', { name: new RegExp(`^Front of ${deviceName}`) });
+  await faceplate.getByText(String(socketNumber), { exact: true }).click({ force: true });
+}

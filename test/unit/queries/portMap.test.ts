@@ -1,4 +1,4 @@
-import { listPortMapRows } from '@/lib/queries/portMap';
+import { getDeviceStateCounts, listPortMapRows } from '@/lib/queries/portMap';
 import { EMPTY_MAPPING_FILTER } from '@/lib/rules/mappingSearch';
 import { insertDevice, insertHops, updateRecord } from '@/test/factories/records';
 import { createTestProject } from '@/test/factories/store';
@@ -50,10 +50,10 @@ it('pages the ports of one project in natural order', async () => {
   expect(await listLabels({}, { offset: 2, limit: 10 })).toEqual(['Gi1/0/4', 'Gi1/0/10']);
 });
 
-it('counts all ports of a switch whatever the filter', async () => {
+it('counts the ports that a switch has to move, whatever the filter', async () => {
   const [row] = await listRows({ state: 'excluded' });
 
-  expect(row.group).toMatchObject({ deviceName: 'old-1', portCount: 4, mappedCount: 1 });
+  expect(row.group).toMatchObject({ deviceName: 'old-1', movingCount: 3, mappedCount: 1 });
 });
 
 it('summarizes the cable path of a row', async () => {
@@ -113,4 +113,15 @@ it.each([
   ['PP-A', 'Gi1/0/3'],
 ])('filters by the device %s', async (deviceName, expectedLabel) => {
   expect(await listLabels({ deviceId: deviceByName[deviceName].id })).toEqual([expectedLabel]);
+});
+
+it.each([
+  ['new-1', { total: 1, mapped: 1, undecided: 0 }],
+  ['PP-A', { total: 1, unmapped: 1, undecided: 1 }],
+])('counts only the mappings of the device %s', async (deviceName, expectedCounts) => {
+  const { id } = deviceByName[deviceName];
+
+  expect(await getDeviceStateCounts(context.database, context.projectId, id)).toMatchObject(
+    expectedCounts,
+  );
 });
