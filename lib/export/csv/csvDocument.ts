@@ -6,7 +6,7 @@ const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_END = '\r\n';
 const CHUNK_ROW_COUNT = 500;
 
-export type CsvCell = string | number | null | undefined;
+type CsvCell = string | number | null | undefined;
 
 type CsvRow = readonly CsvCell[];
 

@@ -1,4 +1,4 @@
-import { MAX_PROJECT_FILE_BYTE_COUNT } from '@/constants/limits';
+import { BYTES_PER_MB, MAX_PROJECT_FILE_BYTE_COUNT } from '@/constants/limits';
 import { AppError } from '@/lib/errors';
 import { formatNumber } from '@/lib/format/numbers';
 
@@ -8,7 +8,6 @@ import {
   PROJECT_FILE_EXTENSION,
 } from './format';
 
-const BYTES_PER_MB = 1024 * 1024;
 const BYTES_PER_GB = 1024 * BYTES_PER_MB;
 
 export function createWrongFileError(): AppError {

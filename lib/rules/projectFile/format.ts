@@ -1,5 +1,6 @@
 /** The layout of a project file: a ZIP archive with a manifest, table parts and photos. */
 
+import { BYTES_PER_MB } from '@/constants/limits';
 import type { IsoDateTime, Project } from '@/types/entities';
 
 export const PROJECT_FILE_EXTENSION = 'patchover';
@@ -7,7 +8,7 @@ export const PROJECT_FILE_FORMAT = 'patchover-project';
 export const PROJECT_FILE_VERSION = 1;
 
 /** An archive entry is held in memory whole, so its size is limited on its own. */
-export const MAX_ARCHIVE_ENTRY_BYTE_COUNT = 64 * 1024 * 1024;
+export const MAX_ARCHIVE_ENTRY_BYTE_COUNT = 64 * BYTES_PER_MB;
 /** More entries would need ZIP64. */
 export const MAX_ARCHIVE_ENTRY_COUNT = 65_000;
 
