@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { GroupHeading } from '@/components/history/GroupHeading';
+import { GroupHeading } from '@/components/ui/GroupHeading';
 import { VirtualList } from '@/components/ui/VirtualList';
 import type { DeviceSelection } from '@/hooks/devices/useDeviceSelection';
 import type { ListedDevice } from '@/lib/queries/deviceList';

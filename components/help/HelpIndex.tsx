@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { GroupHeading } from '@/components/history/GroupHeading';
+import { GroupHeading } from '@/components/ui/GroupHeading';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { HELP_TOPIC_GROUPS, type HelpTopicId } from '@/types/help';
 

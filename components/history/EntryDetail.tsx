@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Divider } from '@/components/ui/Divider';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { GroupHeading } from '@/components/ui/GroupHeading';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { BROKEN_ENTRY_APPEARANCE } from '@/constants/audit';
 import { useProjectQuery } from '@/hooks/useProjectQuery';
@@ -14,7 +15,6 @@ import type { AuditEntryRow } from '@/types/audit';
 import type { ProjectRoutes } from '@/types/navigation';
 
 import { EntryOverview } from './EntryOverview';
-import { GroupHeading } from './GroupHeading';
 import { RecordRow } from './RecordRow';
 
 type EntryDetailProps = ProjectRoutes['HistoryEntry'];

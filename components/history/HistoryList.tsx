@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { GroupHeading } from '@/components/ui/GroupHeading';
 import { useLayout } from '@/components/ui/useLayout';
 import { VirtualList } from '@/components/ui/VirtualList';
 import type { HistoryItemsQuery } from '@/hooks/history/useHistoryItems';
@@ -9,7 +10,6 @@ import type { HistoryItem } from '@/lib/format/historyList';
 import { createExcerpt } from '@/lib/format/searchMatches';
 
 import { EntryRow } from './EntryRow';
-import { GroupHeading } from './GroupHeading';
 import { RecordRow } from './RecordRow';
 
 interface HistoryListProps {
