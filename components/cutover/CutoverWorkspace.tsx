@@ -42,7 +42,7 @@ function PaneTabs(props: {
         { value: 'move', label: counts ? `Move ${formatNumber(counts.mapped)}` : 'Move' },
         {
           value: 'verify',
-          label: counts ? `Verify ${formatNumber(counts.moved)}` : 'Verify',
+          label: counts ? `Verify ${formatNumber(counts.moved + counts.failed)}` : 'Verify',
           swatchTone: counts?.failed ? 'danger' : undefined,
         },
         { value: 'steps', label: 'Steps' },

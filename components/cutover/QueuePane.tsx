@@ -12,6 +12,7 @@ import { formatNumber } from '@/lib/format/numbers';
 import { joinSummary } from '@/lib/format/recordLabels';
 import { listQueueExcerpt } from '@/lib/queries/cutoverLists';
 import type { MappingCounts } from '@/lib/rules/progress';
+import { QUEUE_STATES } from '@/types/cutover';
 
 import { PaneBoundary } from './PaneBoundary';
 import { PaneMessage } from './PaneMessage';
@@ -40,9 +41,10 @@ export function QueuePane({
   const counts = useMappingCounts().data;
   const query = useProjectQuery(['queueExcerpt'], listQueueExcerpt);
   const queuedCount = counts ? counts.moved + counts.failed + counts.rolled_back : 0;
+  const firstQueuedState = QUEUE_STATES.find((state) => counts?.[state]) ?? 'moved';
   const showAllLink = {
     label: 'Show all',
-    onPress: () => openLink({ screen: 'VerificationQueue' }),
+    onPress: () => openLink({ screen: 'VerificationQueue', params: { state: firstQueuedState } }),
   };
 
   return (
