@@ -3,7 +3,7 @@
  * of several statements stops or pauses between them.
  */
 
-import type { QueryClient } from '@tanstack/react-query';
+import { hashKey, type QueryFunctionContext } from '@tanstack/react-query';
 
 import type { Database } from '@/lib/database/schema';
 import { delay } from '@/lib/delay';
@@ -31,25 +31,27 @@ export function withCancellation(database: Database, signal: AbortSignal): Datab
   });
 }
 
-function hasForegroundWork(queryClient: QueryClient): boolean {
-  const readCount = queryClient.isFetching({ predicate: (query) => !query.meta?.isDeferred });
-  return readCount + queryClient.isMutating() > 0;
+type DeferredRead = Pick<QueryFunctionContext, 'client' | 'queryKey' | 'signal'>;
+
+function hasForegroundWork({ client, queryKey }: DeferredRead): boolean {
+  // A foreground observer of the same key replaces the query's meta; a read must not wait for itself.
+  const ownHash = hashKey(queryKey);
+  const readCount = client.isFetching({
+    predicate: ({ meta, queryHash }) => !meta?.isDeferred && queryHash !== ownHash,
+  });
+  return readCount + client.isMutating() > 0;
 }
 
 /** Resolves once the screen has had time to paint, and no command or foreground read is pending. */
-export async function waitUntilIdle(queryClient: QueryClient, signal: AbortSignal): Promise<void> {
+export async function waitUntilIdle(read: DeferredRead): Promise<void> {
   do {
-    await delay(DEFERRED_QUERY_DELAY_MS, signal);
-  } while (hasForegroundWork(queryClient));
+    await delay(DEFERRED_QUERY_DELAY_MS, read.signal);
+  } while (hasForegroundWork(read));
 }
 
 /** Like `withCancellation`, and pauses after a statement if a command or another read is pending. */
-export function withLowPriority(
-  database: Database,
-  queryClient: QueryClient,
-  signal: AbortSignal,
-): Database {
-  return withStatementListener(withCancellation(database, signal), async () => {
-    if (hasForegroundWork(queryClient)) await delay(DEFERRED_QUERY_DELAY_MS, signal);
+export function withLowPriority(database: Database, read: DeferredRead): Database {
+  return withStatementListener(withCancellation(database, read.signal), async () => {
+    if (hasForegroundWork(read)) await delay(DEFERRED_QUERY_DELAY_MS, read.signal);
   });
 }

@@ -38,10 +38,10 @@ export function useProjectQuery<Data>(
   const navigation = useNavigation();
   return useQuery({
     queryKey: [projectId, ...key],
-    async queryFn({ client, signal }) {
-      if (!isDeferred) return readData(withCancellation(database, signal), projectId);
-      await waitUntilIdle(client, signal);
-      return readData(withLowPriority(database, client, signal), projectId);
+    async queryFn(context) {
+      if (!isDeferred) return readData(withCancellation(database, context.signal), projectId);
+      await waitUntilIdle(context);
+      return readData(withLowPriority(database, context), projectId);
     },
     meta: { isScreenRead: true, isDeferred },
     // A function, so that covering a screen does not re-render it; see `resumeScreenReads`.

@@ -1,6 +1,6 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, QueryObserver } from '@tanstack/react-query';
 
-import { withCancellation, withLowPriority } from '@/hooks/readScheduling';
+import { waitUntilIdle, withCancellation, withLowPriority } from '@/hooks/readScheduling';
 import { createTestStore } from '@/test/factories/store';
 
 /** Runs `statementCount` statements in sequence, and appends `name` to `log` after each. */
@@ -36,10 +36,11 @@ describe('withLowPriority', () => {
     const { database } = await createTestStore();
     const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: 0 } } });
     const { signal } = new AbortController();
+    const read = { client: queryClient, queryKey: ['deferred'], signal };
     const log: string[] = [];
 
     await Promise.all([
-      runRead(withLowPriority(database, queryClient, signal), 'deferred', 2, log),
+      runRead(withLowPriority(database, read), 'deferred', 2, log),
       queryClient.fetchQuery({
         queryKey: ['foreground'],
         queryFn: () => runRead(database, 'foreground', 2, log),
@@ -47,5 +48,21 @@ describe('withLowPriority', () => {
     ]);
 
     expect(log).toEqual(['foreground', 'foreground', 'deferred', 'deferred']);
+  });
+});
+
+describe('waitUntilIdle', () => {
+  it('resolves after a foreground observer joins the waiting query', async () => {
+    const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: 0 } } });
+    const queryKey = ['comparison'];
+    const result = queryClient.fetchQuery({
+      queryKey,
+      meta: { isDeferred: true },
+      queryFn: (read) => waitUntilIdle(read).then(() => 'read'),
+    });
+
+    new QueryObserver(queryClient, { queryKey, meta: { isDeferred: false } });
+
+    await expect(result).resolves.toBe('read');
   });
 });
