@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { useLayout } from '@/components/ui/useLayout';
 import { FINDING_SEVERITY_APPEARANCE, type Appearance } from '@/constants/appearance';
 import { SPACING } from '@/constants/dimensions';
+import { countFindingsToReview } from '@/lib/rules/comparison';
 import { listComparisonChecks, type ComparisonCheck } from '@/lib/rules/comparison/checks';
 import type { Comparison } from '@/types/comparison';
 
@@ -43,7 +44,7 @@ export function CheckCards({ comparison }: { comparison: Comparison }): ReactEle
     <CheckCard key={check.label} {...check} />
   ));
   // Three rows of cards would push a phone's findings off the screen.
-  if (isPhone && comparison.findings.length > 0) {
+  if (isPhone && countFindingsToReview(comparison) > 0) {
     return (
       <ScrollView
         horizontal

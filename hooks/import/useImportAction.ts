@@ -5,7 +5,7 @@ export function useImportAction(): Action {
   const openLink = useOpenLink();
   return {
     label: 'Import',
-    description: 'Devices and ports from a CSV file or switch output',
+    description: 'A cut sheet, patch schedule or switch output',
     icon: 'tray-arrow-down',
     onPress: () => openLink({ screen: 'Import' }),
   };

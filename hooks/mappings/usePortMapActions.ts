@@ -1,6 +1,7 @@
 import type { HeaderAction } from '@/components/ui/ScreenHeader';
 import { useLayout } from '@/components/ui/useLayout';
 
+import { useImportAction } from '../import/useImportAction';
 import { useOpenLink } from '../useAppNavigation';
 
 type PortMapActionName =
@@ -9,6 +10,7 @@ type PortMapActionName =
 /** Returns the actions that lead from the port map to the screens that fill it. */
 export function usePortMapActions(): Record<PortMapActionName, HeaderAction> {
   const openLink = useOpenLink();
+  const importAction = useImportAction();
   const { isWide } = useLayout();
   return {
     autoMapAction: {
@@ -18,11 +20,8 @@ export function usePortMapActions(): Record<PortMapActionName, HeaderAction> {
       onPress: () => openLink({ screen: 'AutoMap' }),
     },
     importAction: {
-      label: 'Import',
-      description: 'A cut sheet, patch schedule or switch output',
-      icon: 'tray-arrow-down',
+      ...importAction,
       display: isWide ? 'labelled' : 'menu',
-      onPress: () => openLink({ screen: 'Import' }),
     },
     connectRangeAction: {
       label: 'Connect a range',
