@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Flex';
+import { Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { createStyleHook } from '@/components/ui/styling';
@@ -70,13 +70,14 @@ function TaskColumn(props: TaskProps): ReactElement {
       onPress={() => openLink(task.link)}
       style={[styles.column, taskNumber > 1 && styles.laterColumn, isNext && styles.nextColumn]}
     >
-      <TaskMarker {...props} />
-      <Column isFlexible gap="xs">
-        <AppText variant="bodyStrong" tone={task.isDone ? 'secondaryText' : 'text'}>
-          {task.title}
-        </AppText>
-        <AppText variant="secondary">{task.isDone ? 'Done' : task.description}</AppText>
-      </Column>
+      <Row justify="space-between">
+        <TaskMarker {...props} />
+        <Icon name="chevron-right" tone="secondaryText" />
+      </Row>
+      <AppText variant="bodyStrong" tone={task.isDone ? 'secondaryText' : 'text'}>
+        {task.title}
+      </AppText>
+      <AppText variant="secondary">{task.isDone ? 'Done' : task.description}</AppText>
     </Touchable>
   );
 }
@@ -104,13 +105,7 @@ export function PlanningGuide({ overview }: { overview: ProjectOverview }): Reac
 const useStyles = createStyleHook((palette) => ({
   marker: { minWidth: 20, alignItems: 'center' },
   columns: { alignItems: 'stretch', gap: 0 },
-  column: {
-    flex: 1,
-    flexDirection: 'row',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.lg,
-  },
+  column: { flex: 1, gap: SPACING.xs, paddingLeft: SPACING.lg, padding: SPACING.md },
   laterColumn: { borderLeftWidth: BORDER_WIDTH, borderLeftColor: palette.separator },
   nextColumn: { backgroundColor: applyOpacity(palette.accent, 0.12) },
 }));

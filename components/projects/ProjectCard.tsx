@@ -39,8 +39,8 @@ export function ProjectCard({
   const badge = <Badge label={statusLabel} tone={tone} />;
 
   return (
-    <Card style={{ borderLeftWidth: STRIPE_WIDTH, borderLeftColor: palette[tone] }}>
-      <View>
+    <Card style={[styles.card, { borderLeftColor: palette[tone] }]}>
+      <View style={styles.body}>
         <Touchable
           aria-label={`${project.name}, ${statusLabel}, ${progressText} verified`}
           onPress={onOpen}
@@ -48,7 +48,7 @@ export function ProjectCard({
         >
           <Row style={styles.heading}>
             <Column isFlexible>
-              <AppText variant={isCompact ? 'heading' : 'title'} numberOfLines={1}>
+              <AppText variant={isCompact ? 'heading' : 'title'} numberOfLines={isPhone ? 2 : 1}>
                 {project.name}
               </AppText>
               <AppText variant="secondary" numberOfLines={1}>
@@ -85,7 +85,9 @@ export function ProjectCard({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.md, padding: SPACING.lg },
+  card: { flexGrow: 1, borderLeftWidth: STRIPE_WIDTH },
+  body: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg },
   heading: { paddingRight: SPACING.xxl },
   window: { flex: 1 },
   menuButton: { position: 'absolute', top: SPACING.lg, right: SPACING.xs },

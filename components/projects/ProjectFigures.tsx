@@ -7,7 +7,6 @@ import { useLayout } from '@/components/ui/useLayout';
 import { useNow } from '@/hooks/useNow';
 import { formatDuration, formatTime } from '@/lib/format/dates';
 import { formatNumber } from '@/lib/format/numbers';
-import { joinSummary } from '@/lib/format/recordLabels';
 import {
   calculateProgressPercent,
   countPortsToMap,
@@ -33,11 +32,10 @@ function WindowFigure({ windowStart }: Pick<ProjectDetails, 'windowStart'>): Rea
   if (windowStart === null) return <Figure label="Window" value="Not set" tone="secondaryText" />;
 
   const remainingMs = Date.parse(windowStart) - now.getTime();
-  const caption = joinSummary([
-    formatTime(windowStart),
-    remainingMs > 0 && !isPhone && `in ${formatDuration(remainingMs)}`,
-  ]);
-  return <Figure label="Window" value={format(windowStart, 'd MMM')} caption={caption} />;
+  const label = remainingMs > 0 && !isPhone ? `Window in ${formatDuration(remainingMs)}` : 'Window';
+  return (
+    <Figure label={label} value={format(windowStart, 'd MMM')} caption={formatTime(windowStart)} />
+  );
 }
 
 interface ProjectFiguresProps {

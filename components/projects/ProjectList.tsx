@@ -79,5 +79,5 @@ export function ProjectList({ activeItems, archivedItems }: ProjectListProps): R
 
 const styles = StyleSheet.create({
   grid: { flex: 1, margin: -CELL_PADDING },
-  cell: { padding: CELL_PADDING },
+  cell: { flexGrow: 1, padding: CELL_PADDING },
 });

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listProjects } from '@/lib/queries/projects';
-import { createTestProject, readLastAuditEntry } from '@/test/factories/store';
+import { createTestProject, readLastAuditEntry, setProjectStatus } from '@/test/factories/store';
 import {
   confirmOperator,
   fillField,
@@ -51,6 +51,15 @@ describe('project editor', () => {
 });
 
 describe('projects list', () => {
+  it('shows the window start on the card of a signed-off project', async () => {
+    const context = await createTestProject({ windowStart: '2027-01-10T06:00:00.000Z' });
+    await setProjectStatus(context, 'signed_off');
+
+    await renderApp(context, { size: TABLET_SIZE });
+
+    expect(await screen.findByLabelText('Window: 10 Jan 06:00')).toBeOnTheScreen();
+  });
+
   it('keeps a project when the typed name does not match', async () => {
     const context = await renderApp(await createTestProject());
     await chooseProjectAction('Delete');

@@ -60,7 +60,7 @@ export function ProjectsScreen({ navigation }: RouteProps<'Projects'>): ReactEle
               icon="lan"
               illustration={<MigrationDrawing />}
               title="No projects yet"
-              message="Plan a switch replacement, move every cable and hand over a signed report. It all works offline and stays on this device."
+              message="Plan a switch replacement, move every cable and hand over a signed report. It all works offline."
               actions={[createAction, openFileAction]}
             />
           )
