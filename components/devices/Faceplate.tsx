@@ -4,11 +4,37 @@ import { StyleSheet } from 'react-native';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { InversePanel } from '@/components/ui/InversePanel';
 import { useDevicePorts } from '@/hooks/devices/useDevicePorts';
-import { groupPortsByMember } from '@/lib/rules/portLayout';
+import { groupPortsByMember, type StackMember } from '@/lib/rules/portLayout';
+import type { Device } from '@/types/entities';
 import type { PortStatus } from '@/types/portStatus';
 
 import type { FaceplateOptions } from './FaceplateDrawing';
 import { FaceplatePanel } from './FaceplatePanel';
+
+interface MarkedMemberPanelProps extends FaceplateOptions<PortStatus> {
+  device: Device;
+  members: readonly StackMember<PortStatus>[];
+}
+
+function MarkedMemberPanel({
+  device,
+  members,
+  ...options
+}: MarkedMemberPanelProps): ReactElement | null {
+  const member =
+    members.find(({ ports }) => ports.some(({ port }) => port.id === options.markedPortId)) ??
+    members[0];
+  if (!member) return null;
+  return (
+    <FaceplatePanel
+      isSingleSection
+      device={device}
+      member={member}
+      isStackMember={members.length > 1}
+      {...options}
+    />
+  );
+}
 
 interface FaceplateProps extends FaceplateOptions<PortStatus> {
   deviceId: string;
@@ -19,20 +45,8 @@ export function Faceplate({ deviceId, ...options }: FaceplateProps): ReactElemen
   const { data, error, refetch } = useDevicePorts(deviceId);
   if (error) return <ErrorNotice error={error} onRetry={refetch} />;
   if (!data) return <InversePanel aria-busy style={styles.placeholder} />;
-
-  const members = groupPortsByMember(data.ports);
-  const member =
-    members.find(({ ports }) => ports.some(({ port }) => port.id === options.markedPortId)) ??
-    members[0];
-  if (!member) return null;
   return (
-    <FaceplatePanel
-      isSingleSection
-      device={data.device}
-      member={member}
-      isStackMember={members.length > 1}
-      {...options}
-    />
+    <MarkedMemberPanel device={data.device} members={groupPortsByMember(data.ports)} {...options} />
   );
 }
 

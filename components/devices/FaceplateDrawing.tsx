@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Path, Rect, Text } from 'react-native-svg';
 
@@ -64,7 +64,88 @@ function SocketNumber({
   );
 }
 
-/** One section of a faceplate, scaled to the available width. */
+interface SocketsProps {
+  sockets: readonly FaceplateSocket<FaceplatePort>[];
+  filledPorts: 'all' | 'withDestination' | 'none';
+}
+
+function Sockets({ sockets, filledPorts }: SocketsProps): ReactElement {
+  function isFilled({ port }: FaceplateSocket<FaceplatePort>): boolean {
+    if (filledPorts === 'withDestination') return (port?.state ?? 'unmapped') !== 'unmapped';
+    return filledPorts === 'all';
+  }
+
+  // Each SVG element is a native view, so sockets that look alike share one path.
+  const socketGroups = groupBy(sockets, ({ port }) => [port === null, port?.state].join());
+  return (
+    <>
+      {Array.from(socketGroups, ([key, group]) => {
+        const { port } = group[0];
+        const color = DARK_PALETTE[MAPPING_STATE_APPEARANCE[port?.state ?? 'unmapped'].tone];
+        return (
+          <Path
+            key={key}
+            d={group.map(getSocketPath).join('')}
+            fill={port ? color : 'none'}
+            fillOpacity={isFilled(group[0]) ? 1 : 0.2}
+            stroke={isFilled(group[0]) ? 'none' : color}
+            strokeOpacity={port ? 0.45 : 0.2}
+          />
+        );
+      })}
+      {sockets.map(
+        (socket) =>
+          socket.port && (
+            <SocketNumber
+              key={socket.port.label}
+              {...getSocketText(socket)}
+              isFilled={isFilled(socket)}
+            />
+          ),
+      )}
+    </>
+  );
+}
+
+interface TouchAreasProps<Item> {
+  sockets: readonly FaceplateSocket<Item>[];
+  /** The size of the drawing, in the units of `sockets`. */
+  width: number;
+  height: number;
+  onPortPress: (port: Item) => void;
+}
+
+function TouchAreas<Item extends FaceplatePort>({
+  sockets,
+  width,
+  height,
+  onPortPress,
+}: TouchAreasProps<Item>): ReactNode {
+  return sockets.map(({ port, x, y }) => {
+    if (!port) return null;
+    const frame: ViewStyle = {
+      left: `${((x + MARGIN) * 100) / width}%`,
+      top: `${((y + MARGIN) * 100) / height}%`,
+      width: `${(SOCKET_SIZE * 100) / width}%`,
+      height: `${(SOCKET_SIZE * 100) / height}%`,
+    };
+    return (
+      <Touchable
+        key={port.label}
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onPortPress(port)}
+        style={[styles.touchArea, frame]}
+      />
+    );
+  });
+}
+
+/**
+ * One section of a faceplate, scaled to the available width. The marked socket is drawn over the
+ * others, so that moving the marker does not re-render them.
+ */
 export function FaceplateDrawing<Item extends FaceplatePort>({
   section,
   contentWidth,
@@ -78,53 +159,12 @@ export function FaceplateDrawing<Item extends FaceplatePort>({
     ({ port }) => markedPortId && port?.id === markedPortId,
   );
 
-  function isFilled(socket: FaceplateSocket<Item>): boolean {
-    if (isDimmed) return socket === markedSocket;
-    return (socket.port?.state ?? 'unmapped') !== 'unmapped';
-  }
-
-  function getTouchArea({ x, y }: FaceplateSocket<Item>): ViewStyle {
-    return {
-      left: `${((x + MARGIN) * 100) / width}%`,
-      top: `${((y + MARGIN) * 100) / height}%`,
-      width: `${(SOCKET_SIZE * 100) / width}%`,
-      height: `${(SOCKET_SIZE * 100) / height}%`,
-    };
-  }
-
-  // Each SVG element is a native view, so sockets that look alike share one path.
-  const socketGroups = groupBy(section.sockets, (socket) =>
-    [socket.port === null, socket.port?.state, isFilled(socket)].join(),
-  );
-
   return (
     <View style={{ maxWidth: width * MAX_SCALE }}>
       <View style={{ aspectRatio: width / height }}>
         <Svg width="100%" height="100%" viewBox={`${-MARGIN} ${-MARGIN} ${width} ${height}`}>
-          {Array.from(socketGroups, ([key, sockets]) => {
-            const { port } = sockets[0];
-            const color = DARK_PALETTE[MAPPING_STATE_APPEARANCE[port?.state ?? 'unmapped'].tone];
-            return (
-              <Path
-                key={key}
-                d={sockets.map(getSocketPath).join('')}
-                fill={port ? color : 'none'}
-                fillOpacity={isFilled(sockets[0]) ? 1 : 0.2}
-                stroke={isFilled(sockets[0]) ? 'none' : color}
-                strokeOpacity={port ? 0.45 : 0.2}
-              />
-            );
-          })}
-          {section.sockets.map(
-            (socket) =>
-              socket.port && (
-                <SocketNumber
-                  key={socket.port.label}
-                  {...getSocketText(socket)}
-                  isFilled={isFilled(socket)}
-                />
-              ),
-          )}
+          <Sockets sockets={section.sockets} filledPorts={isDimmed ? 'none' : 'withDestination'} />
+          {markedSocket && isDimmed && <Sockets sockets={[markedSocket]} filledPorts="all" />}
           {markedSocket && (
             <Rect
               x={markedSocket.x - MARKER_OUTSET}
@@ -138,22 +178,14 @@ export function FaceplateDrawing<Item extends FaceplatePort>({
             />
           )}
         </Svg>
-        {onPortPress &&
-          section.sockets.map((socket) => {
-            const { port } = socket;
-            return (
-              port && (
-                <Touchable
-                  key={port.label}
-                  aria-hidden
-                  accessible={false}
-                  tabIndex={-1}
-                  onPress={() => onPortPress(port)}
-                  style={[styles.touchArea, getTouchArea(socket)]}
-                />
-              )
-            );
-          })}
+        {onPortPress && (
+          <TouchAreas
+            sockets={section.sockets}
+            width={width}
+            height={height}
+            onPortPress={onPortPress}
+          />
+        )}
       </View>
     </View>
   );

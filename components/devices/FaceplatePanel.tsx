@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Flex';
@@ -10,15 +10,37 @@ import { SPACING } from '@/constants/dimensions';
 import { DEVICE_ROLE_LABELS, MAPPING_STATE_LABELS } from '@/constants/labels';
 import { formatCount } from '@/lib/format/numbers';
 import { joinSummary } from '@/lib/format/recordLabels';
-import { describeFaceplateSection, listFaceplateSections } from '@/lib/rules/faceplateGeometry';
+import {
+  describeFaceplateSection,
+  listFaceplateSections,
+  type FaceplateSection,
+} from '@/lib/rules/faceplateGeometry';
 import type { StackMember } from '@/lib/rules/portLayout';
-import type { Device } from '@/types/entities';
+import type { Device, DeviceType } from '@/types/entities';
 
 import { FaceplateDrawing, type FaceplateOptions, type FaceplatePort } from './FaceplateDrawing';
 
 /** Below this width the numbers of 48 ports side by side are too small to read. */
 const FULL_SECTION_MIN_WIDTH = 540;
 const MAX_SECTION_COUNT = 3;
+
+interface FaceplateLayout<Item> {
+  allSections: FaceplateSection<Item>[];
+  isNarrow: boolean;
+  measureWidth: (event: LayoutChangeEvent) => void;
+}
+
+/** Lays `member` out for the measured width. The sections keep their identity as the marker moves. */
+function useFaceplateLayout<Item extends FaceplatePort>(
+  member: StackMember<Item>,
+  deviceType: DeviceType,
+): FaceplateLayout<Item> {
+  const { isPhone } = useLayout();
+  const [width, measureWidth] = useMeasuredWidth();
+  const isNarrow = width === null ? isPhone : width < FULL_SECTION_MIN_WIDTH;
+  const allSections = listFaceplateSections(member, deviceType, isNarrow ? 24 : 48);
+  return { allSections, isNarrow, measureWidth };
+}
 
 interface FaceplatePanelProps<Item> extends FaceplateOptions<Item> {
   device: Pick<Device, 'name' | 'type' | 'role' | 'model'>;
@@ -36,10 +58,7 @@ export function FaceplatePanel<Item extends FaceplatePort>({
   isSingleSection,
   ...options
 }: FaceplatePanelProps<Item>): ReactElement {
-  const { isPhone } = useLayout();
-  const [width, measureWidth] = useMeasuredWidth();
-  const isNarrow = width === null ? isPhone : width < FULL_SECTION_MIN_WIDTH;
-  const allSections = listFaceplateSections(member, device.type, isNarrow ? 24 : 48);
+  const { allSections, isNarrow, measureWidth } = useFaceplateLayout(member, device.type);
   const markedPort = member.ports.find(
     ({ port }) => port.id && port.id === options.markedPortId,
   )?.port;
