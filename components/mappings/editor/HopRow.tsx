@@ -32,17 +32,19 @@ export function HopRow(props: HopRowProps): ReactElement {
     ? DEVICE_TYPE_LABELS[hop.deviceType]
     : 'Remove it to repair the path';
   return (
-    <Row gap="md">
-      <IconTile
-        icon={hop.deviceType ? DEVICE_TYPE_ICONS[hop.deviceType] : 'help'}
-        tone={props.isBroken ? 'danger' : undefined}
-      />
-      <Column isFlexible>
-        <AppText variant="secondaryStrong" isMonospace>
-          {formatHop(hop, ' · ')}
-        </AppText>
-        <AppText variant="secondary">{props.isSource ? 'Source port' : typeLabel}</AppText>
-      </Column>
+    <Row isWrapping>
+      <Row gap="md" style={styles.hop}>
+        <IconTile
+          icon={hop.deviceType ? DEVICE_TYPE_ICONS[hop.deviceType] : 'help'}
+          tone={props.isBroken ? 'danger' : undefined}
+        />
+        <Column style={styles.name}>
+          <AppText variant="secondaryStrong" isMonospace>
+            {formatHop(hop, ' · ')}
+          </AppText>
+          <AppText variant="secondary">{props.isSource ? 'Source port' : typeLabel}</AppText>
+        </Column>
+      </Row>
       {!props.isReadOnly && (
         <View style={styles.buttons}>
           <IconButton
@@ -109,6 +111,8 @@ export function HopCableField({ hop, nextHop, ...fieldProps }: HopCableFieldProp
 }
 
 const useStyles = createStyleHook((palette) => ({
-  buttons: { flexDirection: 'row' },
+  hop: { maxWidth: '100%' },
+  name: { flexShrink: 1 },
+  buttons: { flexDirection: 'row', marginLeft: 'auto' },
   cable: { marginLeft: 17, paddingLeft: 29, borderLeftWidth: 2, borderLeftColor: palette.accent },
 }));

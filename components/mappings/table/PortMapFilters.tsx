@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Flex';
@@ -47,7 +47,13 @@ function StateChips({
   filter,
   onChange,
 }: FilterProps & { counts: StateFilterCounts }): ReactElement {
-  const options = STATE_OPTIONS.filter(
+  // The state that the screen opened with comes first, where it is visible without scrolling.
+  const [initialState] = useState(filter.state);
+  const orderedOptions = [
+    ...STATE_OPTIONS.filter(({ state }) => state === initialState),
+    ...STATE_OPTIONS.filter(({ state }) => state !== initialState),
+  ];
+  const options = orderedOptions.filter(
     ({ state }) => hasOwnRows(state, counts) || state === filter.state,
   );
   return (

@@ -29,6 +29,11 @@ export function SwitchGroupHeader({ group }: { group: SwitchGroup }): ReactEleme
 }
 
 const useStyles = createStyleHook((palette) => ({
-  header: { minHeight: 32, paddingHorizontal: SPACING.md, backgroundColor: palette.page },
+  header: {
+    minHeight: 32,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    backgroundColor: palette.page,
+  },
   name: { flex: 1 },
 }));

@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
   },
-  text: { flex: 1, paddingVertical: SPACING.sm, fontSize: INPUT_FONT_SIZE },
+  text: { flex: 1, minWidth: 0, paddingVertical: SPACING.sm, fontSize: INPUT_FONT_SIZE },
 });
