@@ -33,6 +33,7 @@ function RecordedPath({ mappingId }: { mappingId: string }): ReactElement {
           </Card>
           <Card>
             <ListRow
+              isMultiline
               hasChevron
               title="Open mapping"
               accessibilityLabel={`Open mapping, ${MAPPING_STATE_LABELS[detail.mapping.state]}`}

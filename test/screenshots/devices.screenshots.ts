@@ -141,10 +141,14 @@ test('irregular devices', async ({ page }) => {
   await captureScreen(page, 'device-5000-ports');
 });
 
-test('the second member of a stack', async ({ page }) => {
+async function openSampleRacks(page, projectName) {
   await loadSampleProjects(page);
-  await openProject(page, 'Floor 3 access refresh');
+  await openProject(page, projectName);
   await openSection(page, 'Racks');
+}
+
+test('the second member of a stack', async ({ page }) => {
+  await openSampleRacks(page, 'Floor 3 access refresh');
   await pressButton(page, 'idf3-old, member 2, U35');
   await captureScreen(page, 'racks-member');
 });
@@ -154,9 +158,7 @@ for (const [projectName, suffix] of [
   ['Clinic closet swap', 'read-only'],
 ]) {
   test(`devices of ${projectName}`, async ({ page }) => {
-    await loadSampleProjects(page);
-    await openProject(page, projectName);
-    await openSection(page, 'Racks');
+    await openSampleRacks(page, projectName);
     await page.getByRole('button', { name: 'Patch panel, U' }).first().waitFor();
     await captureScreen(page, `racks-${suffix}`);
     await openSection(page, 'Devices');
