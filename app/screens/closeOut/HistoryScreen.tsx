@@ -6,9 +6,9 @@ import { EntryDetail } from '@/components/history/EntryDetail';
 import { HistoryFilterBar } from '@/components/history/HistoryFilterBar';
 import { HistoryList } from '@/components/history/HistoryList';
 import { ProjectScreen } from '@/components/navigation/ProjectScreen';
+import { AppText } from '@/components/ui/AppText';
 import { EmptyState, NoResultsState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Flex';
-import { IconTile } from '@/components/ui/IconTile';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { FixedBody } from '@/components/ui/ScreenBody';
 import { SplitView } from '@/components/ui/SplitView';
@@ -23,10 +23,10 @@ import { joinSummary } from '@/lib/format/recordLabels';
 import type { HistoryFilter } from '@/types/history';
 import type { ProjectRoutes, RouteProps } from '@/types/navigation';
 
-function NoEntryPlaceholder(): ReactElement {
+function NoEntryPlaceholder({ isListLoaded }: { isListLoaded: boolean }): ReactElement {
   return (
     <Column isFlexible align="center" justify="center">
-      <IconTile icon="history" size={64} />
+      {isListLoaded && <AppText tone="secondaryText">No entry to show</AppText>}
     </Column>
   );
 }
@@ -74,7 +74,7 @@ export function HistoryScreen({ route }: RouteProps<'History'>): ReactElement {
   // The pane stays without an entry, so that the search field keeps its width during typing.
   const detail =
     selectedSeq === undefined ? (
-      <NoEntryPlaceholder />
+      <NoEntryPlaceholder isListLoaded={itemsQuery.data !== undefined} />
     ) : (
       <EntryDetail {...getEntryParams(selectedSeq)} />
     );
