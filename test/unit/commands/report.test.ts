@@ -1,6 +1,7 @@
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { alterAuditEntry } from '@/dev/alterAuditEntry';
 import { createPdf } from '@/lib/commands/pdf/createPdf';
+import { startCutover } from '@/lib/commands/projects';
 import { insertRows } from '@/lib/database/bulkWrites';
 import {
   insertDevice,
@@ -42,6 +43,15 @@ describe('a report with no section chosen', () => {
     const { text } = await printReport(context, []);
 
     expect(text).toContain('Signed by Site manager on 16 Jan 2027 22:00 UTC+00:00');
+  });
+
+  it('prints the offset of a time that an audit entry recorded', async () => {
+    const context = await createTestProject();
+    await startCutover(context);
+
+    const { text } = await printReport(context, ['audit']);
+
+    expect(text).toContain('Cutover started at: None → 16 Jan 2027 22:00 UTC+00:00');
   });
 
   it('states the override reason', async () => {
