@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import { isInList } from '@/lib/database/predicates';
 import { AppError } from '@/lib/errors';
 import { MAPPING_END_COLUMNS, queryMappings } from '@/lib/queries/mappingRows';
@@ -8,7 +10,7 @@ import type { CommandScope } from '../context';
 
 export type StoredMapping = Pick<Mapping, 'id' | 'state'> & MappingEnds;
 
-/** Loads the mappings of the distinct `mappingIds`. Throws if one is not in the project. */
+/** Loads the distinct `mappingIds` in storage order. Throws if one is not in the project. */
 export async function requireMappings(
   { transaction, project }: CommandScope,
   mappingIds: readonly string[],
@@ -16,6 +18,7 @@ export async function requireMappings(
   const mappings = await queryMappings(transaction, project.id)
     .select(['mappings.id', 'mappings.state', ...MAPPING_END_COLUMNS])
     .where(isInList('mappings.id', mappingIds))
+    .orderBy(sql`mappings.rowid`)
     .execute();
   if (mappings.length < mappingIds.length) {
     throw new AppError('not_found', 'A selected cable no longer exists.');

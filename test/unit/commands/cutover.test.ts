@@ -111,6 +111,15 @@ describe('rollBackMappings', () => {
     );
   });
 
+  it('records a selection in storage order, whatever its ids', async () => {
+    const { context, mappings, mappingIds } = await createTestCutover(Array(12).fill('moved'));
+
+    await rollBackMappings(context, { mappings, reason: 'Out of time' });
+
+    const rollbacks = await readRows(context, 'rollbacks');
+    expect(rollbacks.map((rollback) => rollback.mappingId)).toEqual(mappingIds);
+  });
+
   it('keeps the destination', async () => {
     const { context, mappings } = await createTestCutover(['moved']);
 
