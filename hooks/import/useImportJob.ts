@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 
 import { useProjectCommand } from '@/hooks/useCommand';
+import { useShowPrefixedError } from '@/hooks/useShowError';
 import { importPorts } from '@/lib/commands/importPorts';
 import type { ImportStage, ImportStageListener } from '@/types/importStage';
 import type { ImportReport, ImportRequest } from '@/types/portImport';
@@ -21,6 +22,7 @@ export function useImportJob(
   onImported: (report: ImportReport) => void,
 ): ImportJob {
   const { stage, startTracking } = useImportStage(request.source);
+  const showError = useShowPrefixedError();
   const abortController = useRef<AbortController>(null);
   const command = useProjectCommand((context, onStage: ImportStageListener) =>
     importPorts(context, request, onStage),
@@ -28,7 +30,9 @@ export function useImportJob(
 
   function startImport(): void {
     abortController.current = new AbortController();
-    command.run(startTracking(abortController.current.signal), onImported);
+    command
+      .execute(startTracking(abortController.current.signal))
+      .then(onImported, (error: unknown) => showError(error, 'Nothing was imported.'));
   }
 
   return {

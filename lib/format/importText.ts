@@ -20,7 +20,7 @@ import type { IconName } from '@/types/ui';
 
 import { formatAuditValue } from './auditText';
 import { formatNameList } from './nameList';
-import { formatCount } from './numbers';
+import { formatCount, formatNumber } from './numbers';
 import { joinSummary } from './recordLabels';
 
 type Nouns = [singular: string, plural?: string];
@@ -33,6 +33,15 @@ export function countImportedRows({ rowCounts }: ImportReport): number {
 /** "68 rows" of a CSV file, or "104 ports" of switch output. */
 export function formatImportedCount(source: ImportSource, rowCount: number): string {
   return formatCount(rowCount, source.kind === 'csv' ? 'row' : 'port');
+}
+
+/** "Imported 68 rows · 2 rejected" */
+export function describeImportResult(source: ImportSource, report: ImportReport): string {
+  const rejectedCount = report.rowCounts.error;
+  return joinSummary([
+    `Imported ${formatImportedCount(source, countImportedRows(report))}`,
+    rejectedCount > 0 && `${formatNumber(rejectedCount)} rejected`,
+  ]);
 }
 
 function formatMacCount(macAddresses: string): string {

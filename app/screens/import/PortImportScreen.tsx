@@ -4,11 +4,15 @@ import { ColumnsStep } from '@/components/import/ColumnsStep';
 import { FileStep } from '@/components/import/FileStep';
 import { RowsStep } from '@/components/import/RowsStep';
 import { SummaryStep } from '@/components/import/SummaryStep';
+import { useShowToast } from '@/components/ui/toastStore';
 import { useImportSteps } from '@/hooks/import/useImportSteps';
+import { describeImportResult } from '@/lib/format/importText';
 import { createImportRequest } from '@/lib/import/importRequest';
-import type { ImportChoices } from '@/types/portImport';
+import type { RouteProps } from '@/types/navigation';
+import type { ImportChoices, ImportReport, ImportRequest } from '@/types/portImport';
 
-export function PortImportScreen(): ReactElement {
+export function PortImportScreen({ navigation }: RouteProps<'Import'>): ReactElement {
+  const showToast = useShowToast();
   const [step, setStep] = useImportSteps();
   if (step.name === 'summary') {
     return (
@@ -24,6 +28,14 @@ export function PortImportScreen(): ReactElement {
     if (step.name === 'file') return;
     const { source, choices } = step.request;
     setStep({ ...step, request: { source, choices: { ...choices, ...changes } } });
+  }
+
+  function showResult(request: ImportRequest, report: ImportReport): void {
+    setStep({ name: 'summary', request, report });
+    // An import continues after the user has left the screen.
+    if (!navigation.isFocused()) {
+      showToast({ message: describeImportResult(request.source, report) });
+    }
   }
 
   return (
@@ -45,7 +57,7 @@ export function PortImportScreen(): ReactElement {
         <RowsStep
           request={step.request}
           onChange={changeChoices}
-          onImported={(report) => setStep({ ...step, name: 'summary', report })}
+          onImported={(report) => showResult(step.request, report)}
         />
       )}
     </>
