@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { useDialogs } from '@/components/ui/dialogs/useDialogs';
 import { Column } from '@/components/ui/Flex';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { FixedBody } from '@/components/ui/ScreenBody';
 import { SplitView } from '@/components/ui/SplitView';
@@ -53,7 +54,9 @@ export function QueueBrowser({ state, header }: QueueBrowserProps): ReactElement
   }
 
   function renderCables(cables: MappingRow[]): ReactElement {
-    if (cables.length === 0) return <EmptyQueue state={state} />;
+    if (cables.length === 0) {
+      return query.isPlaceholderData ? <LoadingState /> : <EmptyQueue state={state} />;
+    }
     return (
       <VirtualList
         key={state}
@@ -85,7 +88,7 @@ export function QueueBrowser({ state, header }: QueueBrowserProps): ReactElement
               variant="filled"
               label="Pass all"
               icon="check-all"
-              isDisabled={commands.isGuarded}
+              isDisabled={commands.isGuarded || query.isPlaceholderData}
               onPress={() => loadCables(listCablesToVerify, confirmAndPass)}
             />
           )}

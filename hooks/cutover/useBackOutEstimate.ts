@@ -1,10 +1,9 @@
-import { useMappingCounts } from '@/hooks/useMappingCounts';
 import { useNow } from '@/hooks/useNow';
 import { useProject } from '@/hooks/useProject';
 import { describeBackOutEstimate } from '@/lib/format/timers';
 import { estimateMoves } from '@/lib/rules/cutoverPace';
-import { countCablesAtDestination } from '@/lib/rules/mappingTransitions';
 
+import { useBackOutCableCount } from './useBackOutCableCount';
 import { useMovePace } from './useMovePace';
 
 const TICK_INTERVAL_MS = 10_000;
@@ -13,10 +12,10 @@ const TICK_INTERVAL_MS = 10_000;
 export function useBackOutEstimate(): { message: string; isOverrun: boolean } | null {
   const { windowEnd } = useProject();
   const now = useNow(TICK_INTERVAL_MS);
-  const counts = useMappingCounts().data;
+  const cableCount = useBackOutCableCount();
   const msPerCable = useMovePace()?.msPerCable;
-  if (!counts || !msPerCable) return null;
+  if (cableCount === undefined || !msPerCable) return null;
 
-  const estimate = estimateMoves(countCablesAtDestination(counts), msPerCable, now, windowEnd);
+  const estimate = estimateMoves(cableCount, msPerCable, now, windowEnd);
   return { message: describeBackOutEstimate(estimate), isOverrun: (estimate.spareMs ?? 0) < 0 };
 }

@@ -50,6 +50,7 @@ export function useCurrentCable(
   const nextCable = data?.nextCable;
   // Just after advancing, `data` is still that of the previous cursor.
   const cable = nextCable?.id === cursor.mappingId ? nextCable : data?.cable;
+  const shownCable = isMovePending && nextCable ? nextCable : cable;
   const cableId = cable?.id ?? null;
   const nextCableId = nextCable?.id ?? null;
 
@@ -69,14 +70,14 @@ export function useCurrentCable(
   }
 
   return {
-    query: { data: isMovePending && nextCable ? nextCable : cable, error, refetch },
+    query: { data: shownCable, error, refetch },
     isLoadingNextCable: isPlaceholderData,
     showNextCableToMove,
     handleMoveStart,
     showAdjacentCable: (direction) => {
-      if (cableId === null) return;
+      if (!shownCable) return;
       playHaptics('selection');
-      getAdjacentCableId(database, projectId, cableId, direction).then(showCable, showError);
+      getAdjacentCableId(database, projectId, shownCable.id, direction).then(showCable, showError);
     },
     handleCablesChanged: ([changedCable]) => {
       if (cable?.state === 'mapped' && changedCable?.state === 'moved') showNextCableToMove();

@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { TAP_GUARD_DURATION_MS } from '@/hooks/cutover/useTapGuard';
+import { changeDestination } from '@/lib/commands/changeDestination';
 import { markMappingsMoved } from '@/lib/commands/cutover';
 import { setProjectArchived } from '@/lib/commands/projects';
 import { delay } from '@/lib/delay';
@@ -10,20 +11,21 @@ import { confirmOperator, pressButton, renderProject, TABLET_SIZE } from '@/test
 
 const MINUTE_MS = 60_000;
 
-/** Starts at 22:00 and moves four of six cables, one every five minutes. */
-async function createTimedCutover(windowEnd) {
-  const { context, mappings } = await createTestCutover(Array(6).fill('mapped'), { windowEnd });
-  for (const mapping of mappings.slice(0, 4)) {
+/** Starts at 22:00 and moves `movedCount` of six cables, one every five minutes. */
+async function createTimedCutover(windowEnd, movedCount = 4) {
+  const cutover = await createTestCutover(Array(6).fill('mapped'), { windowEnd });
+  const { context, mappings } = cutover;
+  for (const mapping of mappings.slice(0, movedCount)) {
     context.clock.advanceBy(5 * MINUTE_MS);
     await markMappingsMoved(context, { mappings: [mapping] });
   }
-  return context;
+  return cutover;
 }
 
 it.each(['Elapsed: 0:20:00 of 1:00', 'Finish at this pace: 22:30 30 min spare'])(
   'derives "%s" from the stored times at launch',
   async (label) => {
-    const context = await createTimedCutover('2027-01-16T23:00:00.000Z');
+    const { context } = await createTimedCutover('2027-01-16T23:00:00.000Z');
 
     await renderProject(context, 'Cutover', { size: TABLET_SIZE });
 
@@ -32,13 +34,40 @@ it.each(['Elapsed: 0:20:00 of 1:00', 'Finish at this pace: 22:30 30 min spare'])
 );
 
 it('warns when backing out would take longer than the time left', async () => {
-  const context = await createTimedCutover('2027-01-16T22:35:00.000Z');
+  const { context } = await createTimedCutover('2027-01-16T22:35:00.000Z');
 
   await renderProject(context, 'Cutover');
 
   expect(
     await screen.findByText('Backing out takes about 20 min. The window ends in 15 min.'),
   ).toBeOnTheScreen();
+});
+
+it('counts a cable in its previous destination in the time to back out', async () => {
+  const { context, mappings, target } = await createTimedCutover('2027-01-16T22:35:00.000Z', 5);
+  await changeDestination(context, {
+    mapping: { id: mappings[0].id, state: 'moved' },
+    destPortId: target.ports[6].id,
+    isPreviousPortFaulty: true,
+  });
+
+  await renderProject(context, 'Cutover');
+
+  expect(await screen.findByText(/^Backing out takes/)).toHaveTextContent(/about 25 min/);
+});
+
+it('does not call a queue empty while it loads', async () => {
+  const { context } = await createTestCutover(['failed', 'mapped']);
+  await renderProject(context, 'Cutover', { size: TABLET_SIZE });
+  await pressButton('Show all');
+  await fireEvent.press(await screen.findByRole('radio', { name: /^Rolled back/ }));
+  await screen.findByText('No cables are rolled back');
+  // An open transaction blocks every read.
+  await act(() => context.database.startTransaction().execute());
+
+  await fireEvent.press(screen.getByRole('radio', { name: /^Failed/ }));
+
+  expect(screen.queryByText('No failed cables')).toBeNull();
 });
 
 it('keeps the display awake until the screen closes', async () => {

@@ -47,6 +47,15 @@ describe('while the second move is being stored', () => {
     expect(screen.getByText(/^Gi\S+ moved$/)).toHaveTextContent('Gi1/0/1 moved');
   });
 
+  it('goes back to the cable being stored on Previous cable', async () => {
+    await findCable('Gi1/0/3');
+
+    await pressButton('Previous cable');
+    await act(() => blockingTransaction.commit().execute());
+
+    expect(await screen.findByLabelText(/^Was in old-1/)).toHaveAccessibleName(/Gi1\/0\/2/);
+  });
+
   it('ignores another tap, however long the write takes', async () => {
     await act(() => delay(2 * TAP_GUARD_DURATION_MS));
 

@@ -9,6 +9,7 @@ import { ProjectScreen } from '@/components/navigation/ProjectScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { FixedBody } from '@/components/ui/ScreenBody';
+import { useBackOutCableCount } from '@/hooks/cutover/useBackOutCableCount';
 import { useBackOutCables } from '@/hooks/cutover/useBackOutCables';
 import { useBackOutCommands } from '@/hooks/cutover/useBackOutCommands';
 import { useCutoverLinks } from '@/hooks/cutover/useCutoverLinks';
@@ -46,7 +47,7 @@ function BackOutBody({ cables, onEndReached }: BackOutBodyProps): ReactElement {
 
 export function BackOutScreen(): ReactElement {
   const query = useBackOutCables();
-  const { cableCount } = query;
+  const cableCount = useBackOutCableCount();
   return (
     <ProjectScreen
       title="Back out"
