@@ -11,7 +11,7 @@ interface TouchPosition {
 }
 
 interface DoubleTapGuardProps {
-  /** Changes whenever other controls take the place of the visible ones. */
+  /** Changes whenever other controls replace the visible ones. */
   contentKey: number | undefined;
   children: ReactNode;
 }

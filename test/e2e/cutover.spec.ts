@@ -20,6 +20,7 @@ import {
   startCutover,
 } from './support/cutover';
 import { addDevice } from './support/devices';
+import { doubleTapButton } from './support/doubleTap';
 import { addPhoto, scanCode, startIssue } from './support/fieldActions';
 import { expect, test } from './support/fixtures';
 
@@ -132,6 +133,16 @@ test.describe('cutover', () => {
 
     await expect(getButton(page, 'Mark moved')).toBeEnabled();
     await expectCable(page, 'old-1 Gi1/0/2');
+  });
+
+  test('does not undo the last cable on a double tap', async ({ page }) => {
+    await markCablesMoved(page, 5);
+
+    await doubleTapButton(page, 'Mark moved', 'Undo');
+
+    await getVisibleText(page, 'All cables are moved').waitFor();
+    await getButton(page, 'Undo').click({ trial: true });
+    await expect(page.getByRole('img', { name: '6 moved' })).toBeVisible();
   });
 
   test('shows both faceplates in a window of little height @tablet-only', async ({ page }) => {

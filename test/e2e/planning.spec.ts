@@ -10,6 +10,7 @@ import {
   pressButton,
 } from './support/actions';
 import { addDevice, chooseModel, chooseOption, openDevice } from './support/devices';
+import { doubleTapButton } from './support/doubleTap';
 import { expect, test } from './support/fixtures';
 import { createCsvFile, importFile, openImport } from './support/importFile';
 import {
@@ -21,6 +22,7 @@ import {
   openPortMap,
   searchPorts,
   startSelecting,
+  tapSocket,
 } from './support/portMap';
 
 test.describe('a new device', () => {
@@ -85,6 +87,26 @@ test.describe('a mapped device', () => {
     await openGeneratedProject(page, { mappingCount: 4 });
     await openSection(page, 'Devices');
     await openDevice(page, 'new-1');
+  });
+
+  test('opens the mapping of a tapped faceplate socket', async ({ page }) => {
+    await getButton(page, 'Edit device').waitFor();
+
+    await tapSocket(page, 'new-1', 3);
+
+    await expect(page.getByRole('heading', { name: 'Desk 3' })).toBeVisible();
+  });
+
+  test('skips no port after a double tap on Save, next port', async ({ page }) => {
+    await pressButton(page, 'Gi1/0/1, Mapped');
+    await pressButton(page, 'Edit target port');
+
+    await doubleTapButton(page, 'Save, next port');
+    await confirmOperator(page);
+
+    await getVisibleText(page, 'Saved port').waitFor();
+    await getButton(page, 'Save').click({ trial: true });
+    await expect(page.getByRole('heading', { name: 'Edit port Gi1/0/2' })).toBeVisible();
   });
 
   test('edits several ports at once', async ({ page }) => {

@@ -14,6 +14,7 @@ import type { Action } from '@/types/ui';
 
 import { BackButton } from '../BackButton';
 import { Button } from '../Button';
+import { DoubleTapBlocker } from '../DoubleTapBlocker';
 import { Row } from '../Flex';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
@@ -100,31 +101,35 @@ export function FormScreen<Values extends FieldValues, Output, Result>(
       : [];
 
   return (
-    <Screen
-      title={props.title}
-      summary={props.summary}
-      leading={<BackButton />}
-      actions={[...actions, ...continueActions]}
-      primaryAction={readOnlyReason ? null : submitAction}
-      footer={
-        continueButton && isPhone ? (
-          <Row align="stretch">
-            <Button {...continueButton} isLarge isFlexible />
-            <Button {...submitAction} isLarge isFlexible variant="filled" />
-          </Row>
-        ) : null
-      }
-    >
-      {errorMessage !== null && (
-        <View style={styles.error}>
-          <Notice tone="danger" message={errorMessage} />
-        </View>
-      )}
-      <ScrollBody isNarrow>
-        {readOnlyReason ? <Notice tone="neutral" message={readOnlyReason} /> : null}
-        {props.children}
-      </ScrollBody>
-    </Screen>
+    <>
+      <Screen
+        title={props.title}
+        summary={props.summary}
+        leading={<BackButton />}
+        actions={[...actions, ...continueActions]}
+        primaryAction={readOnlyReason ? null : submitAction}
+        footer={
+          continueButton && isPhone ? (
+            <Row align="stretch">
+              <Button {...continueButton} isLarge isFlexible />
+              <Button {...submitAction} isLarge isFlexible variant="filled" />
+            </Row>
+          ) : null
+        }
+      >
+        {errorMessage !== null && (
+          <View style={styles.error}>
+            <Notice tone="danger" message={errorMessage} />
+          </View>
+        )}
+        <ScrollBody isNarrow>
+          {readOnlyReason ? <Notice tone="neutral" message={readOnlyReason} /> : null}
+          {props.children}
+        </ScrollBody>
+      </Screen>
+      {/* The next form of a series has its buttons in the same positions. */}
+      {continueButton && <DoubleTapBlocker />}
+    </>
   );
 }
 
