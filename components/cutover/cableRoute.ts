@@ -1,4 +1,5 @@
 import type { LocatedCable } from '@/lib/queries/cutoverCables';
+import { getSourcePort } from '@/lib/rules/cablePathEdits';
 import { STATES_AT_DESTINATION } from '@/lib/rules/mappingTransitions';
 
 interface LocatedPort {
@@ -20,17 +21,11 @@ export interface CableRoute {
   to: RouteEnd;
 }
 
-function getSourcePort(cable: LocatedCable): LocatedPort {
-  return {
-    deviceId: cable.sourceDeviceId,
-    deviceName: cable.sourceDeviceName,
-    portId: cable.sourcePortId,
-    portLabel: cable.sourcePortLabel,
-    location: cable.sourceLocation,
-  };
+function locateSource(cable: LocatedCable): LocatedPort {
+  return { ...getSourcePort(cable), location: cable.sourceLocation };
 }
 
-function getDestinationPort(cable: LocatedCable): LocatedPort {
+function locateDestination(cable: LocatedCable): LocatedPort {
   return {
     deviceId: cable.destDeviceId,
     deviceName: cable.destDeviceName ?? '',
@@ -49,14 +44,14 @@ function getMoveHeadings({ state }: LocatedCable): [from: string, to: string] {
 export function getMoveRoute(cable: LocatedCable): CableRoute {
   const [fromHeading, toHeading] = getMoveHeadings(cable);
   return {
-    from: { ...(cable.occupiedPort ?? getSourcePort(cable)), heading: fromHeading },
-    to: { ...getDestinationPort(cable), heading: toHeading },
+    from: { ...(cable.occupiedPort ?? locateSource(cable)), heading: fromHeading },
+    to: { ...locateDestination(cable), heading: toHeading },
   };
 }
 
 export function getBackOutRoute(cable: LocatedCable): CableRoute {
   return {
-    from: { ...(cable.occupiedPort ?? getDestinationPort(cable)), heading: 'Unplug from' },
-    to: { ...getSourcePort(cable), heading: 'Plug back into' },
+    from: { ...(cable.occupiedPort ?? locateDestination(cable)), heading: 'Unplug from' },
+    to: { ...locateSource(cable), heading: 'Plug back into' },
   };
 }

@@ -1,11 +1,10 @@
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 
 import { Figure } from '@/components/ui/Figure';
 import { Row } from '@/components/ui/Flex';
 import { useLayout } from '@/components/ui/useLayout';
 import { useNow } from '@/hooks/useNow';
-import { formatDuration, formatTime } from '@/lib/format/dates';
+import { formatDay, formatDuration, formatTime } from '@/lib/format/dates';
 import { formatNumber } from '@/lib/format/numbers';
 import {
   calculateProgressPercent,
@@ -33,9 +32,7 @@ function WindowFigure({ windowStart }: Pick<ProjectDetails, 'windowStart'>): Rea
 
   const remainingMs = Date.parse(windowStart) - now.getTime();
   const label = remainingMs > 0 && !isPhone ? `Window in ${formatDuration(remainingMs)}` : 'Window';
-  return (
-    <Figure label={label} value={format(windowStart, 'd MMM')} caption={formatTime(windowStart)} />
-  );
+  return <Figure label={label} value={formatDay(windowStart)} caption={formatTime(windowStart)} />;
 }
 
 interface ProjectFiguresProps {

@@ -13,9 +13,9 @@ export function formatTime(instant: Instant): string {
   return format(instant, 'HH:mm');
 }
 
-/** "Sat 16 Jan" */
+/** "16 Jan" */
 export function formatDay(instant: Instant): string {
-  return format(instant, 'EEE d MMM');
+  return format(instant, 'd MMM');
 }
 
 /** "Sat 16 Jan, 22:00" */

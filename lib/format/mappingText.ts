@@ -6,6 +6,7 @@ import type { PathHop } from '@/types/cablePath';
 import type { MappingRow } from '@/types/mappingRow';
 import type { PortReference } from '@/types/portReference';
 
+import { formatNumber } from './numbers';
 import {
   formatMappingDestination,
   formatMappingSource,
@@ -26,6 +27,11 @@ export function describeMissingDestination(
 ): string {
   if (mapping.isExcluded) return 'Not moving';
   return mapping.isInUse ? 'Needs a destination' : 'Not in use';
+}
+
+/** "66 of 68 mapped" */
+export function formatMappedCount(mappedCount: number, portCount: number): string {
+  return `${formatNumber(mappedCount)} of ${formatNumber(portCount)} mapped`;
 }
 
 /** "Desk 3-41 · VLAN 110 · 1G" */

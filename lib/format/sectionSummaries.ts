@@ -6,6 +6,7 @@ import type { ProjectDetails } from '@/types/entities';
 import type { ProjectOverview } from '@/types/projectOverview';
 
 import { formatDuration } from './dates';
+import { formatMappedCount } from './mappingText';
 import { formatCount, formatNumber } from './numbers';
 import { joinSummary } from './recordLabels';
 
@@ -70,7 +71,10 @@ export function describeSections({
   }
   if (rackCount > 0) summaries.Racks = formatCount(rackCount, 'rack');
   if (mappingCounts.total > 0) {
-    summaries.PortMap = `${formatNumber(mappingCounts.withDestination)} of ${formatNumber(countPortsToMap(mappingCounts))} mapped`;
+    summaries.PortMap = formatMappedCount(
+      mappingCounts.withDestination,
+      countPortsToMap(mappingCounts),
+    );
   }
   if (stepCount > 0) {
     summaries.Checklist = `${formatNumber(overview.doneStepCount)} of ${formatCount(stepCount, 'step')}`;

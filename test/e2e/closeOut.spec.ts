@@ -9,6 +9,7 @@ import {
   openSection,
   pickFile,
   pressButton,
+  setDatabaseCondition,
   takeSharedFile,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
@@ -71,10 +72,10 @@ test.describe('History', () => {
 
   test('checks the chain too when the list is retried @tablet-only', async ({ page }) => {
     await createProject(page);
-    await page.evaluate(() => window.patchoverDev.setDatabaseCondition('failing'));
+    await setDatabaseCondition(page, 'failing');
     await openSection(page, 'History');
     await expect(getVisibleText(page, 'History not checked')).toBeVisible();
-    await page.evaluate(() => window.patchoverDev.setDatabaseCondition('working'));
+    await setDatabaseCondition(page, 'working');
 
     await pressButton(page, 'Retry');
 

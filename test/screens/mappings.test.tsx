@@ -112,6 +112,7 @@ describe('the detail pane', () => {
       expect(screen.queryByRole('button', { name: /^old-1 Gi1\/0\/2/ })).toBeNull(),
     );
     expect(screen.getByRole('button', { name: /^old-1 Gi1\/0\/3/ })).not.toBeSelected();
+    expect(await screen.findByRole('link', { name: /^new-1 · Te1\/0\/2/ })).toBeOnTheScreen();
   });
 });
 
@@ -129,6 +130,21 @@ describe('Choose destination', () => {
     await chooseDestination(/^Te1\/0\/3,/);
 
     expect(await screen.findByRole('link', { name: /^new-1 · Te1\/0\/3/ })).toBeOnTheScreen();
+  });
+
+  it('keeps the note and the cable path', async () => {
+    const [mapping] = (await insertPlan(context, ['unmapped'])).mappings;
+    await updateRecord(context, 'mappings', mapping.id, { note: 'Short cable' });
+    await insertHops(context, mapping.id, [{ portId: mapping.sourcePortId, cableLabel: 'P-0107' }]);
+    await renderProject(context, 'PortMap', { size: TABLET_SIZE });
+
+    await pressButton('Choose destination');
+    await pressButton(/^Te1\/0\/1,/);
+    await confirmOperator();
+
+    await screen.findByText('Mapped to new-1 Te1/0/1');
+    expect(await readRows(context, 'mappings')).toMatchObject([{ note: 'Short cable' }]);
+    expect(await readRows(context, 'cableHops')).toMatchObject([{ cableLabel: 'P-0107' }]);
   });
 
   it('rejects a destination that is already used', async () => {

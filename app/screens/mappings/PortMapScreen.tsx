@@ -11,17 +11,15 @@ import { usePortMapFilter } from '@/hooks/mappings/usePortMapFilter';
 import { useMappingCounts } from '@/hooks/useMappingCounts';
 import { useIsReadOnly } from '@/hooks/useProject';
 import { useSelection } from '@/hooks/useSelection';
+import { formatMappedCount } from '@/lib/format/mappingText';
 import { formatCount, formatNumber } from '@/lib/format/numbers';
 import { joinSummary } from '@/lib/format/recordLabels';
-import type { MappingCounts } from '@/lib/rules/progress';
+import { countPortsToMap, type MappingCounts } from '@/lib/rules/progress';
 import type { RouteProps } from '@/types/navigation';
 
-function summarizeCounts(
-  { total, withDestination, excluded }: MappingCounts,
-  isWide: boolean,
-): string {
-  if (!isWide)
-    return `${formatNumber(withDestination)} of ${formatNumber(total - excluded)} mapped`;
+function summarizeCounts(counts: MappingCounts, isWide: boolean): string {
+  const { total, withDestination, excluded } = counts;
+  if (!isWide) return formatMappedCount(withDestination, countPortsToMap(counts));
   return joinSummary([
     formatCount(total, 'source port'),
     `${formatNumber(withDestination)} mapped`,

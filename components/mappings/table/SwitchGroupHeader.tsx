@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Flex';
 import { createStyleHook } from '@/components/ui/styling';
 import { SPACING } from '@/constants/dimensions';
-import { formatNumber } from '@/lib/format/numbers';
+import { formatMappedCount } from '@/lib/format/mappingText';
 import type { SwitchGroup } from '@/lib/queries/portMap';
 
 export function SwitchGroupHeader({ group }: { group: SwitchGroup }): ReactElement {
@@ -22,7 +22,7 @@ export function SwitchGroupHeader({ group }: { group: SwitchGroup }): ReactEleme
         {group.deviceName}
       </AppText>
       <AppText variant="secondary">
-        {formatNumber(group.mappedCount)} of {formatNumber(group.movingCount)} mapped
+        {formatMappedCount(group.mappedCount, group.movingCount)}
       </AppText>
     </Row>
   );
