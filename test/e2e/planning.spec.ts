@@ -100,13 +100,13 @@ test.describe('a mapped device', () => {
   test('skips no port after a double tap on Save, next port', async ({ page }) => {
     await pressButton(page, 'Gi1/0/1, Mapped');
     await pressButton(page, 'Edit target port');
-
-    await doubleTapButton(page, 'Save, next port');
+    await pressButton(page, 'Save, next port');
     await confirmOperator(page);
+    await getVisibleText(page, 'Edit port Gi1/0/2').waitFor();
 
-    await getVisibleText(page, 'Saved port').waitFor();
-    await getButton(page, 'Save').click({ trial: true });
-    await expect(page.getByRole('heading', { name: 'Edit port Gi1/0/2' })).toBeVisible();
+    const { isNextButtonPressed } = await doubleTapButton(page, 'Save, next port');
+
+    expect(isNextButtonPressed).toBe(false);
   });
 
   test('edits several ports at once', async ({ page }) => {
