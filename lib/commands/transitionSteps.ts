@@ -4,12 +4,11 @@ import { STEP_STATE_LABELS } from '@/constants/labels';
 import { updateRows } from '@/lib/database/bulkWrites';
 import { belongsToProject, isInList } from '@/lib/database/predicates';
 import { AppError } from '@/lib/errors';
-import { formatCount } from '@/lib/format/numbers';
+import { describeBlockingMappings } from '@/lib/format/stepText';
 import { getStep } from '@/lib/queries/steps';
 import { IS_FIRST_STEP_OF_MAPPING } from '@/lib/queries/workingOrder';
 import { optionalNoteSchema, parseInput, reasonSchema } from '@/lib/rules/inputSchemas';
 import {
-  countBlockingMappings,
   getStepStateAfter,
   STATES_STARTED_BY_MOVE,
   type StepAction,
@@ -87,13 +86,8 @@ export function transitionStep(context: ProjectContext, input: StepTransition): 
       const stateLabel = STEP_STATE_LABELS[step.state].toLowerCase();
       throw new AppError('invalid_state', `This step is ${stateLabel}, so nothing was changed.`);
     }
-    const blockingCount = countBlockingMappings(step);
-    if (state === 'done' && blockingCount > 0) {
-      throw new AppError(
-        'invalid_state',
-        `This step still has ${formatCount(blockingCount, 'cable')} to move or fix.`,
-      );
-    }
+    const blockingMessage = describeBlockingMappings(step);
+    if (state === 'done' && blockingMessage) throw new AppError('invalid_state', blockingMessage);
 
     const reason = parseReason(input);
     return {

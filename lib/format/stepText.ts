@@ -14,6 +14,13 @@ export function formatStepCables(step: StepRow): string | null {
     : `${formatNumber(step.movedCount)} of ${cableCount} moved`;
 }
 
+/** Says why `step` cannot be done yet, or returns null if no linked mapping prevents it. */
+export function describeBlockingMappings(step: StepRow): string | null {
+  const blockingCount = countBlockingMappings(step);
+  if (blockingCount === 0) return null;
+  return `This step still has ${formatCount(blockingCount, 'cable')} to move or fix.`;
+}
+
 /** The second line of a step's row. */
 export function formatStepSummary(step: StepRow): string {
   return joinSummary([formatStepCables(step), step.reason ?? step.notes?.split('\n')[0]]);
