@@ -20,7 +20,7 @@ export function PortStateSummary({ ports }: { ports: readonly PortStatus[] }): R
   );
   return (
     <Column gap="sm">
-      {counts.withDestination > 0 && <MappingProgressBar counts={counts} />}
+      {counts.withDestination > 0 && <MappingProgressBar counts={counts} includesUnmapped />}
       <View style={styles.legend}>
         {MAPPING_STATES.filter((state) => counts[state] > 0).map((state) => (
           <Row key={state} gap="xs">

@@ -10,19 +10,29 @@ const SEGMENT_STATES: readonly { state: MappingState; label: string }[] = [
   { state: 'failed', label: 'failed' },
   { state: 'rolled_back', label: 'rolled back' },
   { state: 'mapped', label: 'to move' },
+  { state: 'unmapped', label: 'unmapped' },
 ];
 
 interface MappingProgressBarProps {
   counts: Record<MappingState, number>;
   hasLegend?: boolean;
+  /** Makes the bar span all ports, instead of those with a destination. */
+  includesUnmapped?: boolean;
 }
 
-export function MappingProgressBar({ counts, hasLegend }: MappingProgressBarProps): ReactElement {
-  const segments = SEGMENT_STATES.map(({ state, label }) => ({
+export function MappingProgressBar({
+  counts,
+  hasLegend,
+  includesUnmapped,
+}: MappingProgressBarProps): ReactElement {
+  const segmentStates = SEGMENT_STATES.filter(
+    ({ state }) => includesUnmapped || state !== 'unmapped',
+  );
+  const segments = segmentStates.map(({ state, label }) => ({
     label,
     count: counts[state],
     tone: MAPPING_STATE_APPEARANCE[state].tone,
-    isRemaining: state === 'mapped',
+    isRemaining: state === 'mapped' || state === 'unmapped',
   }));
   return <SegmentBar segments={segments} hasLegend={hasLegend} />;
 }

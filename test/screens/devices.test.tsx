@@ -136,3 +136,13 @@ it('offers no edit in a signed-off project', async () => {
   await screen.findByRole('button', { name: 'Gi1/0/1, Verified' });
   expect(screen.queryByRole('button', { name: 'Edit device' })).toBeNull();
 });
+
+it('includes the unmapped ports in a device’s progress bar', async () => {
+  const context = await createTestProject();
+  await insertPlan(context, ['mapped', 'unmapped', 'unmapped']);
+  await renderProject(context, 'Devices');
+
+  await pressButton(/^old-1, /);
+
+  expect(await screen.findByRole('img', { name: '1 to move, 2 unmapped' })).toBeOnTheScreen();
+});
