@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Column } from '@/components/ui/Flex';
 import { ListRow } from '@/components/ui/ListRow';
 import { ISSUE_SEVERITY_APPEARANCE } from '@/constants/appearance';
+import { SPACING } from '@/constants/dimensions';
 import { ISSUE_SEVERITY_LABELS, ISSUE_STATUS_LABELS } from '@/constants/labels';
 import { formatDateTime } from '@/lib/format/dates';
 import { joinSummary } from '@/lib/format/recordLabels';
@@ -37,9 +39,9 @@ export function IssueRow({
       accessibilityLabel={`${title}, ${ISSUE_SEVERITY_LABELS[severity]}, ${ISSUE_STATUS_LABELS[status]}`}
       stripeTone={isResolved ? 'success' : ISSUE_SEVERITY_APPEARANCE[severity].tone}
       trailing={
-        <Column gap="xs" align="flex-end">
+        <Column gap="xs" align="flex-end" style={styles.badges}>
           <IssueSeverityBadge severity={severity} />
-          {isResolved && <IssueStatusBadge status={status} />}
+          <IssueStatusBadge status={status} />
         </Column>
       }
       isSelected={isSelected}
@@ -47,3 +49,5 @@ export function IssueRow({
     />
   );
 }
+
+const styles = StyleSheet.create({ badges: { paddingVertical: SPACING.sm } });

@@ -39,7 +39,10 @@ export function ListRow(props: ListRowProps): ReactElement {
   const palette = usePalette();
   const stripeTone = props.stripeTone ?? (isSelected ? 'accent' : undefined);
   const numberOfLines = props.isMultiline ? undefined : 1;
-  const defaultLabel = [title, subtitle].filter((part) => typeof part === 'string').join(', ');
+  const defaultLabel = [title, subtitle]
+    .filter((part) => typeof part === 'string')
+    .filter(Boolean)
+    .join(', ');
 
   const content = (
     <>

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { insertIssue } from '@/test/factories/records';
+import { insertIssue, insertPlan } from '@/test/factories/records';
 import { createTestProject, readRows, setProjectStatus } from '@/test/factories/store';
 import {
   confirmOperator,
@@ -16,6 +16,22 @@ beforeEach(async () => {
   context = await createTestProject();
   await insertIssue(context, { title: 'Uplink down', severity: 'critical' });
   await insertIssue(context, { title: 'Bent latch', severity: 'low' });
+});
+
+it('shows the status of an open issue in its row', async () => {
+  await renderProject(context, 'Issues');
+
+  expect(await screen.findByRole('button', { name: /^Bent latch, / })).toHaveTextContent(/Open/);
+});
+
+it('names a cable without a description by its port alone in the link picker', async () => {
+  await insertPlan(context, ['mapped']);
+  await renderProject(context, 'Issues');
+
+  await pressButton('Add issue');
+  await pressButton(/^Linked item: /);
+
+  expect(await screen.findByRole('button', { name: 'old-1 Gi1/0/1' })).toBeOnTheScreen();
 });
 
 it('keeps a resolved issue in the detail pane when the list reorders', async () => {
