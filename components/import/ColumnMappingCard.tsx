@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { useDialogs } from '@/components/ui/dialogs/useDialogs';
 import { ListRow } from '@/components/ui/ListRow';
 import { CSV_FIELD_OPTIONS, FIELD_LABELS } from '@/constants/csvFields';
+import { shortenText } from '@/lib/format/quoteValue';
 import { joinSummary } from '@/lib/format/recordLabels';
 import { assignColumn, findMappedField } from '@/lib/import/csv/columnMapping';
 import { listCsvColumns, type CsvColumn, type CsvTable } from '@/lib/import/csv/tableLayout';
@@ -27,7 +28,7 @@ function getColumnTitle({ header, index }: CsvColumn): string {
 
 function formatSamples({ sampleValues }: CsvColumn): string {
   const distinctValues = [...new Set(sampleValues)].slice(0, SHOWN_SAMPLE_COUNT);
-  return joinSummary(distinctValues).slice(0, MAX_SAMPLES_LENGTH) || 'Empty';
+  return shortenText(joinSummary(distinctValues), MAX_SAMPLES_LENGTH) || 'Empty';
 }
 
 /** Lists the file's columns with sample values. Pressing one opens the menu of fields. */

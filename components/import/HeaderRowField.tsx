@@ -4,6 +4,7 @@ import type { MenuAction } from '@/components/ui/dialogs/MenuDialog';
 import { useDialogs } from '@/components/ui/dialogs/useDialogs';
 import { PickerField } from '@/components/ui/forms/PickerField';
 import { formatCount } from '@/lib/format/numbers';
+import { shortenText } from '@/lib/format/quoteValue';
 import { joinSummary } from '@/lib/format/recordLabels';
 import { HEADER_SEARCH_ROW_COUNT } from '@/lib/import/csv/parseCsvRows';
 import { splitTable } from '@/lib/import/csv/tableLayout';
@@ -31,7 +32,7 @@ export function HeaderRowField({
     return {
       label: row ? `Line ${row.lineNumber}` : 'No header',
       description: row
-        ? joinSummary(row.cells).slice(0, MAX_EXCERPT_LENGTH)
+        ? shortenText(joinSummary(row.cells), MAX_EXCERPT_LENGTH)
         : 'The file starts with a port',
       icon: row ? 'table-row' : 'table-off',
       isSelected: index === headerRowIndex,

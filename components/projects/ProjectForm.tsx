@@ -68,7 +68,7 @@ export function ProjectForm<Result>({
           name="name"
           label="Project name"
           kind="name"
-          placeholder="For example, Floor 3 refresh"
+          placeholder="e.g. Floor 3 refresh"
           autoFocus={!project}
           isReadOnly={isReadOnly}
         />

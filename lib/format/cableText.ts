@@ -12,7 +12,9 @@ export interface CableText {
 /** "Gi1/0/5 → Te1/0/7", and the switch to unplug from. */
 export function describeMove(cable: MappingRow): CableText {
   return {
-    title: [cable.sourcePortLabel, cable.destPortLabel].filter(Boolean).join(' → '),
+    title: [formatStandalonePort(cable.sourcePortLabel), cable.destPortLabel]
+      .filter(Boolean)
+      .join(' → '),
     detail: cable.sourceDeviceName,
   };
 }
@@ -20,7 +22,7 @@ export function describeMove(cable: MappingRow): CableText {
 /** "Te1/0/7 → Gi1/0/5", and the switch to unplug from. */
 export function describeMoveBack(cable: MappingRow): CableText {
   return {
-    title: `${cable.destPortLabel} → ${cable.sourcePortLabel}`,
+    title: `${formatStandalonePort(cable.destPortLabel ?? '')} → ${cable.sourcePortLabel}`,
     detail: cable.destDeviceName ?? '',
   };
 }

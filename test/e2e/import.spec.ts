@@ -54,6 +54,12 @@ test('asks for the switch when no column names it @tablet-only', async ({ page }
   await expect(getVisibleText(page, 'Enter the name of the switch.').first()).toBeVisible();
 });
 
+test('ends a shortened header row with an ellipsis @tablet-only', async ({ page }) => {
+  await enterLines(page, [`Switch,Port,${'Notes '.repeat(20)}`, 'a,1,none']);
+
+  await expect(getButton(page, /^Header row: .*…$/)).toBeVisible();
+});
+
 test('keeps the typed text when going back through the steps', async ({ page }) => {
   await enterLines(page, ['Switch,Port', 'a,1']);
   await pressButton(page, 'Check rows');

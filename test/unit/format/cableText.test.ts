@@ -1,4 +1,4 @@
-import { describeLocation, describeMoveBack } from '@/lib/format/cableText';
+import { describeLocation, describeMove, describeMoveBack } from '@/lib/format/cableText';
 
 const CABLE = {
   state: 'moved',
@@ -18,4 +18,13 @@ it.each([
 
 it('starts a move back at the target switch', () => {
   expect(describeMoveBack(CABLE)).toEqual({ title: 'Te1/0/7 → Gi1/0/5', detail: 'new-1' });
+});
+
+it.each([
+  ['Port 5 → 7', describeMove],
+  ['Port 7 → 5', describeMoveBack],
+])('names ports that are bare numbers as "%s"', (expectedTitle, describeCable) => {
+  const cable = { ...CABLE, sourcePortLabel: '5', destPortLabel: '7' };
+
+  expect(describeCable(cable).title).toBe(expectedTitle);
 });
