@@ -16,11 +16,11 @@ export const CUTOVER_TOPICS = {
       },
       {
         heading: 'When a link fails',
-        text: 'Fix it and choose Retest, choose Use another port, or put the cable back in the old switch and choose Roll back.',
+        text: 'Fix it and choose Retest. If the port is bad, choose Use another port, which is Other port on a tablet. Or put the cable back in the old switch and choose Roll back. Further actions are under the button with three dots.',
       },
       {
         heading: 'Backing out',
-        text: 'Back out, in the menu of Cutover, shows the moved cables in reverse order. Give the reason once, then tap Moved back for each. Patchover warns you when moving them back would take longer than the window has left.',
+        text: 'Back out, in the menu of Cutover, shows the moved cables in reverse order. Tap Moved back for each, or Roll back all. You give the reason once. Patchover warns you when moving them back would take longer than the window has left.',
       },
     ],
   },
@@ -69,7 +69,7 @@ export const CUTOVER_TOPICS = {
       },
       {
         heading: 'No match',
-        text: 'You can create a device with that tag, or put the label on a cable. Without the camera, type the code.',
+        text: 'Choose Create a device to use it as an asset tag, or Label a cable. Without the camera, type the code.',
       },
     ],
   },

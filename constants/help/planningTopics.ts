@@ -93,7 +93,7 @@ export const PLANNING_TOPICS = {
       },
       {
         heading: 'Many ports at once',
-        text: 'Choose Select ports to map, unmap or mark several ports. Search finds ports, descriptions, cable labels and MAC addresses.',
+        text: 'Choose Select ports to map, unmap or mark several ports, or to generate their steps. Search finds ports, descriptions, cable labels and MAC addresses.',
       },
     ],
   },
