@@ -12,26 +12,21 @@ import { usePickDestination } from './usePickDestination';
  * Returns the action that maps a port without the row editor, or null if the port has a
  * destination, is marked Not moving or cannot be changed.
  */
-export function useChooseDestination({
-  mapping,
-  hops,
-  targetDeviceId,
-}: MappingDetail): Action | null {
+export function useChooseDestination({ mapping, targetDeviceId }: MappingDetail): Action | null {
   const isReadOnly = useIsReadOnly();
   const showToast = useShowToast();
   const pickDestination = usePickDestination();
   const command = useProjectCommand(saveMapping);
-  const { id: mappingId, sourcePortId, isExcluded, note } = mapping;
 
   async function chooseDestination(): Promise<void> {
     const port = await pickDestination({ initialDeviceId: targetDeviceId });
     if (!port) return;
-    command.run({ mappingId, sourcePortId, destPortId: port.portId, isExcluded, note, hops }, () =>
+    command.run({ mappingId: mapping.id, destPortId: port.portId }, () =>
       showToast({ message: `Mapped to ${formatPickedPort(port)}` }),
     );
   }
 
-  if (isReadOnly || isExcluded || mapping.state !== 'unmapped') return null;
+  if (isReadOnly || mapping.isExcluded || mapping.state !== 'unmapped') return null;
   return {
     label: 'Choose destination',
     icon: 'view-grid-outline',

@@ -30,7 +30,8 @@ import { replaceCablePaths } from './replaceCablePaths';
 import { deleteStepLinks, transferStepLinks } from './stepLinks';
 import { validateMappingEdit, type DestinationTransfer } from './validateMappingEdit';
 
-export interface SaveMappingInput extends MappingInput {
+/** An omitted field keeps its stored value. */
+export interface SaveMappingInput extends Partial<MappingInput> {
   mappingId: string;
   /** Exchanges destinations with the mapping that has `destPortId`, if both are in state mapped. */
   allowsSwap?: boolean;
@@ -152,8 +153,8 @@ async function writeTransfer(
  */
 export function saveMapping(context: ProjectContext, input: SaveMappingInput): Promise<void> {
   return runProjectCommand(context, async (scope) => {
-    const fields = parseInput(mappingInputSchema, input);
     const before = await readSnapshot(scope, input.mappingId);
+    const fields = parseInput(mappingInputSchema, { ...before, ...input });
     if (areMappingFieldsEqual(before, fields)) return { result: undefined, audit: null };
     const transfer = await validateMappingEdit(scope, before, fields, input.allowsSwap === true);
 

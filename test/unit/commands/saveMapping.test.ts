@@ -25,6 +25,17 @@ describe('destination', () => {
     ]);
   });
 
+  it('keeps the stored note and path when only the destination is given', async () => {
+    const { mappings, target } = await insertPlan(context, ['unmapped']);
+    const hops = [{ portId: mappings[0].sourcePortId, cableLabel: 'P-01' }];
+    await saveChanges(mappings[0], { note: 'Behind the UPS', hops });
+
+    await saveMapping(context, { mappingId: mappings[0].id, destPortId: target.ports[0].id });
+
+    expect(await readRows(context, 'mappings')).toMatchObject([{ note: 'Behind the UPS' }]);
+    expect(await readRows(context, 'cableHops')).toMatchObject(hops);
+  });
+
   it('copies no value from the source port', async () => {
     const { mappings, target } = await insertPlan(context, ['unmapped']);
     await updateRecord(context, 'ports', mappings[0].sourcePortId, { vlan: '10', speed: '1000' });
