@@ -14,6 +14,7 @@ import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/dimensions';
 import { DEVICE_ROLE_LABELS } from '@/constants/labels';
 import { useAddDevice } from '@/hooks/devices/useAddDevice';
 import { useOpenLink } from '@/hooks/useAppNavigation';
+import { formatMappedCount } from '@/lib/format/mappingText';
 import { formatCount, formatNumber, pluralize } from '@/lib/format/numbers';
 import { joinSummary } from '@/lib/format/recordLabels';
 import type { ComparisonSides } from '@/types/comparison';
@@ -128,7 +129,7 @@ export function SidePanels({
         ]}
         switchLines={current.switches.map(({ device, counts }) => ({
           device,
-          summary: `${formatNumber(counts.mappedCount)} of ${formatNumber(counts.portCount)} mapped`,
+          summary: formatMappedCount(counts.mappedCount, counts.portCount - counts.excludedCount),
         }))}
       />
       <SidePanel
