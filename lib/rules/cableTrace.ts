@@ -1,5 +1,6 @@
 /** Hops run from the endpoint through any panels to the source port, or the reverse. */
 
+import { isNumericPortLabel } from '@/lib/format/recordLabels';
 import type { PathHop } from '@/types/cablePath';
 
 type CableBreakReason =
@@ -31,6 +32,11 @@ export function formatHop({ deviceName, deviceType, portLabel }: PathHop, separa
   return deviceType === 'endpoint' && portLabel === '1'
     ? deviceName
     : `${deviceName}${separator}${portLabel}`;
+}
+
+/** "PP-1 port 1" or "core Te1/1": in running text, "PP-1 1" reads as one name. */
+export function formatHopInSentence(hop: PathHop): string {
+  return formatHop(hop, isNumericPortLabel(hop.portLabel ?? '') ? ' port ' : ' ');
 }
 
 function findRepeatedHopIndex(hops: readonly PathHop[]): number {
@@ -70,15 +76,15 @@ function describeCableBreak(cableBreak: CableBreak, hop: PathHop, sourcePortId: 
     case 'port_deleted':
       return `The port at hop ${cableBreak.hopIndex + 1} was deleted.`;
     case 'port_repeated':
-      return `${formatHop(hop)} is in the path twice.`;
+      return `${formatHopInSentence(hop)} is in the path twice.`;
     case 'source_not_at_end':
       return hop.portId === sourcePortId
-        ? `The source port ${formatHop(hop)} is in the middle of the path, not at one end.`
-        : `The path stops at ${formatHop(hop)} and never reaches the source port.`;
+        ? `The source port ${formatHopInSentence(hop)} is in the middle of the path, not at one end.`
+        : `The path stops at ${formatHopInSentence(hop)} and never reaches the source port.`;
     case 'invalid_start':
-      return `The path starts at ${formatHop(hop)}, not at an endpoint or the source port.`;
+      return `The path starts at ${formatHopInSentence(hop)}, not at an endpoint or the source port.`;
     case 'inner_hop_not_panel':
-      return `${formatHop(hop)} is in the middle of the path but is not a patch panel.`;
+      return `${formatHopInSentence(hop)} is in the middle of the path but is not a patch panel.`;
   }
 }
 

@@ -10,7 +10,7 @@ import type { PickedPort } from '@/types/portReference';
 
 import { insertHop } from './cablePathEdits';
 import { findSwitchCableHop } from './cablePathSummary';
-import { formatHop, traceCablePath } from './cableTrace';
+import { formatHopInSentence, traceCablePath } from './cableTrace';
 import { createIntegerSchema } from './devices/deviceInput';
 import { optionalNameSchema } from './inputSchemas';
 
@@ -64,7 +64,7 @@ function findSkipReason(source: RangeSource, usages: readonly PortUsage[]): stri
   if (usages.some((usage) => usage.mappingId === source.mappingId)) return 'Already connected';
   if (usages[0]) return `The panel port goes to ${formatMappingSource(usages[0])}`;
   const panelHop = source.hops.find((hop) => hop.deviceType === 'patch_panel');
-  if (panelHop) return `The switch port goes to ${formatHop(panelHop)}`;
+  if (panelHop) return `The switch port goes to ${formatHopInSentence(panelHop)}`;
   const { status } = traceCablePath(source.hops, source.port.portId);
   return status === 'broken' ? 'The switch port has a broken path' : null;
 }

@@ -220,7 +220,9 @@ test('flags a broken path with its reason', async ({ page }) => {
   await confirmOperator(page);
 
   await expect(
-    page.getByRole('link', { name: 'The path stops at PP-1 1 and never reaches the source port.' }),
+    page.getByRole('link', {
+      name: 'The path stops at PP-1 port 1 and never reaches the source port.',
+    }),
   ).toBeVisible();
   await expect(getVisibleText(page, /^Broken$/)).toBeVisible();
 });

@@ -4,7 +4,7 @@ import { formatMappingSource } from '@/lib/format/recordLabels';
 import type { PathHop } from '@/types/cablePath';
 import type { ComparedMapping, Finding } from '@/types/comparison';
 
-import { formatHop, traceCablePath } from '../cableTrace';
+import { formatHopInSentence, traceCablePath } from '../cableTrace';
 import type { RackOverlap } from '../rackGeometry';
 
 type HopsByMappingId = ReadonlyMap<string, readonly PathHop[]>;
@@ -43,7 +43,7 @@ export function listSharedPanelPorts(
       findings.push({
         kind: 'shared_panel_port',
         severity: 'warning',
-        message: `${formatHop(hop)} is in the paths of both ${formatMappingSource(firstMapping)} and ${formatMappingSource(mapping)}`,
+        message: `${formatHopInSentence(hop)} is in the paths of both ${formatMappingSource(firstMapping)} and ${formatMappingSource(mapping)}`,
         remedy: 'Trace the cable and correct one of the paths.',
         link: { screen: 'MappingDetail', params: { mappingId: mapping.id } },
       });

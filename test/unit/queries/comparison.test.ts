@@ -149,7 +149,7 @@ it('reports a panel port that is in two paths', async () => {
   }
 
   expect(await listMessages('shared_panel_port')).toEqual([
-    'PP-A 1 is in the paths of both old-1 Gi1/0/1 and old-1 Gi1/0/2',
+    'PP-A port 1 is in the paths of both old-1 Gi1/0/1 and old-1 Gi1/0/2',
   ]);
 });
 

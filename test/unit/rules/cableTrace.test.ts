@@ -41,7 +41,7 @@ it.each([
     topology: 'a repeated port',
     hops: [ENDPOINT, PANEL_A, PANEL_A, SOURCE],
     hopIndex: 2,
-    message: 'PP-A 05 is in the path twice.',
+    message: 'PP-A port 05 is in the path twice.',
   },
   {
     topology: 'the source in the middle',
@@ -53,13 +53,13 @@ it.each([
     topology: 'no source hop',
     hops: [ENDPOINT, PANEL_A],
     hopIndex: 1,
-    message: 'The path stops at PP-A 05 and never reaches the source port.',
+    message: 'The path stops at PP-A port 05 and never reaches the source port.',
   },
   {
     topology: 'a panel as the first hop',
     hops: [PANEL_A, SOURCE],
     hopIndex: 0,
-    message: 'The path starts at PP-A 05, not at an endpoint or the source port.',
+    message: 'The path starts at PP-A port 05, not at an endpoint or the source port.',
   },
   {
     topology: 'a switch as an inner hop',
