@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import type { CloseDialog } from '@/components/ui/dialogs/dialogStore';
 import { PickerDialog } from '@/components/ui/dialogs/PickerDialog';
-import { EmptyState, NoResultsState } from '@/components/ui/EmptyState';
+import { EmptyState, NoSearchResultsState } from '@/components/ui/EmptyState';
 import { SegmentedControl } from '@/components/ui/forms/ChoiceField';
 import { SearchField } from '@/components/ui/forms/SearchField';
 import { IconTile } from '@/components/ui/IconTile';
@@ -38,7 +38,7 @@ export function IssueTargetDialog({
 
   function renderOptions(options: IssueTargetOption[]): ReactElement {
     if (options.length === 0 && searchText !== '') {
-      return <NoResultsState onClear={() => setSearchText('')} />;
+      return <NoSearchResultsState onClear={() => setSearchText('')} />;
     }
     if (options.length === 0) {
       const { label, icon } = ISSUE_TARGETS[targetType];

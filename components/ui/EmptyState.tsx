@@ -69,6 +69,19 @@ export function NoResultsState({ onClear }: { onClear: () => void }): ReactEleme
   );
 }
 
+/** For a list that has a search field and no filters. */
+export function NoSearchResultsState({ onClear }: { onClear: () => void }): ReactElement {
+  return (
+    <EmptyState
+      icon="magnify"
+      tone="neutral"
+      title="No matches"
+      message="Nothing matches this search."
+      actions={[{ label: 'Show all', icon: 'magnify-close', onPress: onClear }]}
+    />
+  );
+}
+
 interface ErrorStateProps {
   title: string;
   message: string;

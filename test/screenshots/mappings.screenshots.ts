@@ -61,6 +61,8 @@ test('port map of 200 devices', async ({ page }) => {
   await captureScreen(page, 'port-map-200-devices');
   await pressButton(page, 'All devices');
   await captureScreen(page, 'port-map-device-filter');
+  await page.getByRole('searchbox', { name: 'Search devices' }).fill('firewall');
+  await captureScreen(page, 'port-map-device-filter-no-results');
   await page.getByRole('searchbox', { name: 'Search devices' }).fill('old-73');
   await page.getByRole('button', { name: 'old-73,' }).click();
   await captureScreen(page, 'port-map-one-device');

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { CloseDialog } from '@/components/ui/dialogs/dialogStore';
 import { PickerDialog } from '@/components/ui/dialogs/PickerDialog';
-import { NoResultsState } from '@/components/ui/EmptyState';
+import { NoSearchResultsState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/forms/SearchField';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
@@ -53,7 +53,7 @@ export function DeviceFilterDialog({
   }
 
   function renderOptions(devices: Device[]): ReactElement {
-    if (devices.length === 0) return <NoResultsState onClear={() => setSearchText('')} />;
+    if (devices.length === 0) return <NoSearchResultsState onClear={() => setSearchText('')} />;
     const options = (searchText === '' ? [null, ...devices] : devices).map((device) => ({
       device,
     }));

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import type { CloseDialog } from '@/components/ui/dialogs/dialogStore';
 import { PickerDialog } from '@/components/ui/dialogs/PickerDialog';
-import { EmptyState, NoResultsState } from '@/components/ui/EmptyState';
+import { EmptyState, NoSearchResultsState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Flex';
 import { SearchField } from '@/components/ui/forms/SearchField';
 import { IconTile } from '@/components/ui/IconTile';
@@ -88,7 +88,7 @@ export function DevicePickerDialog({
 
   function renderOptions(devices: Device[]): ReactElement {
     if (devices.length === 0 && !onCreate)
-      return <NoResultsState onClear={() => setSearchText('')} />;
+      return <NoSearchResultsState onClear={() => setSearchText('')} />;
     if (devices.length === 0) {
       return (
         <EmptyState

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { CloseDialog } from '@/components/ui/dialogs/dialogStore';
 import { PickerDialog } from '@/components/ui/dialogs/PickerDialog';
-import { EmptyState, NoResultsState } from '@/components/ui/EmptyState';
+import { EmptyState, NoSearchResultsState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/forms/SearchField';
 import { usePickerSearch } from '@/hooks/mappings/usePickerSearch';
 import { listPortMapRows, type PortMapRow } from '@/lib/queries/portMap';
@@ -38,7 +38,7 @@ export function MappingPickerDialog({
       );
     }
     if (search.searchText !== '')
-      return <NoResultsState onClear={() => search.setSearchText('')} />;
+      return <NoSearchResultsState onClear={() => search.setSearchText('')} />;
     return (
       <EmptyState
         icon="ethernet"
