@@ -29,7 +29,7 @@ export function MappingDetailScreen({
   }
 
   function renderDetail(detail: MappingDetail): ReactElement {
-    const faceplates = <MappingFaceplates detail={detail} onPortPress={showPortMapping} />;
+    const faceplates = <MappingFaceplates isDimmed detail={detail} onPortPress={showPortMapping} />;
     return (
       <ScrollBody isNarrow>
         {!isShort && faceplates}
