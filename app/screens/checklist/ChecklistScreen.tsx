@@ -16,6 +16,7 @@ import { useStepDeletion } from '@/hooks/checklist/useStepDeletion';
 import { useIsReadOnly, useProject } from '@/hooks/useProject';
 import { usePagedProjectQuery } from '@/hooks/useProjectQuery';
 import { formatCount, formatNumber } from '@/lib/format/numbers';
+import { SECTION_PURPOSES } from '@/lib/format/sectionSummaries';
 import { listSteps, type ChecklistExcerpt, type StepProgress } from '@/lib/queries/steps';
 import type { StepRow } from '@/types/checklist';
 import type { ProjectStatus } from '@/types/entities';
@@ -63,7 +64,9 @@ export function ChecklistScreen(): ReactElement {
   return (
     <ProjectScreen
       title="Checklist"
-      summary={progressQuery.data && formatSummary(progressQuery.data, status)}
+      summary={
+        progressQuery.data ? formatSummary(progressQuery.data, status) : SECTION_PURPOSES.Checklist
+      }
       helpTopicId="checklist"
       actions={
         canArrangeSteps && stepCount > 0

@@ -46,7 +46,7 @@ export function IssuesScreen({ navigation }: RouteProps<'Issues'>): ReactElement
   return (
     <ProjectScreen
       title="Issues"
-      summary={query.data && formatIssueSummary(query.data)}
+      summary={query.data ? formatIssueSummary(query.data) : 'What needs attention'}
       helpTopicId="issues"
       primaryAction={hasIssues && !isReadOnly ? addAction : null}
     >

@@ -15,7 +15,7 @@ function MissingSwitchScreen({ missingRole: role }: MissingSwitch): ReactElement
   const openLink = useOpenLink();
   const isReadOnly = useIsReadOnly();
   return (
-    <ProjectScreen title="Auto-map" helpTopicId="portMap">
+    <ProjectScreen title="Auto-map" summary="Current to target" helpTopicId="portMap">
       <EmptyState
         icon={DEVICE_TYPE_ICONS.switch}
         title={`No ${role} switch yet`}

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { ProjectScreen } from '@/components/navigation/ProjectScreen';
 import { Column, Row } from '@/components/ui/Flex';
 import { SegmentedControl } from '@/components/ui/forms/ChoiceField';
+import { Notice } from '@/components/ui/Notice';
 import { FixedBody } from '@/components/ui/ScreenBody';
 import { useShowToast } from '@/components/ui/toastStore';
 import { useCloseScreen } from '@/components/ui/useCloseScreen';
@@ -27,6 +28,7 @@ const PHONE_TABS = [
 
 function PhoneLayout({ draft }: { draft: AutoMapDraft }): ReactElement {
   const [tab, setTab] = useState<(typeof PHONE_TABS)[number]['value']>('options');
+  const isPlanEmpty = draft.plan.assignments.length === 0 && draft.plan.problems.length === 0;
   return (
     <>
       <SegmentedControl label="View" options={PHONE_TABS} value={tab} onChange={setTab} />
@@ -38,6 +40,7 @@ function PhoneLayout({ draft }: { draft: AutoMapDraft }): ReactElement {
       ) : (
         <ScrollView contentContainerStyle={styles.options}>
           <AutoMapSummary draft={draft} />
+          {isPlanEmpty && <Notice tone="info" message="None of these ports needs a destination." />}
           <AutoMapOptionFields draft={draft} />
           <AutoMapFaceplates draft={draft} />
         </ScrollView>
