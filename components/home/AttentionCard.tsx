@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { FindingRow } from '@/components/comparison/FindingRow';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { useLayout } from '@/components/ui/useLayout';
@@ -59,9 +60,20 @@ export function AttentionCard({ overview }: { overview: ProjectOverview }): Reac
   const issuesQuery = useProjectQuery(['worstOpenIssues'], (database, projectId) =>
     listIssues(database, projectId, { status: 'open' }, { offset: 0, limit: MAX_ROWS_PER_KIND }),
   );
+  const comparisonQuery = useComparison();
+  const error = issuesQuery.error ?? comparisonQuery.error;
+  if (error) {
+    return (
+      <ErrorNotice
+        error={error}
+        onRetry={() => Promise.all([issuesQuery.refetch(), comparisonQuery.refetch()])}
+      />
+    );
+  }
+
   const issues = issuesQuery.data ?? [];
   const reminders = listCableReminders(overview, now);
-  const worstFindings = useComparison().data?.findings.slice(0, MAX_ROWS_PER_KIND) ?? [];
+  const worstFindings = comparisonQuery.data?.findings.slice(0, MAX_ROWS_PER_KIND) ?? [];
   const findings = worstFindings.filter((finding) => finding.severity !== 'note');
   if (issues.length + reminders.length + findings.length === 0) return null;
 
