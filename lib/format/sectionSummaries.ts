@@ -10,7 +10,7 @@ import { formatMappedCount } from './mappingText';
 import { formatCount, formatNumber } from './numbers';
 import { joinSummary } from './recordLabels';
 
-/** What each section is for; shown while it has nothing to count. */
+/** What each section is for; shown before its counts load, and while it has nothing to count. */
 export const SECTION_PURPOSES: Record<SectionName, string> = {
   Home: 'Status and next step',
   Devices: 'Switches and panels',
@@ -18,8 +18,8 @@ export const SECTION_PURPOSES: Record<SectionName, string> = {
   PortMap: 'Where cables go',
   Comparison: 'Current and target',
   Checklist: 'Steps in order',
-  Cutover: 'Not started',
-  Issues: 'None open',
+  Cutover: 'Move and verify',
+  Issues: 'What needs fixing',
   History: 'Every change',
   SignOff: 'Review and sign',
   Reports: 'PDF and CSV',
@@ -30,9 +30,9 @@ export function describeReviewCount(reviewCount: number | undefined): string {
   return reviewCount ? `${formatNumber(reviewCount)} to review` : SECTION_PURPOSES.Comparison;
 }
 
-function describeCutover({ status, windowEnd }: ProjectDetails, now: Date): string {
-  if (status === 'planning') return SECTION_PURPOSES.Cutover;
-  if (status === 'signed_off') return 'Closed';
+function describeCutover({ status, archived, windowEnd }: ProjectDetails, now: Date): string {
+  if (status === 'planning') return 'Not started';
+  if (status === 'signed_off' || archived) return 'Closed';
   if (windowEnd === null) return 'In progress';
   const remainingMs = Date.parse(windowEnd) - now.getTime();
   return `${formatDuration(Math.abs(remainingMs))} ${remainingMs >= 0 ? 'left' : 'over'}`;
@@ -58,6 +58,7 @@ export function describeSections({
     ...SECTION_PURPOSES,
     Comparison: describeReviewCount(reviewCount),
     Cutover: describeCutover(project, now),
+    Issues: openIssueCount > 0 ? `${formatNumber(openIssueCount)} open` : 'None open',
     History: formatCount(overview.auditEntryCount, 'entry', 'entries'),
   };
   if (project.status !== 'planning') {
@@ -79,7 +80,6 @@ export function describeSections({
   if (stepCount > 0) {
     summaries.Checklist = `${formatNumber(overview.doneStepCount)} of ${formatCount(stepCount, 'step')}`;
   }
-  if (openIssueCount > 0) summaries.Issues = `${formatNumber(openIssueCount)} open`;
   if (project.signedBy !== null) summaries.SignOff = `Signed by ${project.signedBy}`;
   else if (blockerCount) summaries.SignOff = formatCount(blockerCount, 'blocker');
   return summaries;
