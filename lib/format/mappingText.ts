@@ -44,11 +44,14 @@ export function formatMappingSummary(mapping: MappingWithPath): string {
   ]);
 }
 
-/** "P-0162 · PP-C 06", or an empty string without a cable label or a panel. */
+/**
+ * "P-0162 · PP-C #06", or an empty string without a cable label or a panel. Without the "#",
+ * "PP-1 4" reads as "PP-14".
+ */
 export function formatCabling({ cableLabel, panelName, panelPortLabel }: CablePathSummary): string {
   return joinSummary([
     cableLabel,
-    panelName && panelPortLabel && formatPortReference(panelName, panelPortLabel),
+    panelName && panelPortLabel && `${panelName} #${panelPortLabel}`,
   ]);
 }
 

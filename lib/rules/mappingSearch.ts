@@ -34,6 +34,8 @@ export interface MappingSearch {
 // Shorter runs, such as a VLAN or a desk number, would match unrelated addresses.
 const MAC_FRAGMENT = /^[\da-f]{4,12}$/;
 const MAC_SEPARATORS = /[:.-]/g;
+/** Rows show a panel port as "PP-A #7", and its stored label is "7". */
+const NUMBER_SIGN_PREFIX = /^#(?=.)/;
 
 function createSearchTerm(word: string): SearchTerm {
   const digits = word.replace(MAC_SEPARATORS, '');
@@ -45,7 +47,7 @@ function createSearchTerm(word: string): SearchTerm {
 }
 
 export function parseMappingSearch(searchText: string): MappingSearch {
-  const words = splitSearchWords(searchText);
+  const words = splitSearchWords(searchText).map((word) => word.replace(NUMBER_SIGN_PREFIX, ''));
   return {
     terms: words.map(createSearchTerm),
     joinedTerm: words.length > 1 ? createSearchTerm(words.join('')) : null,

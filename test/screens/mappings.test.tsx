@@ -50,7 +50,7 @@ it('shows the cable label and the panel port in a row', async () => {
 
   await renderProject(context, 'PortMap');
 
-  expect(await screen.findByText('P-0107 · PP-A 7')).toBeOnTheScreen();
+  expect(await screen.findByText('P-0107 · PP-A #7')).toBeOnTheScreen();
 });
 
 it('counts the ports of a device that is found in the device filter', async () => {

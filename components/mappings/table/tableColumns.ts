@@ -21,8 +21,8 @@ interface TableColumns {
 
 const MONOSPACE_CHARACTER_WIDTH = 8;
 const MIN_SOURCE_WIDTH = 88;
-/** Fits "P-0162 · PP-C 06" under the port label. */
-const MIN_PATCHED_SOURCE_WIDTH = 116;
+/** Fits "P-0162 · PP-C #06" under the port label. */
+const MIN_PATCHED_SOURCE_WIDTH = 124;
 const MIN_DESTINATION_WIDTH = 124;
 /** The other four columns at their narrowest, with the gaps and the padding. */
 const OTHER_COLUMNS_WIDTH = 400;

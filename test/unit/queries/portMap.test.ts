@@ -96,6 +96,7 @@ it.each([
   ['cable label', 'p-0105', 'Gi1/0/3'],
   ['endpoint', 'camera lobby', 'Gi1/0/3'],
   ['panel', 'pp-a', 'Gi1/0/3'],
+  ['panel port as a row shows it', 'PP-A #1', 'Gi1/0/3'],
 ])('finds a port by its %s', async (_field, searchText, expectedLabel) => {
   expect(await listLabels({ searchText })).toEqual([expectedLabel]);
 });
