@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { addLargeTextStyles } from './largeText';
 
-/** Longer than the deferred-query delay, and shorter than a tick of the cutover clock. */
+/** Longer than the deferred-query delay. */
 const STABLE_DURATION_MS = 600;
 const STYLE_CHANGE_DURATION_MS = 150;
 
@@ -12,7 +12,9 @@ function waitForStableDocument(page, durationMs) {
     (timeoutMs) =>
       new Promise((resolve) => {
         let timer = setTimeout(stopObserving, timeoutMs);
-        const observer = new MutationObserver(() => {
+        const observer = new MutationObserver((mutations) => {
+          // Each mounted cutover clock changes its `aria-label` once per second.
+          if (mutations.every(({ attributeName }) => attributeName === 'aria-label')) return;
           clearTimeout(timer);
           timer = setTimeout(stopObserving, timeoutMs);
         });
