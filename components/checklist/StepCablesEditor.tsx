@@ -100,6 +100,7 @@ export function StepCablesEditor({ step, linkedIds }: StepCablesEditorProps): Re
         onEndReached={query.loadNextPage}
         renderItem={({ item }) => (
           <CheckRow
+            isLabelMonospace
             label={formatMappingSource(item)}
             description={joinSummary([
               `→ ${formatMappingDestination(item) ?? 'no destination'}`,

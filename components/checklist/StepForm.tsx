@@ -35,7 +35,7 @@ export function StepForm({ step, onSubmit }: StepFormProps): ReactElement {
           control={form.control}
           name="title"
           label="Title"
-          placeholder="Test the door controllers"
+          placeholder="e.g. Test the door controllers"
           autoFocus={!step}
           isReadOnly={isReadOnly}
         />

@@ -9,9 +9,17 @@ import type { CableRoute, RouteEnd } from './cableRoute';
 
 const MAX_FACEPLATE_HEIGHT = 116;
 
-export function EndFaceplate({ deviceId, portId }: RouteEnd): ReactElement | null {
+interface EndFaceplateProps extends RouteEnd {
+  isStretched?: boolean;
+}
+
+export function EndFaceplate({
+  deviceId,
+  portId,
+  isStretched,
+}: EndFaceplateProps): ReactElement | null {
   return deviceId === null ? null : (
-    <Faceplate isDimmed deviceId={deviceId} markedPortId={portId} />
+    <Faceplate isDimmed isStretched={isStretched} deviceId={deviceId} markedPortId={portId} />
   );
 }
 
@@ -36,12 +44,12 @@ export function RouteFaceplates({ from, to }: CableRoute): ReactElement {
       {stackedHeight <= freeHeight ? (
         stackedFaceplates
       ) : (
-        <Row align="flex-start">
+        <Row align="stretch">
           <Column isFlexible>
-            <EndFaceplate {...from} />
+            <EndFaceplate isStretched {...from} />
           </Column>
           <Column isFlexible>
-            <EndFaceplate {...to} />
+            <EndFaceplate isStretched {...to} />
           </Column>
         </Row>
       )}

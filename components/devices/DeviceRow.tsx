@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
+import { useLayout } from '@/components/ui/useLayout';
 import { DEVICE_TYPE_ICONS } from '@/constants/appearance';
 import type { DeviceSelection } from '@/hooks/devices/useDeviceSelection';
 import { formatDeviceSummary } from '@/lib/format/deviceSummary';
@@ -20,6 +21,7 @@ interface DeviceRowProps {
 }
 
 export function DeviceRow({ device, selection, control }: DeviceRowProps): ReactElement {
+  const { isPhone } = useLayout();
   const hasPane = selection.selectedDeviceId !== null;
   const connection = isSinglePortEndpoint(device) && (device.connectedPort ?? 'No cable path');
   const openButton = hasPane && (
@@ -43,7 +45,7 @@ export function DeviceRow({ device, selection, control }: DeviceRowProps): React
           tone={device.role === 'target' ? 'accent' : undefined}
         />
       }
-      trailing={hasPane && device.role !== 'none' && <DeviceBadge device={device} />}
+      trailing={!isPhone && device.role !== 'none' && <DeviceBadge device={device} />}
       controls={control ?? openButton}
       hasChevron={!hasPane && !control}
       isSelected={device.id === selection.selectedDeviceId}

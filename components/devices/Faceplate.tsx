@@ -11,7 +11,11 @@ import type { PortStatus } from '@/types/portStatus';
 import type { FaceplateOptions } from './FaceplateDrawing';
 import { FaceplatePanel } from './FaceplatePanel';
 
-interface MarkedMemberPanelProps extends FaceplateOptions<PortStatus> {
+interface PanelOptions extends FaceplateOptions<PortStatus> {
+  isStretched?: boolean;
+}
+
+interface MarkedMemberPanelProps extends PanelOptions {
   device: Device;
   members: readonly StackMember<PortStatus>[];
 }
@@ -36,7 +40,7 @@ function MarkedMemberPanel({
   );
 }
 
-interface FaceplateProps extends FaceplateOptions<PortStatus> {
+interface FaceplateProps extends PanelOptions {
   deviceId: string;
 }
 

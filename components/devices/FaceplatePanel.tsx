@@ -48,6 +48,8 @@ interface FaceplatePanelProps<Item> extends FaceplateOptions<Item> {
   isStackMember: boolean;
   /** Draws only the section that holds the marked port, or else the first. */
   isSingleSection?: boolean;
+  /** Fills the height of its parent. */
+  isStretched?: boolean;
 }
 
 /** The front of one stack member on the dark surface, under its name. */
@@ -56,6 +58,7 @@ export function FaceplatePanel<Item extends FaceplatePort>({
   member,
   isStackMember,
   isSingleSection,
+  isStretched,
   ...options
 }: FaceplatePanelProps<Item>): ReactElement {
   const { allSections, isNarrow, measureWidth } = useFaceplateLayout(member, device.type);
@@ -93,7 +96,7 @@ export function FaceplatePanel<Item extends FaceplatePort>({
       role="img"
       aria-label={accessibilityLabel}
       onLayout={measureWidth}
-      style={styles.panel}
+      style={[styles.panel, isStretched && styles.stretchedPanel]}
     >
       <Row style={styles.text}>
         <AppText variant="secondaryStrong" isMonospace numberOfLines={1} style={styles.name}>
@@ -117,6 +120,7 @@ export function FaceplatePanel<Item extends FaceplatePort>({
 
 const styles = StyleSheet.create({
   panel: { gap: SPACING.xs, paddingHorizontal: 10, paddingVertical: SPACING.sm },
+  stretchedPanel: { flexGrow: 1 },
   text: { paddingHorizontal: 3 },
   name: { flex: 1 },
   caption: { maxWidth: '65%' },

@@ -10,6 +10,8 @@ import { CORNER_RADIUS, SPACING, STRIPE_WIDTH } from '@/constants/dimensions';
 import { applyOpacity } from '@/constants/palette';
 import { SECTIONS, type SectionName } from '@/constants/sections';
 
+const RAIL_TILE_SIZE = 32;
+
 interface DrawerRowProps {
   sectionName: SectionName;
   description: string;
@@ -40,7 +42,7 @@ export function DrawerRow({
         isActive && styles.activeRow,
       ]}
     >
-      <IconTile icon={icon} tone={tone} size={isExpanded ? 36 : 32} />
+      <IconTile icon={icon} tone={tone} size={isExpanded ? 36 : RAIL_TILE_SIZE} />
       {isExpanded ? (
         <Column isFlexible>
           <AppText variant={isActive ? 'bodyStrong' : 'body'} tone={tone} numberOfLines={1}>
@@ -60,7 +62,7 @@ export function DrawerRow({
           {label}
         </AppText>
       )}
-      {isActive && <View style={styles.activeBar} />}
+      {isActive && <View style={[styles.activeBar, !isExpanded && styles.railBar]} />}
     </Touchable>
   );
 }
@@ -84,4 +86,5 @@ const useStyles = createStyleHook((palette) => ({
     borderRadius: CORNER_RADIUS.badge,
     backgroundColor: palette.accent,
   },
+  railBar: { top: SPACING.xs, height: RAIL_TILE_SIZE },
 }));

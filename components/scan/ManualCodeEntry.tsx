@@ -1,14 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { NarrowBarContent } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/forms/TextField';
-import { FORM_MAX_WIDTH } from '@/constants/dimensions';
 
 export function ManualCodeEntry({ onSubmit }: { onSubmit: (code: string) => void }): ReactElement {
   const [code, setCode] = useState('');
   return (
-    <View style={styles.entry}>
+    <NarrowBarContent>
       <TextField
         label="Type the code"
         kind="identifier"
@@ -26,10 +25,6 @@ export function ManualCodeEntry({ onSubmit }: { onSubmit: (code: string) => void
           />
         }
       />
-    </View>
+    </NarrowBarContent>
   );
 }
-
-const styles = StyleSheet.create({
-  entry: { alignSelf: 'center', width: '100%', maxWidth: FORM_MAX_WIDTH },
-});

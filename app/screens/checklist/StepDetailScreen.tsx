@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StepButtons } from '@/components/checklist/StepButtons';
 import { StepDetail } from '@/components/checklist/StepDetail';
 import { ProjectScreen } from '@/components/navigation/ProjectScreen';
+import { NarrowBarContent } from '@/components/ui/BottomBar';
 import { QueryScreen } from '@/components/ui/QueryScreen';
 import { useCloseScreen } from '@/components/ui/useCloseScreen';
 import { useCanArrangeSteps } from '@/hooks/checklist/useCanArrangeSteps';
@@ -33,7 +34,13 @@ export function StepDetailScreen({ route }: RouteProps<'StepDetail'>): ReactElem
           actions={
             canArrangeSteps ? [{ ...createDeleteAction(step, closeScreen), display: 'menu' }] : []
           }
-          footer={isCutoverActive ? <StepButtons isLarge step={step} /> : null}
+          footer={
+            isCutoverActive ? (
+              <NarrowBarContent>
+                <StepButtons isLarge step={step} />
+              </NarrowBarContent>
+            ) : null
+          }
         >
           <StepDetail step={step} />
         </ProjectScreen>

@@ -66,7 +66,7 @@ export function ConnectRangeForm({
             name="firstCableLabel"
             label="First cable label"
             kind="identifier"
-            placeholder="Such as P-0101"
+            placeholder="e.g. P-0101"
             hint="Optional. The others count up from it."
             isReadOnly={isReadOnly}
           />

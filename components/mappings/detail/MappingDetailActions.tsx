@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MappingActionBar } from '@/components/cutover/MappingActionBar';
+import { NarrowBarContent } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
 import { useLayout } from '@/components/ui/useLayout';
-import { FORM_MAX_WIDTH, SPACING } from '@/constants/dimensions';
+import { SPACING } from '@/constants/dimensions';
 import { useIsCutoverActive } from '@/hooks/cutover/useIsCutoverActive';
 import { useChooseDestination } from '@/hooks/mappings/useChooseDestination';
 import { useAddPhoto } from '@/hooks/photos/useAddPhoto';
@@ -54,31 +55,28 @@ export function MappingDetailActions({ detail }: { detail: MappingDetail }): Rea
   const destinationAction = useChooseDestination(detail);
   const groupStyle = isShort && styles.inlineGroup;
   return (
-    <View style={[styles.actions, isShort && styles.inlineActions]}>
-      <View style={groupStyle}>
-        <RecordButtons mappingId={mapping.id} isLarge={isShort} />
+    <NarrowBarContent>
+      <View style={[styles.actions, isShort && styles.inlineActions]}>
+        <View style={groupStyle}>
+          <RecordButtons mappingId={mapping.id} isLarge={isShort} />
+        </View>
+        {destinationAction && (
+          <View style={groupStyle}>
+            <Button {...destinationAction} isLarge variant="filled" />
+          </View>
+        )}
+        {isCutoverActive && mapping.state !== 'unmapped' && (
+          <View style={groupStyle}>
+            <MappingActionBar mapping={mapping} />
+          </View>
+        )}
       </View>
-      {destinationAction && (
-        <View style={groupStyle}>
-          <Button {...destinationAction} isLarge variant="filled" />
-        </View>
-      )}
-      {isCutoverActive && mapping.state !== 'unmapped' && (
-        <View style={groupStyle}>
-          <MappingActionBar mapping={mapping} />
-        </View>
-      )}
-    </View>
+    </NarrowBarContent>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: {
-    alignSelf: 'center',
-    gap: SPACING.sm,
-    width: '100%',
-    maxWidth: FORM_MAX_WIDTH - 2 * SPACING.lg,
-  },
+  actions: { gap: SPACING.sm },
   inlineActions: { flexDirection: 'row' },
   inlineGroup: { flex: 1 },
 });

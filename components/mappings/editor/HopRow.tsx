@@ -8,6 +8,7 @@ import { TextField } from '@/components/ui/forms/TextField';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { createStyleHook } from '@/components/ui/styling';
+import { useLayout } from '@/components/ui/useLayout';
 import { DEVICE_TYPE_ICONS } from '@/constants/appearance';
 import { DEVICE_TYPE_LABELS } from '@/constants/labels';
 import { formatHop } from '@/lib/rules/cableTrace';
@@ -27,12 +28,13 @@ interface HopRowProps {
 export function HopRow(props: HopRowProps): ReactElement {
   const { hop, hopIndex, onMove } = props;
   const styles = useStyles();
+  const { isPhone } = useLayout();
   const name = formatHop(hop);
   const typeLabel = hop.deviceType
     ? DEVICE_TYPE_LABELS[hop.deviceType]
     : 'Remove it to repair the path';
   return (
-    <Row isWrapping>
+    <Row isWrapping={isPhone}>
       <Row gap="md" style={styles.hop}>
         <IconTile
           icon={hop.deviceType ? DEVICE_TYPE_ICONS[hop.deviceType] : 'help'}
@@ -111,7 +113,7 @@ export function HopCableField({ hop, nextHop, ...fieldProps }: HopCableFieldProp
 }
 
 const useStyles = createStyleHook((palette) => ({
-  hop: { maxWidth: '100%' },
+  hop: { flexShrink: 1, maxWidth: '100%' },
   name: { flexShrink: 1 },
   buttons: { flexDirection: 'row', marginLeft: 'auto' },
   cable: { marginLeft: 17, paddingLeft: 29, borderLeftWidth: 2, borderLeftColor: palette.accent },

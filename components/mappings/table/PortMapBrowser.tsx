@@ -51,6 +51,7 @@ export function PortMapBrowser({
   const rowsQuery = usePagedProjectQuery(['portMapRows', filter], (database, projectId, page) =>
     listPortMapRows(database, projectId, filter, page),
   );
+  const hasLoaded = counts !== undefined || rowsQuery.data !== undefined;
   const isTablet = !isPhone && !isShort;
   const hasFaceplates = isTablet && !isSearching && height >= FACEPLATES_MIN_WINDOW_HEIGHT;
   const { activeMappingId, setActiveMappingId, detailQuery } = useActiveMapping(
@@ -96,7 +97,7 @@ export function PortMapBrowser({
         {hasFaceplates && activeMappingId !== null && !detailQuery.error && (
           <MappingFaceplates detail={detailQuery.data} onPortPress={revealPort} />
         )}
-        <PortMapFilters counts={counts} filter={filter} onChange={changeFilter} />
+        {hasLoaded && <PortMapFilters counts={counts} filter={filter} onChange={changeFilter} />}
         <Column isFlexible style={isPhone && styles.edgeToEdge}>
           <QueryBoundary query={rowsQuery}>
             {(mappings) =>

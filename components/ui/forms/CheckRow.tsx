@@ -31,6 +31,7 @@ export function CheckMark({ isChecked, role = 'checkbox' }: CheckMarkProps): Rea
 
 interface CheckRowProps extends CheckMarkProps {
   label: string;
+  isLabelMonospace?: boolean;
   description?: string;
   onPress: () => void;
   trailing?: ReactNode;
@@ -52,7 +53,9 @@ export function CheckRow(props: CheckRowProps): ReactElement {
     >
       <CheckMark isChecked={isChecked} role={role} />
       <Column isFlexible>
-        <AppText variant="bodyStrong">{label}</AppText>
+        <AppText variant="bodyStrong" isMonospace={props.isLabelMonospace}>
+          {label}
+        </AppText>
         {description !== undefined && <AppText variant="secondary">{description}</AppText>}
       </Column>
       {props.trailing}
