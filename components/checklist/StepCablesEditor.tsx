@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { BackButton } from '@/components/ui/BackButton';
 import { Button } from '@/components/ui/Button';
-import { EmptyState, NoResultsState } from '@/components/ui/EmptyState';
+import { EmptyState, NoSearchResultsState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Flex';
 import { CheckRow } from '@/components/ui/forms/CheckRow';
 import { SearchField } from '@/components/ui/forms/SearchField';
@@ -84,7 +84,7 @@ export function StepCablesEditor({ step, linkedIds }: StepCablesEditorProps): Re
           actions={[portMapAction]}
         />
       ) : (
-        <NoResultsState onClear={() => setSearchText('')} />
+        <NoSearchResultsState onClear={() => setSearchText('')} />
       );
     }
     return (
