@@ -28,8 +28,9 @@ interface CountFigureProps {
 }
 
 function CountFigure({ label, count, total }: CountFigureProps): ReactElement {
-  if (count === undefined || total === undefined)
+  if (count === undefined || total === undefined) {
     return <Figure label={label} value="–" tone="secondaryText" />;
+  }
   return <Figure label={label} value={formatNumber(count)} caption={`of ${formatNumber(total)}`} />;
 }
 

@@ -36,8 +36,9 @@ export async function completeSteps(context: SampleContext, stopPortLabel?: stri
   const steps = await listSteps(context.database, context.projectId);
   for (const { id, state } of steps) {
     if (state === 'done' || state === 'skipped') continue;
-    if (state === 'pending')
+    if (state === 'pending') {
       await transitionStep(context, { step: { id, state }, action: 'start' });
+    }
     for (const mapping of mappings.filter((row) => row.step?.id === id && row.state === 'mapped')) {
       if (mapping.sourcePortLabel === stopPortLabel) return;
       context.clock.advanceSeconds(SECONDS_PER_CABLE);

@@ -18,12 +18,13 @@ export function useNextAction(overview: ProjectOverview | undefined): Action | n
   const startCutoverAction = useStartCutover(() => openSection('Cutover'));
   if (!overview) return null;
 
-  if (isReadOnly)
+  if (isReadOnly) {
     return {
       label: 'Open reports',
       icon: SECTIONS.Reports.icon,
       onPress: () => openSection('Reports'),
     };
+  }
 
   if (project.status === 'in_cutover') {
     return calculateProgressPercent(overview.mappingCounts) === 100

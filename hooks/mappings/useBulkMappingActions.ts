@@ -54,10 +54,11 @@ export function useBulkMappingActions(mappingIds: string[], onDone: () => void):
       confirmLabel: 'Unmap',
       isDestructive: true,
     });
-    if (isConfirmed)
+    if (isConfirmed) {
       unmapCommand.run(mappingIds, (count) =>
         reportResult(`Unmapped ${formatCount(count, 'port')}`),
       );
+    }
   }
 
   const planActions: (Action | false)[] = [

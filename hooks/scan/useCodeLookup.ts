@@ -47,8 +47,9 @@ export function useCodeLookup(onMatchFound: (match: ScanMatch) => void): CodeLoo
     playHaptics(matches.length > 0 ? 'success' : 'error');
     const match = findUnambiguousMatch(matches);
     if (match) onMatchFound(match);
-    else
+    else {
       AccessibilityInfo.announceForAccessibility(formatCount(matches.length, 'match', 'matches'));
+    }
   }
 
   function handleError(error: unknown): void {

@@ -75,8 +75,9 @@ export async function getAutoMapPorts(
   targetDeviceId: string,
 ): Promise<AutoMapPorts> {
   const targetDevice = await getDevice(database, projectId, targetDeviceId);
-  if (targetDevice.role !== 'target')
+  if (targetDevice.role !== 'target') {
     throw new ValidationError('targetDeviceId', NOT_A_TARGET_MESSAGE);
+  }
   return {
     sourcePorts: await listSourcePorts(database, projectId, sources),
     targetDeviceName: targetDevice.name,

@@ -37,8 +37,9 @@ export async function getRangePorts(
     throw new ValidationError('firstPanelPortId', 'Choose a port on a patch panel.');
   }
   const sourceRun = await getPortRun(database, projectId, firstSourcePortId);
-  if (sourceRun.device.role !== 'current')
+  if (sourceRun.device.role !== 'current') {
     throw new ValidationError('firstSourcePortId', NOT_A_SOURCE_MESSAGE);
+  }
 
   const sources = sourceRun.ports.map((port) => ({
     mappingId: requireRecord(port.mappingId ?? undefined, 'mapping'),

@@ -69,8 +69,9 @@ function splitMember(labelKey: string): { member: MemberAddress | null; localLab
   const [, prefix = '', digits, remainder = ''] = match;
   const number = Number(digits);
   // Junos numbers the sockets of a slot in one sequence, whichever speed their prefix names.
-  if (isJunosPrefix(prefix))
+  if (isJunosPrefix(prefix)) {
     return { member: { number, index: number }, localLabel: `ge-${remainder}` };
+  }
   return { member: { number, index: Math.max(number - 1, 0) }, localLabel: prefix + remainder };
 }
 

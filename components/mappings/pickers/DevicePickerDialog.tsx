@@ -87,8 +87,9 @@ export function DevicePickerDialog({
   const isNewName = name !== '' && query.data?.[0]?.nameKey !== foldCase(name);
 
   function renderOptions(devices: Device[]): ReactElement {
-    if (devices.length === 0 && !onCreate)
+    if (devices.length === 0 && !onCreate) {
       return <NoSearchResultsState onClear={() => setSearchText('')} />;
+    }
     if (devices.length === 0) {
       return (
         <EmptyState

@@ -37,8 +37,9 @@ export function MappingPickerDialog({
         />
       );
     }
-    if (search.searchText !== '')
+    if (search.searchText !== '') {
       return <NoSearchResultsState onClear={() => search.setSearchText('')} />;
+    }
     return (
       <EmptyState
         icon="ethernet"

@@ -80,8 +80,9 @@ export function applyAutoMap(context: ProjectContext, input: AutoMapInput): Prom
     }
     const plan = planAutoMap(ports, options);
     const problemMessage = describeAutoMapProblems(plan, targetDeviceName);
-    if (problemMessage !== null && !options.allowsPartial)
+    if (problemMessage !== null && !options.allowsPartial) {
       throw new AppError('invalid_input', problemMessage);
+    }
 
     const excludedPorts = options.excludesRemaining ? plan.remainingPorts : [];
     const mappedRows = plan.assignments.map(({ source, target }) => ({

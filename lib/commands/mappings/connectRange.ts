@@ -37,8 +37,9 @@ export function connectRange(context: ProjectContext, input: RangeInput): Promis
     const connections = planRangeConnections(ports, fields).filter(
       ({ skipReason }) => skipReason === null,
     );
-    if (!connections[0])
+    if (!connections[0]) {
       throw new AppError('invalid_state', 'Every port in this range already has cabling.');
+    }
     await replaceCablePaths(scope, connections);
 
     const { panelPort, sourcePort } = connections[0];

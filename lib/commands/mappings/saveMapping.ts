@@ -164,8 +164,9 @@ export function saveMapping(context: ProjectContext, input: SaveMappingInput): P
 
     const after = await readSnapshot(scope, before.id);
     const records = [createAuditRecord(before, after)];
-    if (otherBefore)
+    if (otherBefore) {
       records.push(createAuditRecord(otherBefore, await readSnapshot(scope, otherBefore.id)));
+    }
     return {
       result: undefined,
       audit: {

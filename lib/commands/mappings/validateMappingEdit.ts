@@ -72,8 +72,9 @@ async function validateDestination(
     if (
       mapping.destPortId === null ||
       !canSwapDestinations(mapping.state, conflictingMapping.state)
-    )
+    ) {
       throw error;
+    }
     return {
       kind: 'swap',
       mappingId: conflictingMapping.id,

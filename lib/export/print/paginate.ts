@@ -31,8 +31,9 @@ export function* keepStartTogether(blocks: Iterable<Block>, minHeight: number): 
   let previousBlock: Block | undefined;
   let height = 0;
   for (const block of blocks) {
-    if (previousBlock)
+    if (previousBlock) {
       yield height < minHeight ? { ...previousBlock, keepsWithNext: true } : previousBlock;
+    }
     previousBlock = block;
     height += block.height;
   }
