@@ -10,11 +10,11 @@ import { confirmOperator, fillField, pressButton, renderProject } from '@/test/s
 const NO_SPACE_MESSAGE = 'Not enough space; nothing was saved. Free some space and try again.';
 
 /** Waits for the message, then frees the space again. */
-async function submitToFullDatabase(context, buttonName) {
+async function submitToFullDatabase(context, buttonName, expectedMessage = NO_SPACE_MESSAGE) {
   const freeSpace = simulateFullDatabase(context);
   await pressButton(buttonName);
   await confirmOperator();
-  await screen.findByText(NO_SPACE_MESSAGE);
+  await screen.findByText(expectedMessage);
   freeSpace();
 }
 
@@ -56,7 +56,7 @@ it('keeps an import’s rows and column choices for the next attempt', async () 
   await pressButton('Segment: Not imported');
   await pressButton('VLAN');
   await pressButton('Check rows');
-  await submitToFullDatabase(context, 'Import 2 rows');
+  await submitToFullDatabase(context, 'Import 2 rows', `Nothing was imported. ${NO_SPACE_MESSAGE}`);
 
   await pressButton('Import 2 rows');
 
