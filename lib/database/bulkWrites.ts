@@ -1,6 +1,7 @@
 /**
  * Multi-row writes. On a phone each SQL call crosses to a native thread, so rows are sent in as
  * few statements as the parameter limit allows. Table and column names come from code, never input.
+ * `OR FAIL` saves journaling each statement: after an error the whole transaction rolls back.
  */
 
 import { CompiledQuery } from 'kysely';
@@ -49,7 +50,7 @@ export async function insertRows<Table extends keyof Tables>(
   const columns = listColumns(rows).filter((column) => rows.some((row) => row[column] !== null));
   const columnList = columns.map((column) => `"${column}"`).join();
   for (const values of generateValuesClauses(rows, columns)) {
-    const sql = `INSERT INTO ${table} (${columnList}) ${values.sql}`;
+    const sql = `INSERT OR FAIL INTO ${table} (${columnList}) ${values.sql}`;
     await transaction.executeQuery(CompiledQuery.raw(sql, values.parameters));
   }
 }
@@ -82,7 +83,7 @@ export async function updateRows<Table extends UpdatableTable>(
   ];
   for (const values of generateValuesClauses(rows, ['id', ...varyingColumns])) {
     // The unary plus stops the planner from scanning the project instead of looking up each id.
-    const sql = `UPDATE ${table} SET ${assignments.join()} FROM (${values.sql}) AS changes
+    const sql = `UPDATE OR FAIL ${table} SET ${assignments.join()} FROM (${values.sql}) AS changes
       WHERE ${table}.id = changes.column1 AND +${table}.projectId = ?`;
     const parameters = [...sharedValues, ...values.parameters, projectId];
     await transaction.executeQuery(CompiledQuery.raw(sql, parameters));

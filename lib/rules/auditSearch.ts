@@ -14,15 +14,15 @@ function addValueTexts(texts: Set<string>, values: AuditValues | undefined): voi
 }
 
 function joinReadableText(records: readonly Omit<AuditRecord, 'entity' | 'id'>[]): string {
-  const texts = new Set<string>();
   // The records of a bulk command often share their value objects.
   const valueObjects = new Set<AuditValues | undefined>();
-  for (const { label, before, after } of records) {
-    texts.add(label);
-    valueObjects.add(before).add(after);
-  }
-  for (const values of valueObjects) addValueTexts(texts, values);
-  return Array.from(texts).join(' ');
+  for (const { before, after } of records) valueObjects.add(before).add(after);
+  const valueTexts = new Set<string>();
+  for (const values of valueObjects) addValueTexts(valueTexts, values);
+  return records
+    .map((record) => record.label)
+    .concat([...valueTexts])
+    .join(' ');
 }
 
 function joinDistinctWords(text: string, separator: string | RegExp): string {
