@@ -45,7 +45,11 @@ function formatSourceRange(first: PlannedCable, last: PlannedCable | undefined):
 
 /** `cables` are those of one switch. */
 function createBlockDrafts(cables: Cables): StepDraft[] {
-  const ports = cables.map((cable) => ({ ...cable, label: cable.sourcePortLabel }));
+  const ports = cables.map((cable) => ({
+    cable,
+    label: cable.sourcePortLabel,
+    isUplink: cable.isUplink,
+  }));
   return groupPortsByMember(ports).flatMap((member) => {
     const blocks = groupBy(
       member.ports,
@@ -53,8 +57,11 @@ function createBlockDrafts(cables: Cables): StepDraft[] {
     );
     return Array.from(blocks.values(), (block) => {
       const [first, ...others] = block;
-      const blockCables = block.map(({ port }) => port);
-      return createDraft(formatSourceRange(first.port, others.at(-1)?.port), blockCables);
+      const blockCables = block.map(({ port }) => port.cable);
+      return createDraft(
+        formatSourceRange(first.port.cable, others.at(-1)?.port.cable),
+        blockCables,
+      );
     });
   });
 }
