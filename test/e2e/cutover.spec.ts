@@ -21,23 +21,11 @@ import {
 } from './support/cutover';
 import { addDevice } from './support/devices';
 import { doubleTapButton } from './support/doubleTap';
+import { dragStep } from './support/dragStep';
 import { addPhoto, scanCode, startIssue } from './support/fieldActions';
 import { expect, test } from './support/fixtures';
 
-/** The sortable list needs a few frames to lift a row, and to reorder under it. */
-const DRAG_PAUSE_MS = 400;
 const DOUBLE_TAP_DELAY_MS = 80;
-
-async function dragStep(page, fromIndex, toIndex) {
-  const handles = page.getByTestId('drag-handle');
-  await handles.nth(fromIndex).hover();
-  const target = await handles.nth(toIndex).boundingBox();
-  await page.mouse.down();
-  await page.waitForTimeout(DRAG_PAUSE_MS);
-  await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: 20 });
-  await page.waitForTimeout(DRAG_PAUSE_MS);
-  await page.mouse.up();
-}
 
 test.describe('checklist', () => {
   test.beforeEach(async ({ page }) => {
