@@ -5,6 +5,7 @@ import {
   type Route,
 } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DrawerContent } from '@/components/navigation/DrawerContent';
@@ -22,6 +23,8 @@ import { getActiveSection } from './location';
 import { ProjectStack } from './ProjectStack';
 
 const PHONE_DRAWER_WIDTH = 288;
+/** In a narrower window, a list between the expanded drawer and its detail pane is too narrow. */
+const EXPANDED_BY_DEFAULT_MIN_WIDTH = 1100;
 
 // The drawer wraps one stack, so that it stays visible beside detail screens and forms.
 const Drawer = createDrawerNavigator<{ ProjectStack: undefined }>();
@@ -37,13 +40,15 @@ export function ProjectDrawer({ route }: RouteProps<'Project'>): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { isPhone, isWide } = useLayout();
+  const { width } = useWindowDimensions();
   const projectQuery = useProjectDetails(route.params.projectId);
   const activeSection = useNavigationState((state) =>
     getActiveSection(state.routes.find(({ key }) => key === route.key)?.state),
   );
   const isExpandedByUser = useSession((state) => state.isDrawerExpanded);
-  const isExpanded =
-    isPhone || (isWide && (isExpandedByUser ?? !SECTIONS[activeSection].prefersRail));
+  const isExpandedByDefault =
+    width >= EXPANDED_BY_DEFAULT_MIN_WIDTH && !SECTIONS[activeSection].prefersRail;
+  const isExpanded = isPhone || (isWide && (isExpandedByUser ?? isExpandedByDefault));
   const permanentWidth = isExpanded ? EXPANDED_DRAWER_WIDTH : RAIL_WIDTH;
 
   const screenOptions: DrawerNavigationOptions = {

@@ -7,6 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useLayout } from '@/components/ui/useLayout';
 import { DETAIL_PANE_WIDTH } from '@/constants/dimensions';
 import { useBackOutEstimate } from '@/hooks/cutover/useBackOutEstimate';
+import { useCutoverLayout } from '@/hooks/cutover/useCutoverLayout';
 
 type PaneName = 'cable' | 'list';
 
@@ -33,11 +34,12 @@ interface BackOutWorkspaceProps {
   listPane: ReactElement;
 }
 
-/** Shows one pane at a time on a phone, and both where they fit. */
+/** Shows one pane at a time in a narrow window, and both where they fit. */
 export function BackOutWorkspace({ cablePane, listPane }: BackOutWorkspaceProps): ReactElement {
-  const { isPhone, isShort, isWide } = useLayout();
+  const { isWide } = useLayout();
+  const { arrangement } = useCutoverLayout();
   const [paneName, setPaneName] = useState<PaneName>('cable');
-  if (isPhone) {
+  if (arrangement === 'tabsAbove') {
     return (
       <Column isFlexible gap="sm">
         <EstimateNotice />
@@ -51,7 +53,7 @@ export function BackOutWorkspace({ cablePane, listPane }: BackOutWorkspaceProps)
       </Column>
     );
   }
-  if (isWide || isShort) {
+  if (isWide || arrangement === 'tabsBeside') {
     return (
       <Row isFlexible gap="md" align="stretch">
         {cablePane}

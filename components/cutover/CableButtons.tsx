@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { useLayout } from '@/components/ui/useLayout';
 import { useCableActions, type CableAction } from '@/hooks/cutover/useCableActions';
 import type { CablesChangedListener, MoveStartListener } from '@/hooks/cutover/useCableCommands';
+import { useCutoverLayout } from '@/hooks/cutover/useCutoverLayout';
 import { useOtherPortAction } from '@/hooks/cutover/useOtherPortAction';
 import { useOpenLink } from '@/hooks/useAppNavigation';
 import { formatMappingSource } from '@/lib/format/recordLabels';
@@ -14,6 +14,7 @@ interface CableButtonsProps {
   cable: MappingRow;
   /** Disables the buttons that change the cable's state. */
   isDisabled: boolean;
+  hasNextCable: boolean;
   onChanged: CablesChangedListener;
   onMoveStart: MoveStartListener;
   onResume: () => void;
@@ -23,20 +24,20 @@ interface CableButtonsProps {
 export function CableButtons({
   cable,
   isDisabled,
+  hasNextCable,
   onChanged,
   onMoveStart,
   onResume,
 }: CableButtonsProps): ReactElement {
-  const { isPhone, isShort } = useLayout();
+  const isTiled = useCutoverLayout().arrangement === 'tiled';
   const openLink = useOpenLink();
   const stateActions = useCableActions([cable], onChanged, onMoveStart);
   const otherPortAction = useOtherPortAction(cable);
-  const hasRoom = !isPhone && !isShort;
   const target = { targetType: 'mapping', targetId: cable.id } as const;
 
   const resumeAction: CableAction = {
-    label: 'Continue moving',
-    description: 'Go to the next cable to move',
+    label: hasNextCable ? 'Continue moving' : 'Continue',
+    description: hasNextCable ? 'Go to the next cable to move' : 'See what is left to do',
     icon: 'skip-next-outline',
     placement: cable.state === 'verified' ? 'main' : 'menu',
     onPress: onResume,
@@ -47,10 +48,10 @@ export function CableButtons({
       label: 'Add issue',
       description: 'Record a problem with this cable',
       icon: 'alert-outline',
-      placement: hasRoom ? 'secondary' : 'menu',
+      placement: isTiled ? 'secondary' : 'menu',
       onPress: () => openLink({ screen: 'IssueEditor', params: { target } }),
     },
-    hasRoom ? { ...otherPortAction, label: 'Other port', placement: 'secondary' } : otherPortAction,
+    isTiled ? { ...otherPortAction, label: 'Other port', placement: 'secondary' } : otherPortAction,
     ...stateActions.map((action) =>
       isDisabled && action.placement !== 'menu' ? { ...action, isDisabled } : action,
     ),

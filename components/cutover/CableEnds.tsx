@@ -4,9 +4,9 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
-import { useLayout } from '@/components/ui/useLayout';
 import { useMeasuredWidth } from '@/components/ui/useMeasuredWidth';
 import { TEXT_VARIANTS } from '@/constants/typography';
+import { useCutoverLayout } from '@/hooks/cutover/useCutoverLayout';
 import { formatStandalonePort, joinSummary } from '@/lib/format/recordLabels';
 
 import type { CableRoute, RouteEnd } from './cableRoute';
@@ -74,8 +74,7 @@ function CableEnd({ end, isCompact, hasPrefixLine }: CableEndProps): ReactElemen
 
 /** Where to unplug a cable and where to plug it in. Nothing here is truncated. */
 export function CableEnds({ from, to }: CableRoute): ReactElement {
-  const { isPhone, isShort } = useLayout();
-  const isCompact = isPhone || isShort;
+  const { isCompact } = useCutoverLayout();
   const hasPrefixLine = [from, to].some(
     ({ portLabel }) => getLabelPrefix(portLabel).length > MAX_INLINE_PREFIX_LENGTH,
   );

@@ -4,9 +4,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { createStyleHook } from '@/components/ui/styling';
-import { useLayout } from '@/components/ui/useLayout';
 import { DEVICE_TYPE_ICONS } from '@/constants/appearance';
 import { BORDER_WIDTH, CORNER_RADIUS, SPACING } from '@/constants/dimensions';
+import { useCutoverLayout } from '@/hooks/cutover/useCutoverLayout';
 import { joinSummary } from '@/lib/format/recordLabels';
 import type { LocatedCable } from '@/lib/queries/cutoverCables';
 import { formatSpeed } from '@/lib/rules/speeds';
@@ -27,7 +27,7 @@ interface CableFactsProps {
 /** What identifies the cable in the bundle. */
 export function CableFacts({ cable, isEndpointHidden }: CableFactsProps): ReactElement {
   const styles = useStyles();
-  const { isPhone, isShort } = useLayout();
+  const { isCompact } = useCutoverLayout();
   const { cableLabel, panelName, vlan, speed } = cable;
   const facts: CableFact[] = [
     {
@@ -52,7 +52,7 @@ export function CableFacts({ cable, isEndpointHidden }: CableFactsProps): ReactE
       text: cable.linkState && cable.linkState !== 'up' ? 'No link before' : null,
     },
   ];
-  if (isPhone || isShort) {
+  if (isCompact) {
     return <AppText variant="secondary">{joinSummary(facts.map((fact) => fact.text))}</AppText>;
   }
 

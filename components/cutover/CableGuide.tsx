@@ -5,6 +5,7 @@ import { Column } from '@/components/ui/Flex';
 import { useLayout } from '@/components/ui/useLayout';
 import { FaultNotice } from '@/components/verification/FaultNotice';
 import { SPACING } from '@/constants/dimensions';
+import { useCutoverLayout } from '@/hooks/cutover/useCutoverLayout';
 import type { LocatedCable } from '@/lib/queries/cutoverCables';
 
 import { CableEnds } from './CableEnds';
@@ -21,12 +22,11 @@ interface CableGuideProps {
 
 /** One cable's ends, in large type and on both faceplates. */
 export function CableGuide({ cable, route, header }: CableGuideProps): ReactElement {
-  const { isPhone, isShort } = useLayout();
+  const { isPhone } = useLayout();
+  const { isCompact } = useCutoverLayout();
   const facts = <CableFacts cable={cable} isEndpointHidden={isPhone} />;
   return (
-    <ScrollView
-      contentContainerStyle={[styles.content, (isPhone || isShort) && styles.compactContent]}
-    >
+    <ScrollView contentContainerStyle={[styles.content, isCompact && styles.compactContent]}>
       <Column>
         {header}
         {isPhone && facts}

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { DoubleTapBlocker } from '@/components/ui/DoubleTapBlocker';
 import { Column } from '@/components/ui/Flex';
-import { useLayout } from '@/components/ui/useLayout';
 import { SPACING } from '@/constants/dimensions';
+import { useCutoverLayout } from '@/hooks/cutover/useCutoverLayout';
 
 import { InlineResult } from './InlineResult';
 
@@ -15,10 +15,9 @@ interface CablePaneProps {
   children: ReactNode;
 }
 
-/** The card of one cable. Its last result and buttons are inside it, or under it on a phone. */
+/** The card of one cable. Its last result and buttons are inside it, or under a compact one. */
 export function CablePane({ buttons, children }: CablePaneProps): ReactElement {
-  const { isPhone, isShort } = useLayout();
-  const isCompact = isPhone || isShort;
+  const { isCompact } = useCutoverLayout();
   const controls = (
     <Column style={!isCompact && styles.controls}>
       <InlineResult isSpaceReserved={!isCompact} />

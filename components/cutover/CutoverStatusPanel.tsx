@@ -5,9 +5,9 @@ import { MappingProgressBar } from '@/components/mappings/MappingProgressBar';
 import { Figure } from '@/components/ui/Figure';
 import { Column, Row } from '@/components/ui/Flex';
 import { InversePanel } from '@/components/ui/InversePanel';
-import { useLayout } from '@/components/ui/useLayout';
 import { SPACING } from '@/constants/dimensions';
 import { useChecklistExcerpt } from '@/hooks/checklist/useChecklistExcerpt';
+import { useCutoverLayout } from '@/hooks/cutover/useCutoverLayout';
 import { useMappingCounts } from '@/hooks/useMappingCounts';
 import { formatNumber } from '@/lib/format/numbers';
 import { countCablesAtDestination } from '@/lib/rules/mappingTransitions';
@@ -34,14 +34,14 @@ function CountFigure({ label, count, total }: CountFigureProps): ReactElement {
   return <Figure label={label} value={formatNumber(count)} caption={`of ${formatNumber(total)}`} />;
 }
 
-/** `isVertical` fills a narrow column beside the content, for a phone in landscape. */
+/** `isVertical` fills a narrow column beside the content. */
 export function CutoverStatusPanel({ isVertical }: { isVertical?: boolean }): ReactElement {
-  const { isPhone } = useLayout();
+  const { arrangement } = useCutoverLayout();
   const { height } = useWindowDimensions();
   const counts = useMappingCounts().data;
   const checklist = useChecklistExcerpt().data;
-  const isCompact = isPhone || isVertical;
-  const hasLegend = !isCompact && height >= LEGEND_MIN_WINDOW_HEIGHT;
+  const isNarrow = arrangement === 'tabsAbove' || isVertical;
+  const hasLegend = !isNarrow && height >= LEGEND_MIN_WINDOW_HEIGHT;
   const FigureGroup = isVertical ? Column : Row;
 
   const secondFigure =
@@ -58,7 +58,7 @@ export function CutoverStatusPanel({ isVertical }: { isVertical?: boolean }): Re
     <InversePanel style={[!hasLegend && styles.compact, isVertical && styles.vertical]}>
       <FigureGroup isFlexible={isVertical}>
         <CountFigure label="Verified" count={counts?.verified} total={counts?.withDestination} />
-        {!isCompact && secondFigure}
+        {!isNarrow && secondFigure}
         <ElapsedFigure />
         <FinishFigure />
       </FigureGroup>

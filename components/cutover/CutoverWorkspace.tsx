@@ -7,6 +7,7 @@ import { FixedBody } from '@/components/ui/ScreenBody';
 import { useLayout } from '@/components/ui/useLayout';
 import { SPACING } from '@/constants/dimensions';
 import { useCableCursor } from '@/hooks/cutover/useCableCursor';
+import { useCutoverLayout } from '@/hooks/cutover/useCutoverLayout';
 import { useKeepAwake } from '@/hooks/cutover/useKeepAwake';
 import { useMappingCounts } from '@/hooks/useMappingCounts';
 import { formatNumber } from '@/lib/format/numbers';
@@ -52,9 +53,8 @@ function PaneTabs(props: {
   );
 }
 
-/** One pane at a time, for a phone. */
 function TabbedPanes({ cursor, onCursorChange }: PaneLayoutProps): ReactElement {
-  const { isPhone } = useLayout();
+  const { arrangement } = useCutoverLayout();
   const [paneName, setPaneName] = useState<PaneName>('move');
   const [previousCursor, setPreviousCursor] = useState(cursor);
   if (cursor !== previousCursor) {
@@ -84,7 +84,7 @@ function TabbedPanes({ cursor, onCursorChange }: PaneLayoutProps): ReactElement 
       </Column>
     );
 
-  if (isPhone) {
+  if (arrangement === 'tabsAbove') {
     return (
       <Column isFlexible gap="sm">
         <CutoverStatusPanel />
@@ -96,7 +96,7 @@ function TabbedPanes({ cursor, onCursorChange }: PaneLayoutProps): ReactElement 
   return (
     <Row isFlexible gap="md" align="stretch">
       {pane}
-      <ScrollView style={styles.landscapeColumn}>
+      <ScrollView style={styles.sideColumn}>
         <Column gap="sm">
           {paneHeader}
           <CutoverStatusPanel isVertical />
@@ -129,10 +129,10 @@ function TiledPanes({ cursor, onCursorChange }: PaneLayoutProps): ReactElement {
 
 /** The cutover in progress. */
 export function CutoverWorkspace({ params }: { params: ProjectRoutes['Cutover'] }): ReactElement {
-  const { isPhone, isShort } = useLayout();
+  const { arrangement } = useCutoverLayout();
   const [cursor, setCursor] = useCableCursor(params);
   useKeepAwake();
-  const PaneLayout = isPhone || isShort ? TabbedPanes : TiledPanes;
+  const PaneLayout = arrangement === 'tiled' ? TiledPanes : TabbedPanes;
   return (
     <InlineResultProvider>
       <FixedBody>
@@ -148,6 +148,6 @@ const styles = StyleSheet.create({
   sideLists: { width: SIDE_PANE_WIDTH, gap: SPACING.md },
   sideSteps: { flex: 1.3 },
   bottomLists: { flexDirection: 'row', height: '34%', gap: SPACING.md },
-  landscapeColumn: { flexGrow: 0, width: 270 },
+  sideColumn: { flexGrow: 0, width: 270 },
   bottomSteps: { flex: 1 },
 });

@@ -30,6 +30,7 @@ function NoCablePane(): ReactElement {
 export function MovePane({ cursor, onCursorChange }: MovePaneProps): ReactElement {
   const {
     query,
+    hasNextCable,
     isLoadingNextCable,
     showAdjacentCable,
     showNextCableToMove,
@@ -41,6 +42,7 @@ export function MovePane({ cursor, onCursorChange }: MovePaneProps): ReactElemen
     <CableButtons
       cable={query.data}
       isDisabled={isLoadingNextCable}
+      hasNextCable={hasNextCable}
       onChanged={handleCablesChanged}
       onMoveStart={handleMoveStart}
       onResume={showNextCableToMove}

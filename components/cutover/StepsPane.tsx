@@ -6,10 +6,10 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { Column } from '@/components/ui/Flex';
-import { useLayout } from '@/components/ui/useLayout';
 import { SPACING } from '@/constants/dimensions';
 import { useAddStepActions } from '@/hooks/checklist/useAddStepActions';
 import { useChecklistExcerpt } from '@/hooks/checklist/useChecklistExcerpt';
+import { useCutoverLayout } from '@/hooks/cutover/useCutoverLayout';
 import { useOpenLink } from '@/hooks/useAppNavigation';
 import type { ChecklistExcerpt } from '@/lib/queries/steps';
 
@@ -30,7 +30,7 @@ function NoStepsMessage(): ReactElement {
 }
 
 function StepExcerpt({ steps, currentStep }: ChecklistExcerpt): ReactElement {
-  const { isPhone } = useLayout();
+  const { arrangement } = useCutoverLayout();
   return (
     <>
       {/* The key resets the scroll offset, so that a new current step is in view. */}
@@ -50,7 +50,7 @@ function StepExcerpt({ steps, currentStep }: ChecklistExcerpt): ReactElement {
         <>
           <Divider />
           <Column style={styles.buttons}>
-            <StepButtons step={currentStep} isLarge={isPhone} />
+            <StepButtons step={currentStep} isLarge={arrangement === 'tabsAbove'} />
           </Column>
         </>
       )}

@@ -99,7 +99,13 @@ export function FaceplatePanel<Item extends FaceplatePort>({
       style={[styles.panel, isStretched && styles.stretchedPanel]}
     >
       <Row style={styles.text}>
-        <AppText variant="secondaryStrong" isMonospace numberOfLines={1} style={styles.name}>
+        <AppText
+          variant="secondaryStrong"
+          isMonospace
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          style={styles.name}
+        >
           {device.name}
         </AppText>
         <AppText variant="secondary" numberOfLines={1} style={styles.caption}>
@@ -122,6 +128,6 @@ const styles = StyleSheet.create({
   panel: { gap: SPACING.xs, paddingHorizontal: 10, paddingVertical: SPACING.sm },
   stretchedPanel: { flexGrow: 1 },
   text: { paddingHorizontal: 3 },
-  name: { flex: 1 },
-  caption: { maxWidth: '65%' },
+  name: { flexShrink: 0, maxWidth: '80%' },
+  caption: { flex: 1, textAlign: 'right' },
 });

@@ -16,7 +16,7 @@ export const CUTOVER_TOPICS = {
       },
       {
         heading: 'When a link fails',
-        text: 'Fix it and choose Retest. If the port is bad, choose Use another port, which is Other port on a tablet. Or put the cable back in the old switch and choose Roll back. Further actions are under the button with three dots.',
+        text: 'Fix it and choose Retest. If the port is bad, choose Use another port, which is Other port on a large tablet. Or put the cable back in the old switch and choose Roll back. Further actions are under the button with three dots.',
       },
       {
         heading: 'Backing out',

@@ -21,6 +21,8 @@ import { usePendingMove } from './usePendingMove';
 interface CurrentCable {
   /** Its data is null when no cable is left to move. */
   query: QueryState<CutoverCable | null>;
+  /** False when no other cable is left to move. */
+  hasNextCable: boolean;
   /** True until the cable after this one is known. Marking it earlier could not advance. */
   isLoadingNextCable: boolean;
   showAdjacentCable: (direction: CableSearch['direction']) => void;
@@ -71,6 +73,7 @@ export function useCurrentCable(
 
   return {
     query: { data: shownCable, error, refetch },
+    hasNextCable: nextCableId !== null,
     isLoadingNextCable: isPlaceholderData,
     showNextCableToMove,
     handleMoveStart,

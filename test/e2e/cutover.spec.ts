@@ -26,6 +26,12 @@ import { addPhoto, scanCode, startIssue } from './support/fieldActions';
 import { expect, test } from './support/fixtures';
 
 const DOUBLE_TAP_DELAY_MS = 80;
+const SMALL_TABLET_SIZES = [
+  [1194, 720],
+  [960, 600],
+  [600, 960],
+  [841, 701],
+];
 
 test.describe('checklist', () => {
   test.beforeEach(async ({ page }) => {
@@ -133,11 +139,13 @@ test.describe('cutover', () => {
     await expect(page.getByRole('img', { name: '6 moved' })).toBeVisible();
   });
 
-  test('shows both faceplates in a window of little height @tablet-only', async ({ page }) => {
-    await page.setViewportSize({ width: 1194, height: 720 });
+  for (const [width, height] of SMALL_TABLET_SIZES) {
+    test(`shows both faceplates at ${width}x${height} @tablet-only`, async ({ page }) => {
+      await page.setViewportSize({ width, height });
 
-    await expect(page.getByRole('img', { name: 'Front of new-1' })).toBeInViewport({ ratio: 1 });
-  });
+      await expect(page.getByRole('img', { name: 'Front of new-1' })).toBeInViewport({ ratio: 1 });
+    });
+  }
 
   test('returns to the cable of a mis-tap on Undo', async ({ page }) => {
     await markCablesMoved(page, 1);

@@ -70,6 +70,31 @@ it('does not call a queue empty while it loads', async () => {
   expect(screen.queryByText('No failed cables')).toBeNull();
 });
 
+it.each([
+  { width: 600, height: 960 },
+  { width: 960, height: 600 },
+])('shows one pane at a time on a tablet of $width by $height', async (size) => {
+  const { context } = await createTestCutover(['moved', 'mapped']);
+
+  await renderProject(context, 'Cutover', { size });
+
+  expect(await screen.findByRole('radio', { name: 'Verify 1' })).toBeOnTheScreen();
+});
+
+it.each([
+  ['Continue moving', 'mapped'],
+  ['Continue', 'verified'],
+])('offers "%s" on a moved cable when the other cable is %s', async (label, otherState) => {
+  const { context } = await createTestCutover(['moved', otherState]);
+  await renderProject(context, 'Cutover', { size: TABLET_SIZE });
+  await pressButton(/^old-1 Gi1\/0\/1 → /);
+  await screen.findByRole('button', { name: 'Pass' });
+
+  await pressButton('Cable actions');
+
+  expect(await screen.findByText(label)).toBeOnTheScreen();
+});
+
 it('keeps the display awake until the screen closes', async () => {
   const { context } = await createTestCutover(['mapped']);
   await renderProject(context, 'Cutover');

@@ -142,3 +142,12 @@ describe('Back on Android', () => {
     expect(screen.queryByRole('button', { name: 'Stop selecting' })).toBeNull();
   });
 });
+
+it.each([
+  [1024, 'Expand menu'],
+  [1194, 'Collapse menu'],
+])('opens Home in a window %i wide with a drawer that offers "%s"', async (width, name) => {
+  await renderProject(context, 'Home', { size: { width, height: 768 } });
+
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});

@@ -8,6 +8,7 @@ import { ProjectScreen } from '@/components/navigation/ProjectScreen';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { useLayout } from '@/components/ui/useLayout';
 import { useChecklistExcerpt } from '@/hooks/checklist/useChecklistExcerpt';
+import { useCutoverLayout } from '@/hooks/cutover/useCutoverLayout';
 import { useCutoverLinks } from '@/hooks/cutover/useCutoverLinks';
 import { useMappingCounts } from '@/hooks/useMappingCounts';
 import { useIsReadOnly, useProject } from '@/hooks/useProject';
@@ -45,12 +46,12 @@ function PendingCutover(): ReactElement {
 
 function ActiveCutover({ params }: { params: ProjectRoutes['Cutover'] }): ReactElement {
   const { name, cutoverStartedAt } = useProject();
-  const { isPhone } = useLayout();
+  const { arrangement } = useCutoverLayout();
   const { switchCheckAction, rollbacksAction, backOutAction } = useCutoverLinks();
   const checklist = useChecklistExcerpt().data;
   const step = checklist?.currentStep;
   const summary =
-    isPhone && step
+    arrangement !== 'tiled' && step
       ? `Step ${step.order} of ${checklist.stepCount} · ${step.title}`
       : joinSummary([name, cutoverStartedAt && `started ${formatTime(cutoverStartedAt)}`]);
   return (
@@ -59,7 +60,7 @@ function ActiveCutover({ params }: { params: ProjectRoutes['Cutover'] }): ReactE
       summary={summary}
       helpTopicId="cutover"
       actions={[
-        { ...switchCheckAction, display: 'labelled' },
+        { ...switchCheckAction, display: arrangement === 'tabsAbove' ? 'menu' : 'labelled' },
         { ...rollbacksAction, display: 'menu' },
         { ...backOutAction, display: 'menu' },
       ]}
