@@ -239,3 +239,13 @@ it.each([
 
   expect(context.pdfPrinter.printPdf).toHaveBeenCalledWith(expect.objectContaining(expectedSize));
 });
+
+it('prints the state of an excluded port as Not moving', async () => {
+  const context = await createTestProject();
+  const { mappings } = await insertDevice(context, { ports: [{ label: 'Gi1/0/1', vlan: '110' }] });
+  await updateRecord(context, 'mappings', mappings[0].id, { isExcluded: true });
+
+  const { text } = await printReport(context, ['portMap']);
+
+  expect(text).toContain('110 Not moving');
+});

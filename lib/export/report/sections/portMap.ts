@@ -1,4 +1,5 @@
 import { MAPPING_STATE_APPEARANCE } from '@/constants/appearance';
+import { NOT_MOVING } from '@/constants/csvFields';
 import { MAPPING_STATE_LABELS } from '@/constants/labels';
 import { formatPanelPort, isProblemState, type WithCablePath } from '@/lib/export/print/cableText';
 import type { Block } from '@/lib/export/print/paginate';
@@ -48,7 +49,11 @@ function createRow(mapping: WithCablePath<MappingRow>): TableRow {
       ],
       [styleText('body', vlan && formatVlan(vlan))],
       [styleText('body', speed && formatSpeed(speed))],
-      [styleMappingState(mapping.state)],
+      [
+        mapping.isExcluded
+          ? styleText('body', NOT_MOVING, 'neutral')
+          : styleMappingState(mapping.state),
+      ],
     ],
     details: [styleText('secondary', mapping.note)],
     isHighlighted: isProblemState(mapping.state),
