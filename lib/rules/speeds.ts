@@ -1,6 +1,7 @@
 import { BLANK_MARKERS } from '@/constants/csvFields';
 import type { SpeedUnit } from '@/types/portImport';
 
+import { foldWidth } from './text';
 import type { ValueComparison } from './valueComparison';
 
 const BITS_PER_UNIT: Record<SpeedUnit, number> = { gbps: 1e9, mbps: 1e6, kbps: 1e3, bps: 1 };
@@ -29,7 +30,7 @@ function convertToMbps(amount: string, unit: SpeedUnit): string | null {
 
 /** Returns the speed in Mb/s as digits, `auto`, null when blank, or the text when unrecognized. */
 export function normalizeSpeed(cellText: string, bareUnit: SpeedUnit = 'mbps'): string | null {
-  const text = cellText
+  const text = foldWidth(cellText)
     .toLowerCase()
     .replace(/ \(auto\)|\s+|^speed[-_]/g, '')
     .replace(PARENTHESIZED_SPEED, '$1')

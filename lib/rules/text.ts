@@ -1,4 +1,5 @@
 const NUL_OR_LONE_SURROGATE = /[\0\uD800-\uDFFF]/gu;
+const FULL_WIDTH_FORMS = /[\uFF01-\uFF5E]+/g;
 
 /** Removes what SQLite cannot store faithfully: iOS truncates at NUL, and UTF-8 has no surrogates. */
 export function sanitizeText(text: string): string {
@@ -8,6 +9,11 @@ export function sanitizeText(text: string): string {
 /** Returns the key under which two names, tags or codes are equal, ignoring case and padding. */
 export function foldCase(text: string): string {
   return text.trim().toLowerCase();
+}
+
+/** Converts the full-width forms that an East Asian keyboard types: `１／０／５` to `1/0/5`. */
+export function foldWidth(text: string): string {
+  return text.replace(FULL_WIDTH_FORMS, (forms) => forms.normalize('NFKC'));
 }
 
 /** Encodes a run of digits so that encodings compare, as text, in numeric order. */

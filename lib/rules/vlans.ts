@@ -4,6 +4,7 @@ import { formatNumber } from '@/lib/format/numbers';
 import { quoteValue } from '@/lib/format/quoteValue';
 
 import { isSpreadsheetDate } from './spreadsheetDates';
+import { foldWidth } from './text';
 import type { ValueComparison } from './valueComparison';
 
 export type VlanParseResult =
@@ -99,7 +100,7 @@ export function parseVlanCell(cellText: string): VlanParseResult {
     return { status: 'invalid', message };
   }
   const trimmedText = cellText.trim();
-  const text = trimmedText.toLowerCase().replace(/\s+/g, ' ');
+  const text = foldWidth(trimmedText).toLowerCase().replace(/\s+/g, ' ');
   if (BLANK_MARKERS.has(text)) return { status: 'valid', vlan: null };
   const mode = MODE_BY_SPELLING.get(text);
   if (mode) return { status: 'valid', vlan: mode };

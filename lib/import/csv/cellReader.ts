@@ -3,6 +3,7 @@
 import { BLANK_MARKERS } from '@/constants/csvFields';
 import { unescapeFormula } from '@/lib/rules/formulaEscape';
 import { memoize } from '@/lib/rules/memoize';
+import { foldWidth } from '@/lib/rules/text';
 import type { ColumnMapping, CsvField } from '@/types/portImport';
 
 import { isPossiblePort } from './cellPatterns';
@@ -18,6 +19,15 @@ const PORT_AND_REMARK = /^(\S+)(?: - \S+)? · (.+)$|^(\S+) (?:- (.+)|\((.+)\))$/
 /** Meraki's `10, voice 20` */
 const VLAN_AND_VOICE = /^(\d+),? voice (\d+)$/i;
 
+const PORT_FIELDS: readonly CsvField[] = [
+  'member',
+  'port',
+  'destinationMember',
+  'destinationPort',
+  'panelPort',
+  'endpointPort',
+];
+
 function cleanValue(cell: string): string | undefined {
   return BLANK_MARKERS.has(cell.toLowerCase()) ? undefined : unescapeFormula(cell);
 }
@@ -25,6 +35,12 @@ function cleanValue(cell: string): string | undefined {
 /** "TBD" is a meaningful description, but a dash is not. */
 function cleanDescription(cell: string): string | undefined {
   return /^[-–—]+$/.test(cell) ? undefined : unescapeFormula(cell);
+}
+
+function createCellCleaner(field: CsvField): (cell: string) => string | undefined {
+  if (field === 'description') return cleanDescription;
+  const isPortField = PORT_FIELDS.includes(field);
+  return memoize((cell) => cleanValue(isPortField ? foldWidth(cell) : cell));
 }
 
 /** Removes what tools add to a port: the text marker of `'1/1/5`, the decimals of `5.0`. */
@@ -41,9 +57,10 @@ export function splitPortAndRemark(text: string): { port: string; remark?: strin
 
 /** Text without a number, such as "Not moving", or that is a port by itself has no device. */
 export function splitDeviceAndPort(text: string): [device: string | undefined, port: string] {
-  if (!/\d/.test(text) || isPossiblePort(text)) return [undefined, text];
+  const foldedText = foldWidth(text);
+  if (!/\d/.test(foldedText) || isPossiblePort(foldedText)) return [undefined, foldedText];
   const [device, port = text] = DEVICE_AND_PORT.exec(text)?.slice(1).filter(Boolean) ?? [];
-  return [device, port];
+  return [device, foldWidth(port)];
 }
 
 /** A port that is more than a number names its member itself. */
@@ -57,7 +74,7 @@ export function createCellReader(
   const mappedColumns = listMappedColumns(columnMapping).map(({ field, index }) => ({
     field,
     index,
-    cleanCell: field === 'description' ? cleanDescription : memoize(cleanValue),
+    cleanCell: createCellCleaner(field),
   }));
   const readPort = memoize(splitPortAndRemark);
 

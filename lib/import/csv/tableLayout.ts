@@ -1,6 +1,6 @@
 /** Separates a file's titles and header from its data. */
 
-import { foldCase } from '@/lib/rules/text';
+import { foldCase, foldWidth } from '@/lib/rules/text';
 import type { CsvRow } from '@/types/portImport';
 
 import { countMatches, isKnownHeader, isNamedPort, isPossiblePort } from './cellPatterns';
@@ -25,9 +25,15 @@ function scoreHeaderRow({ cells }: CsvRow): number {
     : countMatches(cells, isKnownHeader) - countMatches(cells, (cell) => /^\d+$/.test(cell));
 }
 
+function listTopRows(rows: readonly CsvRow[]): CsvRow[] {
+  return rows
+    .slice(0, HEADER_SEARCH_ROW_COUNT)
+    .map((row) => ({ ...row, cells: row.cells.map(foldWidth) }));
+}
+
 /** Returns the index of the row that names the columns, or null for a file without one. */
 export function guessHeaderRowIndex(rows: readonly CsvRow[]): number | null {
-  const topRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
+  const topRows = listTopRows(rows);
   const scores = topRows.map(scoreHeaderRow);
   const bestScore = Math.max(...scores);
   if (bestScore >= 2) return scores.indexOf(bestScore);
@@ -63,9 +69,9 @@ export function splitTable(rows: readonly CsvRow[], headerRowIndex: number | nul
   if (headerRowIndex !== null) {
     return { headers: readHeaders(rows, headerRowIndex), dataRows: rows.slice(headerRowIndex + 1) };
   }
-  const firstDataIndex = rows
-    .slice(0, HEADER_SEARCH_ROW_COUNT)
-    .findIndex((row) => countFilledCells(row) > 2 || row.cells.some(isPossiblePort));
+  const firstDataIndex = listTopRows(rows).findIndex(
+    (row) => countFilledCells(row) > 2 || row.cells.some(isPossiblePort),
+  );
   return { headers: [], dataRows: rows.slice(Math.max(firstDataIndex, 0)) };
 }
 
@@ -86,7 +92,7 @@ export function listCsvColumns({ headers, dataRows }: CsvTable): CsvColumn[] {
     const sampleValues: string[] = [];
     for (const { cells } of dataRows) {
       const cell = cells[index];
-      if (cell) sampleValues.push(cell);
+      if (cell) sampleValues.push(foldWidth(cell));
       if (sampleValues.length === SAMPLE_VALUE_COUNT) break;
     }
     return { index, header: headers[index] ?? '', sampleValues };

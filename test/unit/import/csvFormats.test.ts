@@ -36,9 +36,24 @@ describe('the form of a file', () => {
       'reordered and extra columns',
       '#,Description,VLAN,Port,Room,Switch\n1,Café,10,Gi0/1,A,sw\n2,Uplink,"10,20,30",Gi0/2,B,sw',
     ],
+    ['full-width digits', CLEAN_TEXT.replace('Gi0/1,10', 'Gi０／１,１０')],
     ['text formulas', CLEAN_TEXT.replace('Gi0/1', '="Gi0/1"')],
   ])('changes nothing with %s', (_name, text) => {
     expect(readLines(text)).toEqual(readLines(CLEAN_TEXT));
+  });
+
+  it.each([
+    ['speeds', 'Port,Speed\n1,１０００', 'Port,Speed\n1,1000'],
+    ['a combined column', 'Switch / Port,VLAN\nsw / ５,10', 'Switch / Port,VLAN\nsw / 5,10'],
+    ['a file without a header', 'sw,Gi０/１,１０\nsw,Gi０/２,１０', 'sw,Gi0/1,10\nsw,Gi0/2,10'],
+  ])('reads full-width digits in %s', (_name, text, cleanText) => {
+    expect(readLines(text)).toEqual(readLines(cleanText));
+  });
+
+  it('keeps full-width characters in a name and a description', () => {
+    const [record] = readPortRecords(createRequest('Switch,Port,Description\nＳＷ１,1,１階'));
+
+    expect(record).toMatchObject({ device: 'ＳＷ１', values: { description: '１階' } });
   });
 
   it('counts blank lines and multi-line cells in line numbers', () => {
