@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { useMeasuredWidth } from '@/components/ui/useMeasuredWidth';
 import { TEXT_VARIANTS } from '@/constants/typography';
 import { useCutoverLayout } from '@/hooks/cutover/useCutoverLayout';
-import { formatStandalonePort, joinSummary } from '@/lib/format/recordLabels';
+import { formatPortReference, formatStandalonePort, joinSummary } from '@/lib/format/recordLabels';
 
 import type { CableRoute, RouteEnd } from './cableRoute';
 
@@ -46,7 +46,10 @@ function CableEnd({ end, isCompact, hasPrefixLine }: CableEndProps): ReactElemen
     <Column
       isFlexible
       accessible
-      aria-label={joinSummary([`${heading} ${deviceName} ${portLabel}`, location])}
+      aria-label={joinSummary([
+        `${heading} ${formatPortReference(deviceName, portLabel)}`,
+        location,
+      ])}
       onLayout={measureWidth}
       style={styles.end}
     >

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { useLayout } from '@/components/ui/useLayout';
-import { formatMappingDestination } from '@/lib/format/recordLabels';
+import { formatMappingDestination, formatStandalonePort } from '@/lib/format/recordLabels';
 import { describeResult, getResultBadge } from '@/lib/format/verdicts';
 import type { VerdictResult } from '@/types/verification';
 
@@ -22,7 +22,9 @@ export function VerdictRow(props: VerdictRowProps): ReactElement {
   const { mapping, evidence } = result;
   const { isPhone } = useLayout();
   const { label, tone, icon } = getResultBadge(result);
-  const destination = props.hasSwitchName ? formatMappingDestination(mapping) : evidence.portLabel;
+  const destination = props.hasSwitchName
+    ? formatMappingDestination(mapping)
+    : formatStandalonePort(evidence.portLabel);
   const description = describeResult(result);
 
   return (

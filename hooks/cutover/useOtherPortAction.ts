@@ -2,11 +2,7 @@ import { useDialogs } from '@/components/ui/dialogs/useDialogs';
 import { usePickDestination } from '@/hooks/mappings/usePickDestination';
 import { useProjectCommand } from '@/hooks/useCommand';
 import { changeDestination } from '@/lib/commands/changeDestination';
-import {
-  formatMappingDestination,
-  formatPortReference,
-  formatStandalonePort,
-} from '@/lib/format/recordLabels';
+import { formatMappingDestination, formatPortReference } from '@/lib/format/recordLabels';
 import type { MappingRow } from '@/types/mappingRow';
 
 import type { CableAction } from './useCableActions';
@@ -23,7 +19,7 @@ export function useOtherPortAction(mapping: MappingRow): CableAction {
     const port = await pickDestination({ initialPortId: mapping.destPortId });
     if (!port || port.portId === mapping.destPortId) return;
     const destPortId = port.portId;
-    const destination = formatPortReference(port.deviceName, formatStandalonePort(port.portLabel));
+    const destination = formatPortReference(port.deviceName, port.portLabel);
 
     function changePort(isPreviousPortFaulty: boolean): void {
       command.run({ mapping, destPortId, isPreviousPortFaulty }, () =>

@@ -3,6 +3,7 @@
 import { DEVICE_TYPE_ICONS } from '@/constants/appearance';
 import { FIELD_LABELS, NOT_MOVING } from '@/constants/csvFields';
 import { LINK_STATE_LABELS } from '@/constants/labels';
+import { formatPortReference, joinSummary } from '@/lib/format/recordLabels';
 import { LOGICAL_INTERFACE_REJECTION } from '@/lib/import/rowRejections';
 import { formatSpeed } from '@/lib/rules/speeds';
 import { describeVlan, formatVlan } from '@/lib/rules/vlans';
@@ -21,7 +22,6 @@ import type { IconName } from '@/types/ui';
 import { formatAuditValue } from './auditText';
 import { formatNameList } from './nameList';
 import { formatCount, formatNumber } from './numbers';
-import { joinSummary } from './recordLabels';
 
 type Nouns = [singular: string, plural?: string];
 
@@ -49,10 +49,12 @@ function formatMacCount(macAddresses: string): string {
 }
 
 function describeValues(values: PortValues): string {
-  const { destinationDevice, destinationPort } = values;
+  const { destinationDevice, destinationPort, patchPanel, panelPort } = values;
   return joinSummary([
     destinationPort === NOT_MOVING && NOT_MOVING,
-    destinationDevice && `To ${destinationDevice} ${destinationPort}`,
+    destinationDevice &&
+      destinationPort &&
+      `To ${formatPortReference(destinationDevice, destinationPort)}`,
     values.linkState && LINK_STATE_LABELS[values.linkState],
     values.vlan && describeVlan(values.vlan),
     values.voiceVlan && `Voice ${formatVlan(values.voiceVlan)}`,
@@ -60,7 +62,7 @@ function describeValues(values: PortValues): string {
     values.speed && formatSpeed(values.speed),
     values.description,
     values.endpoint !== values.description && values.endpoint,
-    values.patchPanel && `${values.patchPanel} ${values.panelPort}`,
+    patchPanel && panelPort && formatPortReference(patchPanel, panelPort),
     values.cableLabel && `Cable ${values.cableLabel}`,
     values.assetTag && `Asset tag ${values.assetTag}`,
     values.macAddresses && formatMacCount(values.macAddresses),

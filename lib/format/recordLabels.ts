@@ -5,11 +5,6 @@ export function joinSummary(parts: readonly (string | null | undefined | false)[
   return parts.filter(Boolean).join(' · ');
 }
 
-/** "idf3-old Gi1/0/5" */
-export function formatPortReference(deviceName: string, portLabel: string): string {
-  return `${deviceName} ${portLabel}`;
-}
-
 export function isNumericPortLabel(portLabel: string): boolean {
   return /^\d+$/.test(portLabel);
 }
@@ -17,6 +12,16 @@ export function isNumericPortLabel(portLabel: string): boolean {
 /** "Gi1/0/2" or "Port 2": without its device's name, a bare number reads as a count. */
 export function formatStandalonePort(portLabel: string): string {
   return isNumericPortLabel(portLabel) ? `Port ${portLabel}` : portLabel;
+}
+
+/** "Gi1/0/2" or "port 2" */
+export function formatPortInSentence(portLabel: string): string {
+  return isNumericPortLabel(portLabel) ? `port ${portLabel}` : portLabel;
+}
+
+/** "idf3-old Gi1/0/5" or "old-1 port 5": "old-1 5" reads as one name. */
+export function formatPortReference(deviceName: string, portLabel: string): string {
+  return `${deviceName} ${formatPortInSentence(portLabel)}`;
 }
 
 /** The label by which a mapping is known: its source port. */

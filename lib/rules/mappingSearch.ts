@@ -36,6 +36,8 @@ const MAC_FRAGMENT = /^[\da-f]{4,12}$/;
 const MAC_SEPARATORS = /[:.-]/g;
 /** Rows show a panel port as "PP-A #7", and its stored label is "7". */
 const NUMBER_SIGN_PREFIX = /^#(?=.)/;
+/** Messages name a numbered port as "old-1 port 7". */
+const WORD_BEFORE_PORT_NUMBER = /(\S) port(?= \d)/gi;
 
 function createSearchTerm(word: string): SearchTerm {
   const digits = word.replace(MAC_SEPARATORS, '');
@@ -47,7 +49,9 @@ function createSearchTerm(word: string): SearchTerm {
 }
 
 export function parseMappingSearch(searchText: string): MappingSearch {
-  const words = splitSearchWords(searchText).map((word) => word.replace(NUMBER_SIGN_PREFIX, ''));
+  const words = splitSearchWords(searchText.replace(WORD_BEFORE_PORT_NUMBER, '$1')).map((word) =>
+    word.replace(NUMBER_SIGN_PREFIX, ''),
+  );
   return {
     terms: words.map(createSearchTerm),
     joinedTerm: words.length > 1 ? createSearchTerm(words.join('')) : null,

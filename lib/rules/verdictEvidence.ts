@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { VERDICT_LABELS } from '@/constants/labels';
 import { formatCount } from '@/lib/format/numbers';
+import { formatPortInSentence, formatStandalonePort } from '@/lib/format/recordLabels';
 import { LINK_STATES, type Verdict } from '@/types/entities';
 import type { VerdictEvidence } from '@/types/verification';
 
@@ -47,16 +48,17 @@ function describePortVlan(vlan: string | null): string {
 }
 
 function describeMiswiring({ endpoint, portLabel, miswiring }: VerdictEvidence): string {
-  if (miswiring === null) return `${endpoint} is not on ${portLabel}.`;
-  const { otherPort } = miswiring;
+  const port = formatPortInSentence(portLabel);
+  if (miswiring === null) return `${endpoint} is not on ${port}.`;
+  const otherPort = miswiring.otherPort && formatPortInSentence(miswiring.otherPort);
   switch (miswiring.kind) {
     case 'on_other_port':
-      return `${endpoint} is on ${otherPort}. Move it to ${portLabel}.`;
+      return `${endpoint} is on ${otherPort}. Move it to ${port}.`;
     case 'swapped':
-      return `${endpoint} and ${miswiring.otherEndpoint} are swapped. Exchange the cables in ${portLabel} and ${otherPort}.`;
+      return `${endpoint} and ${miswiring.otherEndpoint} are swapped. Exchange the cables in ${port} and ${otherPort}.`;
     case 'destination_taken': {
       const remedy = otherPort === null ? 'Unplug it' : `Move it to ${otherPort}`;
-      return `${miswiring.otherEndpoint} is on ${portLabel}. ${remedy}, then plug in ${endpoint}.`;
+      return `${miswiring.otherEndpoint} is on ${port}. ${remedy}, then plug in ${endpoint}.`;
     }
   }
 }
@@ -76,31 +78,32 @@ function describePass(evidence: VerdictEvidence): string {
     evidence.expectedVlan !== null && vlan !== null && describePortVlan(vlan),
     evidence.baselineSpeedMbps !== null && speedMbps !== null && formatSpeed(String(speedMbps)),
   ];
-  return `${evidence.endpoint} is on ${evidence.portLabel}: ${comparedValues.filter(Boolean).join(', ')}.`;
+  return `${evidence.endpoint} is on ${formatPortInSentence(evidence.portLabel)}: ${comparedValues.filter(Boolean).join(', ')}.`;
 }
 
 /** Says what the output showed and, for a failing verdict, how to fix it. */
 export function describeVerdict(verdict: Verdict, evidence: VerdictEvidence): string {
   const { endpoint, portLabel } = evidence;
+  const port = formatStandalonePort(portLabel);
   switch (verdict) {
     case 'not_in_output':
-      return `The output has no status line for ${portLabel}.`;
+      return `The output has no status line for ${formatPortInSentence(portLabel)}.`;
     case 'port_mismatch':
       return describeMiswiring(evidence);
     case 'baseline_link_down':
-      return `${portLabel} is ${evidence.linkState}, and the old port was ${evidence.baselineLinkState} before the move.`;
+      return `${port} is ${evidence.linkState}, and the old port was ${evidence.baselineLinkState} before the move.`;
     case 'link_down':
       return evidence.linkState === 'disabled'
-        ? `${portLabel} is disabled. Enable it on the switch.`
-        : `${portLabel} has no link. Reseat the cable and check that ${endpoint} has power.`;
+        ? `${port} is disabled. Enable it on the switch.`
+        : `${port} has no link. Reseat the cable and check that ${endpoint} has power.`;
     case 'vlan_mismatch':
-      return `${portLabel} is in ${describePortVlan(evidence.vlan)}. Set it to ${describePortVlan(evidence.expectedVlan)}.`;
+      return `${port} is in ${describePortVlan(evidence.vlan)}. Set it to ${describePortVlan(evidence.expectedVlan)}.`;
     case 'speed_downgrade':
-      return `${portLabel} runs at ${formatSpeed(String(evidence.speedMbps))}, down from ${formatSpeed(String(evidence.baselineSpeedMbps))}. Check the cable and the port’s speed setting.`;
+      return `${port} runs at ${formatSpeed(String(evidence.speedMbps))}, down from ${formatSpeed(String(evidence.baselineSpeedMbps))}. Check the cable and the port’s speed setting.`;
     case 'mac_not_learned':
-      return `${portLabel} is up, but the switch has not seen ${endpoint} on it.`;
+      return `${port} is up, but the switch has not seen ${endpoint} on it.`;
     case 'link_only':
-      return `${portLabel} is up, but ${describeUnconfirmedLink(evidence)}.`;
+      return `${port} is up, but ${describeUnconfirmedLink(evidence)}.`;
     case 'passed':
       return describePass(evidence);
   }

@@ -5,7 +5,7 @@ import { DEVICE_KINDS } from '@/constants/deviceKinds';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_PORTS_PER_DEVICE } from '@/constants/limits';
 import { formatNumber } from '@/lib/format/numbers';
 import { quoteValue } from '@/lib/format/quoteValue';
-import { formatMappingSource } from '@/lib/format/recordLabels';
+import { formatMappingSource, formatPortInSentence } from '@/lib/format/recordLabels';
 import { isSameKind, type DeviceKind } from '@/lib/rules/devices/deviceGroups';
 import { foldCase } from '@/lib/rules/text';
 import type { PortRecord, PortValues } from '@/types/portImport';
@@ -136,7 +136,7 @@ function findDestinationError({ values }: PortRecord, match: RecordMatch): strin
   }
   const link = match.destinationPort?.link;
   if (!link || link === match.sourcePort?.link) return null;
-  return `Port already mapped from ${formatMappingSource(link.ends)}. Choose a destination other than ${destinationPort}.`;
+  return `Port already mapped from ${formatMappingSource(link.ends)}. Choose a destination other than ${formatPortInSentence(destinationPort)}.`;
 }
 
 /** Returns the first reason why the row cannot be imported, or null. */

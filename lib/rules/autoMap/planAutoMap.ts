@@ -1,7 +1,7 @@
 /** The preview and the command compute the same plan. */
 
 import { formatCount, formatNumber } from '@/lib/format/numbers';
-import { formatPortReference } from '@/lib/format/recordLabels';
+import { formatPortReference, formatStandalonePort } from '@/lib/format/recordLabels';
 import type { AutoMapPorts, AutoMapSource, AutoMapTarget } from '@/types/autoMap';
 
 import { groupBy } from '../groupBy';
@@ -70,25 +70,26 @@ export function planAutoMap(
   const problems: AutoMapProblem[] = [];
 
   function describeConflict(target: AutoMapTarget): string | null {
-    const { label, mappedFrom, isFaulty } = target;
+    const { mappedFrom, isFaulty } = target;
     const earlierSource = sourceByTarget.get(target);
-    if (earlierSource) return `${label} goes to ${formatAutoMapSource(earlierSource)}`;
-    if (mappedFrom !== null) return `${label} is already mapped from ${mappedFrom}`;
-    return isFaulty ? `${label} is marked faulty` : null;
+    if (earlierSource) return `goes to ${formatAutoMapSource(earlierSource)}`;
+    if (mappedFrom !== null) return `is already mapped from ${mappedFrom}`;
+    return isFaulty ? 'is marked faulty' : null;
   }
 
   for (const candidate of candidates) {
     const source = candidate.port;
     const target = findTarget(candidate);
-    const conflictMessage = target && describeConflict(target);
+    const conflict = target && describeConflict(target);
     if (!target) {
       problems.push({
         source,
         kind: 'shortfall',
         message: describeShortfall(source, options.method),
       });
-    } else if (conflictMessage) {
-      problems.push({ source, kind: 'conflict', message: conflictMessage });
+    } else if (conflict) {
+      const message = `${formatStandalonePort(target.label)} ${conflict}`;
+      problems.push({ source, kind: 'conflict', message });
     } else {
       sourceByTarget.set(target, source);
       assignments.push({ source, target });

@@ -80,7 +80,7 @@ describe('a first import', () => {
 
     expect((await readLastAuditEntry(context)).payload).toMatchObject({
       summary: 'Imported 1 row from ports.csv',
-      records: [{ label: 'a' }, { label: 'b' }, { label: 'a 1 → b 7' }],
+      records: [{ label: 'a' }, { label: 'b' }, { label: 'a port 1 → b port 7' }],
     });
   });
 
@@ -215,7 +215,7 @@ describe('importing again', () => {
     await importRows(['a,1,10,,', 'a,2,20,,'], OVERWRITE);
 
     expect((await readLastAuditEntry(context)).payload.records).toMatchObject([
-      { label: 'a 2', before: { vlan: '10' }, after: { vlan: '20' } },
+      { label: 'a port 2', before: { vlan: '10' }, after: { vlan: '20' } },
     ]);
   });
 
@@ -250,7 +250,10 @@ describe('importing again', () => {
 
     await importRows(['a,2,,b,3', 'a,1,,b,2'], OVERWRITE);
 
-    expect((await readMappings()).map(formatMappingEnds)).toEqual(['a 1 → b 2', 'a 2 → b 3']);
+    expect((await readMappings()).map(formatMappingEnds)).toEqual([
+      'a port 1 → b port 2',
+      'a port 2 → b port 3',
+    ]);
   });
 
   it.each(['moved', 'verified', 'failed'])('never changes a %s mapping', async (state) => {

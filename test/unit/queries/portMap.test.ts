@@ -97,6 +97,7 @@ it.each([
   ['endpoint', 'camera lobby', 'Gi1/0/3'],
   ['panel', 'pp-a', 'Gi1/0/3'],
   ['panel port as a row shows it', 'PP-A #1', 'Gi1/0/3'],
+  ['panel port as a message names it', 'PP-A port 1', 'Gi1/0/3'],
 ])('finds a port by its %s', async (_field, searchText, expectedLabel) => {
   expect(await listLabels({ searchText })).toEqual([expectedLabel]);
 });

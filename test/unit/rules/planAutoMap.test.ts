@@ -64,8 +64,8 @@ describe('same position', () => {
   });
 
   it.each([
-    [{ mappedFrom: 'old-2 7' }, '1 is already mapped from old-2 7'],
-    [{ isFaulty: true }, '1 is marked faulty'],
+    [{ mappedFrom: 'old-2 port 7' }, 'Port 1 is already mapped from old-2 port 7'],
+    [{ isFaulty: true }, 'Port 1 is marked faulty'],
   ])('reports a conflict for a counterpart with %j', (fields, message) => {
     expect(createPlan(['1'], [{ label: '1', ...fields }])).toMatchObject({
       assignments: [],

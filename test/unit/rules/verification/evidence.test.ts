@@ -1,4 +1,4 @@
-import { describeEvidence } from '@/lib/rules/verdictEvidence';
+import { describeEvidence, describeVerdict } from '@/lib/rules/verdictEvidence';
 import { listEvidenceRows } from '@/lib/rules/verification/evidenceRows';
 import { checkMappings } from '@/test/factories/switchOutput';
 
@@ -36,6 +36,20 @@ describe('describeEvidence', () => {
       expect(describeEvidence('link_down', evidence)).toBe('No link.');
     },
   );
+});
+
+describe('describeVerdict for numbered ports', () => {
+  it.each([
+    ['not_in_output', 'The output has no status line for port 5.'],
+    ['port_mismatch', 'Desk 1 is on port 7. Move it to port 5.'],
+    ['mac_not_learned', 'Port 5 is up, but the switch has not seen Desk 1 on it.'],
+    ['passed', 'Desk 1 is on port 5: link up, 1 of 1 MAC address, VLAN 110, 1G.'],
+  ])('describes %s as "%s"', (verdict, description) => {
+    const [{ evidence }] = checkMappings([{ macs: [1] }], [{ macs: [1] }]);
+    const miswiring = { kind: 'on_other_port', otherPort: '7' };
+
+    expect(describeVerdict(verdict, { ...evidence, portLabel: '5', miswiring })).toBe(description);
+  });
 });
 
 describe('listEvidenceRows', () => {
