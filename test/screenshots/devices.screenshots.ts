@@ -71,7 +71,7 @@ test('devices entered by hand', async ({ page }) => {
   await openDevice(page, 'AP-3-12');
   await captureScreen(page, 'endpoint-unconnected');
   await pressButton(page, 'Connect to a switch port');
-  await pressButton(page, /^idf3-old 3\b/);
+  await pressButton(page, /^idf3-old port 3\b/);
   await captureScreen(page, 'endpoint-path-editor');
   await pressButton(page, 'Save');
   await captureScreen(page, 'endpoint');
