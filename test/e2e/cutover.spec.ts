@@ -176,7 +176,7 @@ test.describe('cutover', () => {
     await chooseSparePort(page);
     await pressDialogButton(page, 'Mark it faulty');
 
-    await expect(page.getByLabel('Plug into spare-1 7')).toBeVisible();
+    await expect(page.getByLabel('Plug into spare-1 port 7')).toBeVisible();
   });
 
   test('lists a rollback with its reason', async ({ page }) => {

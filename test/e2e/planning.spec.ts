@@ -164,7 +164,7 @@ test('connects panel ports 1 to 24 to a run of switch ports', async ({ page }) =
   await openPicker(page, 'Patch panel');
   await createDeviceInPicker(page, 'PP-A', 'New 24-port');
   await confirmOperator(page);
-  await page.getByLabel('PP-A 1 to old-1 Gi1/0/1').waitFor();
+  await page.getByLabel('PP-A port 1 to old-1 Gi1/0/1').waitFor();
 
   await pressButton(page, 'Connect');
 
