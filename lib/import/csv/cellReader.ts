@@ -101,7 +101,7 @@ export function createCellReader(
       texts.destinationPort = joinMemberAndPort(texts.destinationMember, port);
     }
     if (texts.panelPort) texts.panelPort = cleanPort(texts.panelPort);
-    const vlanMatch = texts.vlan && VLAN_AND_VOICE.exec(texts.vlan);
+    const vlanMatch = texts.vlan && VLAN_AND_VOICE.exec(foldWidth(texts.vlan));
     if (vlanMatch) [, texts.vlan, texts.voiceVlan] = vlanMatch;
     return texts;
   };

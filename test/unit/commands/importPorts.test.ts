@@ -1,3 +1,4 @@
+import { updatePorts } from '@/lib/commands/ports';
 import { formatMappingEnds } from '@/lib/format/recordLabels';
 import { previewImport } from '@/lib/queries/importPlan';
 import { listMappingRows } from '@/lib/queries/mappingRows';
@@ -199,6 +200,19 @@ describe('importing again', () => {
     await importRows(['a,GigabitEthernet0/1,10,,']);
 
     expect(await readPortLabels()).toEqual(['Gi0/1']);
+  });
+
+  it('matches a stored full-width port once it is renamed', async () => {
+    const { id, ports } = await insertDevice(context, { name: 'a', ports: ['Gi1/0/５'] });
+    await updatePorts(context, {
+      deviceId: id,
+      portIds: [ports[0].id],
+      changes: { label: 'Gi1/0/5' },
+    });
+
+    await importRows(['a,Gi1/0/５,10,,']);
+
+    expect(await readPortLabels()).toEqual(['Gi1/0/5']);
   });
 
   it('skips a row whose description differs only in its spaces', async () => {

@@ -44,6 +44,7 @@ describe('the form of a file', () => {
 
   it.each([
     ['speeds', 'Port,Speed\n1,１０００', 'Port,Speed\n1,1000'],
+    ['a voice VLAN', 'Port,VLAN\n1,１０ voice ２０', 'Port,VLAN\n1,10 voice 20'],
     ['a combined column', 'Switch / Port,VLAN\nsw / ５,10', 'Switch / Port,VLAN\nsw / 5,10'],
     ['a file without a header', 'sw,Gi０/１,１０\nsw,Gi０/２,１０', 'sw,Gi0/1,10\nsw,Gi0/2,10'],
   ])('reads full-width digits in %s', (_name, text, cleanText) => {
