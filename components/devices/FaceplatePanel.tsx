@@ -9,7 +9,7 @@ import { useMeasuredWidth } from '@/components/ui/useMeasuredWidth';
 import { SPACING } from '@/constants/dimensions';
 import { DEVICE_ROLE_LABELS, MAPPING_STATE_LABELS } from '@/constants/labels';
 import { formatCount } from '@/lib/format/numbers';
-import { joinSummary } from '@/lib/format/recordLabels';
+import { formatStandalonePort, joinSummary } from '@/lib/format/recordLabels';
 import {
   describeFaceplateSection,
   listFaceplateSections,
@@ -87,7 +87,8 @@ export function FaceplatePanel<Item extends FaceplatePort>({
   const accessibilityLabel = joinSummary([
     `Front of ${device.name}`,
     caption,
-    markedPort?.state && `${markedPort.label} marked, ${MAPPING_STATE_LABELS[markedPort.state]}`,
+    markedPort?.state &&
+      `${formatStandalonePort(markedPort.label)} marked, ${MAPPING_STATE_LABELS[markedPort.state]}`,
   ]);
 
   return (

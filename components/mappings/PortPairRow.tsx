@@ -6,7 +6,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { useLayout } from '@/components/ui/useLayout';
 import { SPACING } from '@/constants/dimensions';
-import { formatPortReference, joinSummary } from '@/lib/format/recordLabels';
+import { formatPortReference, formatStandalonePort, joinSummary } from '@/lib/format/recordLabels';
 
 import { PortName, type PortNameProps } from './PortName';
 
@@ -21,7 +21,7 @@ interface PortPairRowProps {
 }
 
 function formatPortName({ deviceName, portLabel }: PortNameProps): string {
-  return deviceName ? formatPortReference(deviceName, portLabel) : portLabel;
+  return deviceName ? formatPortReference(deviceName, portLabel) : formatStandalonePort(portLabel);
 }
 
 /** One line of a preview: two ports that a bulk action joins, or the reason that it cannot. */

@@ -1,6 +1,6 @@
 import { useDialogs } from '@/components/ui/dialogs/useDialogs';
 import { formatNameList } from '@/lib/format/nameList';
-import { formatCount } from '@/lib/format/numbers';
+import { formatCount, pluralize } from '@/lib/format/numbers';
 import type { Port } from '@/types/entities';
 
 /** Returns a function that names the ports to be removed and resolves to the user's answer. */
@@ -9,10 +9,10 @@ export function useConfirmPortRemoval(): (
 ) => Promise<boolean> {
   const dialogs = useDialogs();
   return (ports) => {
-    const subject = formatNameList(ports.map((port) => port.label));
+    const labels = formatNameList(ports.map((port) => port.label));
     return dialogs.confirm({
       title: `Remove ${formatCount(ports.length, 'port')}?`,
-      message: `The VLAN, speed, description and baseline recorded for ${subject} are lost.`,
+      message: `The VLAN, speed, description and baseline recorded for ${pluralize(ports.length, 'port')} ${labels} are lost.`,
       confirmLabel: 'Remove',
       isDestructive: true,
     });

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { listEntryItems, listNoteItems, type HistoryItem } from '@/lib/format/historyList';
 import { listAuditEntries, type AuditEntryFilter } from '@/lib/queries/auditEntries';
 import { listNoteMatches } from '@/lib/queries/noteMatches';
+import { removePortWord } from '@/lib/rules/portLabels';
 import { splitSearchWords } from '@/lib/rules/text';
 import type { HistoryFilter } from '@/types/history';
 
@@ -24,7 +25,7 @@ export function useHistoryItems(
   { searchQuery, entity, action }: HistoryFilter,
   recordId: string | undefined,
 ): HistoryItemsQuery {
-  const searchWords = splitSearchWords(searchQuery);
+  const searchWords = splitSearchWords(removePortWord(searchQuery));
   const entryFilter: AuditEntryFilter = {
     searchWords,
     recordId,

@@ -2,7 +2,7 @@
 
 import type { MappingRow } from '@/types/mappingRow';
 
-import { formatStandalonePort, joinSummary } from './recordLabels';
+import { formatPortInSentence, formatStandalonePort, joinSummary } from './recordLabels';
 
 export interface CableText {
   title: string;
@@ -30,15 +30,14 @@ export function describeMoveBack(cable: MappingRow): CableText {
 /** The port that holds a cable after its move or rollback. Adds a source label that differs. */
 export function describeLocation(cable: MappingRow): CableText {
   const { sourcePortLabel, destPortLabel } = cable;
-  const sourcePort = formatStandalonePort(sourcePortLabel);
   if (cable.state === 'rolled_back' || destPortLabel === null) {
-    return { title: sourcePort, detail: cable.sourceDeviceName };
+    return { title: formatStandalonePort(sourcePortLabel), detail: cable.sourceDeviceName };
   }
   return {
     title: formatStandalonePort(destPortLabel),
     detail: joinSummary([
       cable.destDeviceName,
-      sourcePortLabel !== destPortLabel && `was ${sourcePort}`,
+      sourcePortLabel !== destPortLabel && `was ${formatPortInSentence(sourcePortLabel)}`,
     ]),
   };
 }

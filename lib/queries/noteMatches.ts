@@ -12,6 +12,9 @@ interface NoteSearch {
   limit: number;
 }
 
+/** `formatPortReference` in SQL, because the search also matches this label. */
+const PORT_REFERENCE = sql`devices.name || iif(ports.label GLOB '*[^0-9]*', ' ', ' port ') || ports.label`;
+
 /** Searches the current text of issues, then step notes, then mapping notes. */
 export async function listNoteMatches(
   database: Database,
@@ -26,7 +29,7 @@ export async function listNoteMatches(
       SELECT 'step', id, title, notes
       FROM checklistSteps WHERE projectId = ${projectId} AND notes IS NOT NULL
       UNION ALL
-      SELECT 'mapping', mappings.id, devices.name || ' ' || ports.label, note
+      SELECT 'mapping', mappings.id, ${PORT_REFERENCE}, note
       FROM mappings
       JOIN ports ON ports.id = mappings.sourcePortId
       JOIN devices ON devices.id = ports.deviceId

@@ -1,6 +1,6 @@
 import type { MappingState } from '@/types/entities';
 
-import { normalizePortLabel } from './portLabels';
+import { normalizePortLabel, removePortWord } from './portLabels';
 import { splitSearchWords } from './text';
 
 /** `undecided` is a port in use that is neither mapped nor excluded; `excluded` is Not moving. */
@@ -36,8 +36,6 @@ const MAC_FRAGMENT = /^[\da-f]{4,12}$/;
 const MAC_SEPARATORS = /[:.-]/g;
 /** Rows show a panel port as "PP-A #7", and its stored label is "7". */
 const NUMBER_SIGN_PREFIX = /^#(?=.)/;
-/** Messages name a numbered port as "old-1 port 7". */
-const WORD_BEFORE_PORT_NUMBER = /(\S) port(?= \d)/gi;
 
 function createSearchTerm(word: string): SearchTerm {
   const digits = word.replace(MAC_SEPARATORS, '');
@@ -49,7 +47,7 @@ function createSearchTerm(word: string): SearchTerm {
 }
 
 export function parseMappingSearch(searchText: string): MappingSearch {
-  const words = splitSearchWords(searchText.replace(WORD_BEFORE_PORT_NUMBER, '$1')).map((word) =>
+  const words = splitSearchWords(removePortWord(searchText)).map((word) =>
     word.replace(NUMBER_SIGN_PREFIX, ''),
   );
   return {

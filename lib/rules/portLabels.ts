@@ -73,6 +73,11 @@ export function createPortKeys(label: string): { labelKey: string; sortKey: stri
   return { labelKey: joinLabelKey(parts), sortKey: joinSortKey(parts) };
 }
 
+/** Turns a search for "old-1 port 7" into "old-1 7": labels and 1.0.0's audit entries lack the word. */
+export function removePortWord(searchText: string): string {
+  return searchText.replace(/(\S) port(?= \d)/gi, '$1');
+}
+
 export interface PortAddress {
   /** The normalized prefix: `gi`, `ge-`, or empty. */
   prefix: string;

@@ -1,5 +1,6 @@
 /** Decides which target switch each output of a terminal log came from. */
 
+import { formatPortInSentence } from '@/lib/format/recordLabels';
 import type { SwitchOutput } from '@/types/switchOutput';
 import type { TargetOutput, VerificationPlan } from '@/types/verification';
 
@@ -68,7 +69,7 @@ function findRejection(
     return `This output lists the ports of ${currentSwitchName}, a current switch. Run the commands on ${target.name}.`;
   }
   return listedCount === 0
-    ? `This output lists none of the destination ports on ${target.name}, such as ${firstMapping.destPortLabel}. Check the switch, and that the plan uses its port names.`
+    ? `This output lists none of the destination ports on ${target.name}, such as ${formatPortInSentence(firstMapping.destPortLabel ?? '')}. Check the switch, and that the plan uses its port names.`
     : null;
 }
 

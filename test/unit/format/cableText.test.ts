@@ -10,6 +10,7 @@ const CABLE = {
 
 it.each([
   [{}, { title: 'Te1/0/7', detail: 'new-1 · was Gi1/0/5' }],
+  [{ sourcePortLabel: '5' }, { title: 'Te1/0/7', detail: 'new-1 · was port 5' }],
   [{ destPortLabel: 'Gi1/0/5' }, { title: 'Gi1/0/5', detail: 'new-1' }],
   [{ state: 'rolled_back' }, { title: 'Gi1/0/5', detail: 'old-1' }],
 ])('names the port that holds a cable with %j', (fields, expectedText) => {

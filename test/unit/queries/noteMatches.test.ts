@@ -1,5 +1,11 @@
 import { listNoteMatches } from '@/lib/queries/noteMatches';
-import { insertIssue, insertPlan, insertStep, updateRecord } from '@/test/factories/records';
+import {
+  insertDevice,
+  insertIssue,
+  insertPlan,
+  insertStep,
+  updateRecord,
+} from '@/test/factories/records';
 import { createTestProject } from '@/test/factories/store';
 
 async function createProjectWithNotes() {
@@ -22,6 +28,14 @@ it('finds issues, step notes and mapping notes, ignoring case', async () => {
   const context = await createProjectWithNotes();
 
   expect(await searchLabels(context)).toEqual(['No link', 'Move doors', 'old-1 Gi1/0/2']);
+});
+
+it('names a numbered port as a port', async () => {
+  const context = await createTestProject();
+  const { mappings } = await insertDevice(context, { ports: ['5'] });
+  await updateRecord(context, 'mappings', mappings[0].id, { note: 'Tür controller' });
+
+  expect(await searchLabels(context)).toEqual(['old-1 port 5']);
 });
 
 it('keeps only the chosen entity', async () => {
