@@ -7,19 +7,28 @@ import { useLayout } from '@/components/ui/useLayout';
 
 import type { CableRoute, RouteEnd } from './cableRoute';
 
+const MIN_FACEPLATE_HEIGHT = 76;
 const MAX_FACEPLATE_HEIGHT = 116;
 
 interface EndFaceplateProps extends RouteEnd {
   isStretched?: boolean;
+  placeholderHeight?: number;
 }
 
 export function EndFaceplate({
   deviceId,
   portId,
   isStretched,
+  placeholderHeight,
 }: EndFaceplateProps): ReactElement | null {
   return deviceId === null ? null : (
-    <Faceplate isDimmed isStretched={isStretched} deviceId={deviceId} markedPortId={portId} />
+    <Faceplate
+      isDimmed
+      isStretched={isStretched}
+      placeholderHeight={placeholderHeight}
+      deviceId={deviceId}
+      markedPortId={portId}
+    />
   );
 }
 
@@ -29,10 +38,11 @@ export function RouteFaceplates({ from, to }: CableRoute): ReactElement {
   const [freeHeight, setFreeHeight] = useState(Infinity);
   const [stackedHeight, setStackedHeight] = useState(0);
 
+  // A stack that is too tall is not measured again, so its placeholders must not overstate it.
   const stackedFaceplates = (
     <Column gap="sm" onLayout={({ nativeEvent }) => setStackedHeight(nativeEvent.layout.height)}>
-      <EndFaceplate {...from} />
-      <EndFaceplate {...to} />
+      <EndFaceplate {...from} placeholderHeight={MIN_FACEPLATE_HEIGHT} />
+      <EndFaceplate {...to} placeholderHeight={MIN_FACEPLATE_HEIGHT} />
     </Column>
   );
   if (isPhone) return stackedFaceplates;

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { InversePanel } from '@/components/ui/InversePanel';
@@ -10,6 +9,8 @@ import type { PortStatus } from '@/types/portStatus';
 
 import type { FaceplateOptions } from './FaceplateDrawing';
 import { FaceplatePanel } from './FaceplatePanel';
+
+const TYPICAL_FACEPLATE_HEIGHT = 96;
 
 interface PanelOptions extends FaceplateOptions<PortStatus> {
   isStretched?: boolean;
@@ -42,16 +43,20 @@ function MarkedMemberPanel({
 
 interface FaceplateProps extends PanelOptions {
   deviceId: string;
+  /** The height while the device loads. */
+  placeholderHeight?: number;
 }
 
 /** Loads a device and draws the member that holds the marked port, or else the first member. */
-export function Faceplate({ deviceId, ...options }: FaceplateProps): ReactElement | null {
+export function Faceplate({
+  deviceId,
+  placeholderHeight = TYPICAL_FACEPLATE_HEIGHT,
+  ...options
+}: FaceplateProps): ReactElement | null {
   const { data, error, refetch } = useDevicePorts(deviceId);
   if (error) return <ErrorNotice error={error} onRetry={refetch} />;
-  if (!data) return <InversePanel aria-busy style={styles.placeholder} />;
+  if (!data) return <InversePanel aria-busy style={{ height: placeholderHeight }} />;
   return (
     <MarkedMemberPanel device={data.device} members={groupPortsByMember(data.ports)} {...options} />
   );
 }
-
-const styles = StyleSheet.create({ placeholder: { height: 96 } });
