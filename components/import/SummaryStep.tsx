@@ -52,7 +52,7 @@ export function SummaryStep({
   report,
   onRestart,
 }: SummaryProps & { onRestart: () => void }): ReactElement {
-  const { isPhone } = useLayout();
+  const { isNarrow } = useLayout();
   const openSection = useOpenSection();
   const restartAction: Action = { label: 'Import another', icon: 'plus', onPress: onRestart };
   const portMapAction: Action = {
@@ -66,10 +66,10 @@ export function SummaryStep({
     <StepScreen
       title={`Imported ${importedText}`}
       summary={request.source.name}
-      actions={isPhone ? [] : [{ ...restartAction, display: 'labelled' }]}
-      primaryAction={portMapAction}
+      actions={isNarrow ? [] : [{ ...restartAction, display: 'labelled' }]}
+      primaryAction={isNarrow ? null : portMapAction}
       footer={
-        isPhone ? (
+        isNarrow ? (
           <Row align="stretch">
             <Button label={restartAction.label} onPress={onRestart} isLarge isFlexible />
             <Button

@@ -16,8 +16,8 @@ const MAX_PHONE_TITLE_LENGTH = 16;
 
 export interface HeaderAction extends Action {
   /**
-   * On a tablet: an icon button (the default), a labelled button, or a row of the More menu.
-   * On a phone every action but a `pinned` icon goes into that menu.
+   * An icon button (the default), a labelled button, or a row of the More menu.
+   * In a narrow window every action but a `pinned` icon goes into that menu.
    */
   display?: 'icon' | 'pinned' | 'labelled' | 'menu';
 }
@@ -31,8 +31,8 @@ export interface ScreenHeaderProps {
   primaryAction?: Action | null;
 }
 
-function listMenuActions(actions: readonly HeaderAction[], isPhone: boolean): HeaderAction[] {
-  return actions.filter(({ display }) => (isPhone ? display !== 'pinned' : display === 'menu'));
+function listMenuActions(actions: readonly HeaderAction[], isNarrow: boolean): HeaderAction[] {
+  return actions.filter(({ display }) => (isNarrow ? display !== 'pinned' : display === 'menu'));
 }
 
 export function ScreenHeader({
@@ -44,11 +44,11 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const styles = useStyles();
   const dialogs = useDialogs();
-  const { isPhone, isShort } = useLayout();
-  const menuCandidates = listMenuActions(actions, isPhone);
+  const { isPhone, isNarrow, isShort } = useLayout();
+  const menuCandidates = listMenuActions(actions, isNarrow);
   // A menu of one row would cost a tap and save no space.
   const menuActions = menuCandidates.length > 1 ? menuCandidates : [];
-  const labelledActions = isPhone ? [] : actions.filter(({ display }) => display === 'labelled');
+  const labelledActions = isNarrow ? [] : actions.filter(({ display }) => display === 'labelled');
   const iconActions = actions.filter(
     (action) => !menuActions.includes(action) && !labelledActions.includes(action),
   );

@@ -60,7 +60,7 @@ function ActiveCutover({ params }: { params: ProjectRoutes['Cutover'] }): ReactE
       summary={summary}
       helpTopicId="cutover"
       actions={[
-        { ...switchCheckAction, display: arrangement === 'tabsAbove' ? 'menu' : 'labelled' },
+        { ...switchCheckAction, display: 'labelled' },
         { ...rollbacksAction, display: 'menu' },
         { ...backOutAction, display: 'menu' },
       ]}

@@ -20,7 +20,7 @@ import { useSessionFilter } from '@/hooks/useSessionFilter';
 import { REPORT_SECTIONS, type ReportSection } from '@/types/report';
 
 export function ReportsScreen(): ReactElement {
-  const { isPhone } = useLayout();
+  const { isNarrow } = useLayout();
   const countsQuery = useReportCounts();
   const job = usePdfJob();
   const [sections, setSections] = useSessionFilter<readonly ReportSection[]>(
@@ -52,7 +52,7 @@ export function ReportsScreen(): ReactElement {
         {({ sectionCounts, cableCount }) => (
           <ScrollBody>
             <ReportStatusNotice />
-            <Grid columnCount={isPhone ? 1 : 2}>
+            <Grid columnCount={isNarrow ? 1 : 2}>
               <Column gap="md">
                 <ReportSectionsCard
                   counts={sectionCounts}

@@ -21,17 +21,17 @@ import { AutoMapOptionFields } from './AutoMapOptionFields';
 import { AutoMapPairList } from './AutoMapPairList';
 import { AutoMapProblems, AutoMapSummary } from './AutoMapSummary';
 
-const PHONE_TABS = [
+const TABS = [
   { value: 'options', label: 'Options' },
   { value: 'preview', label: 'Preview' },
 ] as const;
 
-function PhoneLayout({ draft }: { draft: AutoMapDraft }): ReactElement {
-  const [tab, setTab] = useState<(typeof PHONE_TABS)[number]['value']>('options');
+function TabbedLayout({ draft }: { draft: AutoMapDraft }): ReactElement {
+  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('options');
   const isPlanEmpty = draft.plan.assignments.length === 0 && draft.plan.problems.length === 0;
   return (
     <>
-      <SegmentedControl label="View" options={PHONE_TABS} value={tab} onChange={setTab} />
+      <SegmentedControl label="View" options={TABS} value={tab} onChange={setTab} />
       {tab === 'preview' ? (
         <>
           <AutoMapProblems draft={draft} />
@@ -49,7 +49,7 @@ function PhoneLayout({ draft }: { draft: AutoMapDraft }): ReactElement {
   );
 }
 
-function TabletLayout({ draft }: { draft: AutoMapDraft }): ReactElement {
+function TwoColumnLayout({ draft }: { draft: AutoMapDraft }): ReactElement {
   const { isShort } = useLayout();
   return (
     <Row isFlexible gap="lg" align="stretch">
@@ -72,7 +72,7 @@ export function AutoMapEditor({ draft }: { draft: AutoMapDraft }): ReactElement 
   const { setup, options, plan } = draft;
   const closeScreen = useCloseScreen();
   const showToast = useShowToast();
-  const { isPhone } = useLayout();
+  const { isNarrow } = useLayout();
   const isReadOnly = useIsReadOnly();
   const command = useProjectCommand(applyAutoMap);
 
@@ -100,7 +100,7 @@ export function AutoMapEditor({ draft }: { draft: AutoMapDraft }): ReactElement 
       }}
     >
       <FixedBody>
-        {isPhone ? <PhoneLayout draft={draft} /> : <TabletLayout draft={draft} />}
+        {isNarrow ? <TabbedLayout draft={draft} /> : <TwoColumnLayout draft={draft} />}
       </FixedBody>
     </ProjectScreen>
   );

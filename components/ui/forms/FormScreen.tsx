@@ -48,7 +48,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>(
   props: FormScreenProps<Values, Output, Result>,
 ): ReactElement {
   const { form, submitLabel = 'Save', readOnlyReason, actions = [], continueAction } = props;
-  const { isPhone } = useLayout();
+  const { isNarrow } = useLayout();
   const navigation = useNavigation();
   const showToast = useShowToast();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
@@ -95,8 +95,9 @@ export function FormScreen<Values extends FieldValues, Output, Result>(
       isDisabled: isSubmitting,
       onPress: () => submitForm(() => continueAction.onSaved(form.getValues())),
     };
+  const hasFooter = continueButton && isNarrow;
   const continueActions: HeaderAction[] =
-    continueButton && !isPhone
+    continueButton && !isNarrow
       ? [{ ...continueButton, icon: 'check-all', display: 'labelled' }]
       : [];
 
@@ -107,9 +108,9 @@ export function FormScreen<Values extends FieldValues, Output, Result>(
         summary={props.summary}
         leading={<BackButton />}
         actions={[...actions, ...continueActions]}
-        primaryAction={readOnlyReason ? null : submitAction}
+        primaryAction={readOnlyReason || hasFooter ? null : submitAction}
         footer={
-          continueButton && isPhone ? (
+          hasFooter ? (
             <Row align="stretch">
               <Button {...continueButton} isLarge isFlexible />
               <Button {...submitAction} isLarge isFlexible variant="filled" />
