@@ -6,6 +6,7 @@ import {
   openGeneratedProject,
   openSection,
   pressButton,
+  pressGuardedButton,
 } from './support/actions';
 import {
   chooseCableAction,
@@ -20,12 +21,11 @@ import {
   startCutover,
 } from './support/cutover';
 import { addDevice } from './support/devices';
-import { doubleTapButton } from './support/doubleTap';
+import { doubleTapButton, doubleTapReplacedButton } from './support/doubleTap';
 import { dragStep } from './support/dragStep';
 import { addPhoto, scanCode, startIssue } from './support/fieldActions';
 import { expect, test } from './support/fixtures';
 
-const DOUBLE_TAP_DELAY_MS = 80;
 const SMALL_TABLET_SIZES = [
   [1194, 720],
   [960, 600],
@@ -100,7 +100,7 @@ test.describe('checklist', () => {
     await startCutover(page, { isFirstWrite: false });
     await openSection(page, 'Checklist');
 
-    await getButton(page, 'Done').dblclick({ delay: DOUBLE_TAP_DELAY_MS });
+    await doubleTapButton(page, 'Done');
 
     await expect(getButton(page, 'Done')).toBeEnabled();
     await expect(getVisibleText(page, /^1 of \d+ done/)).toBeVisible();
@@ -123,7 +123,7 @@ test.describe('cutover', () => {
   });
 
   test('marks only one cable on a double tap', async ({ page }) => {
-    await getButton(page, 'Mark moved').dblclick({ delay: DOUBLE_TAP_DELAY_MS });
+    await doubleTapButton(page, 'Mark moved');
 
     await expect(getButton(page, 'Mark moved')).toBeEnabled();
     await expectCable(page, 'old-1 Gi1/0/2');
@@ -132,7 +132,7 @@ test.describe('cutover', () => {
   test('does not undo the last cable on a double tap', async ({ page }) => {
     await markCablesMoved(page, 5);
 
-    await doubleTapButton(page, 'Mark moved', 'Undo');
+    await doubleTapReplacedButton(page, 'Mark moved', 'Undo');
 
     await getVisibleText(page, 'All cables are moved').waitFor();
     await getButton(page, 'Undo').click({ trial: true });
@@ -162,8 +162,8 @@ test.describe('cutover', () => {
     await showPane(page, 'Verify');
     await pressButton(page, 'Fail old-1 Gi1/0/1');
 
-    await pressButton(page, 'Retest old-1 Gi1/0/1');
-    await pressButton(page, 'Pass old-1 Gi1/0/1');
+    await pressGuardedButton(page, 'Retest old-1 Gi1/0/1');
+    await pressGuardedButton(page, 'Pass old-1 Gi1/0/1');
 
     await expect(page.getByRole('img', { name: '1 verified, 5 to move' })).toBeVisible();
   });
@@ -198,11 +198,11 @@ test.describe('cutover', () => {
     await chooseHeaderAction(page, 'Back out');
     await expectCable(page, 'new-1 Gi1/0/3');
 
-    await pressButton(page, 'Moved back');
+    await pressGuardedButton(page, 'Moved back');
     await pressDialogButton(page, 'Out of time');
     await pressDialogButton(page, 'Roll back');
     await expectCable(page, 'new-1 Gi1/0/2');
-    await pressButton(page, 'Moved back');
+    await pressGuardedButton(page, 'Moved back');
 
     await expectCable(page, 'new-1 Gi1/0/1');
   });

@@ -6,6 +6,7 @@ import {
   getVisibleText,
   openSection,
   pressButton,
+  pressGuardedButton,
   takeSharedFile,
 } from './support/actions';
 import {
@@ -61,8 +62,8 @@ test('runs a migration from a cut sheet to a signed PDF', async ({ page, context
 
   await test.step('verify the other two', async () => {
     await showPane(page, 'Verify');
-    await pressButton(page, /^Pass .*1\/0\/5\b/);
-    await pressButton(page, /^Pass .*1\/0\/6\b/);
+    await pressGuardedButton(page, /^Pass .*1\/0\/5\b/);
+    await pressGuardedButton(page, /^Pass .*1\/0\/6\b/);
     await expect(
       page.getByRole('img', { name: '2 verified, 1 rolled back, 65 to move' }),
     ).toBeVisible();

@@ -8,8 +8,12 @@ import {
 import { addPhoto, startIssue } from './support/fieldActions';
 import { expect, test } from './support/fixtures';
 
+function getViewer(page) {
+  return page.getByRole('dialog', { name: 'Photo viewer' });
+}
+
 function getViewerImage(page) {
-  return page.getByRole('dialog', { name: 'Photo viewer' }).locator('img').last();
+  return getViewer(page).locator('img').last();
 }
 
 async function addPhotosAndOpenViewer(page, photoCount) {
@@ -32,7 +36,7 @@ test.beforeEach(async ({ page }) => {
 test('zooms in on a double tap', async ({ page }) => {
   await addPhotosAndOpenViewer(page, 1);
 
-  await page.mouse.dblclick(200, 400, { delay: 40 });
+  await getViewer(page).dblclick();
 
   await expect
     .poll(async () => (await getViewerImage(page).boundingBox()).width)
@@ -42,7 +46,7 @@ test('zooms in on a double tap', async ({ page }) => {
 test('shows the next photo after a swipe', async ({ page }) => {
   await addPhotosAndOpenViewer(page, 2);
 
-  await page.mouse.move(300, 400);
+  await getViewer(page).hover({ position: { x: 300, y: 400 } });
   await page.mouse.down();
   await page.mouse.move(80, 400, { steps: 8 });
   await page.mouse.up();

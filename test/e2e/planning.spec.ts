@@ -10,7 +10,7 @@ import {
   pressButton,
 } from './support/actions';
 import { addDevice, chooseModel, chooseOption, openDevice } from './support/devices';
-import { doubleTapButton } from './support/doubleTap';
+import { doubleTapReplacedButton } from './support/doubleTap';
 import { expect, test } from './support/fixtures';
 import { createCsvFile, importFile, openImport } from './support/importFile';
 import {
@@ -104,7 +104,7 @@ test.describe('a mapped device', () => {
     await confirmOperator(page);
     await getVisibleText(page, 'Edit port Gi1/0/2').waitFor();
 
-    const { isNextButtonPressed } = await doubleTapButton(page, 'Save, next port');
+    const { isNextButtonPressed } = await doubleTapReplacedButton(page, 'Save, next port');
 
     expect(isNextButtonPressed).toBe(false);
   });

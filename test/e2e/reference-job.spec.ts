@@ -8,17 +8,13 @@ import {
   isPhone,
   pickFile,
   pressButton,
+  pressGuardedButton,
 } from './support/actions';
 import { pressDialogButton, startCutover } from './support/cutover';
 import { chooseModel } from './support/devices';
 import { expect, test } from './support/fixtures';
 import { importFile } from './support/importFile';
-import {
-  expectFigures,
-  markEachCableMoved,
-  openSwitchCheck,
-  pressGuardedButton,
-} from './support/switchCheck';
+import { expectFigures, markEachCableMoved, openSwitchCheck } from './support/switchCheck';
 import { createTapCounter } from './support/tapCounter';
 
 const FIXTURE_DIRECTORY = 'test/fixtures/reference-job';

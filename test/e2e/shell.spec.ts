@@ -6,6 +6,7 @@ import {
   openSection,
   pressButton,
 } from './support/actions';
+import { doubleTapButton } from './support/doubleTap';
 import { expect, test } from './support/fixtures';
 
 async function setDateTime(page, label, value) {
@@ -58,7 +59,7 @@ test('keeps a menu open after a double tap on its button', async ({ page }) => {
   await createProject(page, 'Annex');
   await openSection(page, 'All projects');
 
-  await getButton(page, 'Actions for Annex').dblclick();
+  await doubleTapButton(page, 'Actions for Annex');
 
   await expect(page.getByRole('dialog', { name: 'Annex' })).toBeVisible();
 });

@@ -1,6 +1,12 @@
 import { createCiscoLog } from '@/test/factories/switchOutput';
 
-import { getButton, getVisibleText, openSection, pressButton } from './support/actions';
+import {
+  getButton,
+  getVisibleText,
+  openSection,
+  pressButton,
+  pressGuardedButton,
+} from './support/actions';
 import { pressDialogButton, showPane } from './support/cutover';
 import { expect, test } from './support/fixtures';
 import {
@@ -8,7 +14,6 @@ import {
   enterSwitchOutput,
   expectFigures,
   openSwitchCheck,
-  pressGuardedButton,
 } from './support/switchCheck';
 
 const CORRECT_PORTS = [{ macs: [1] }, { macs: [2] }];

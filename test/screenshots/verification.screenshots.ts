@@ -9,6 +9,7 @@ import {
   openProject,
   openSection,
   pressButton,
+  pressGuardedButton,
 } from '../e2e/support/actions';
 import { showPane } from '../e2e/support/cutover';
 import { test } from '../e2e/support/fixtures';
@@ -16,7 +17,6 @@ import {
   createBaselinedCutover,
   enterSwitchOutput,
   openSwitchCheck,
-  pressGuardedButton,
 } from '../e2e/support/switchCheck';
 
 const PORT_BY_ENDPOINT_NAME = {

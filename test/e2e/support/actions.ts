@@ -19,6 +19,13 @@ export async function pressButton(scope, name) {
   await getButton(scope, name).click();
 }
 
+/** react-native-web accepts presses only after a passive effect that follows enabling the button. */
+export async function pressGuardedButton(page: Page, name) {
+  await expect(getButton(page, name)).toBeEnabled();
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+  await pressButton(page, name);
+}
+
 export async function fillField(scope, label, text) {
   await scope.getByRole('textbox', { name: label, exact: true }).fill(text);
 }

@@ -1,6 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 
-import { confirmOperator, getButton, isPhone, openSection, pressButton } from './actions';
+import {
+  confirmOperator,
+  getButton,
+  isPhone,
+  openSection,
+  pressButton,
+  pressGuardedButton,
+} from './actions';
 
 export async function pressDialogButton(page: Page, name) {
   await pressButton(page.getByRole('dialog'), name);
@@ -39,9 +46,10 @@ export async function expectCable(page: Page, source) {
   await expect(page.getByLabel(label).filter({ visible: true })).toBeVisible();
 }
 
-/** Each click waits for the tap guard, which disables the button. */
 export async function markCablesMoved(page: Page, cableCount) {
-  for (let index = 0; index < cableCount; index += 1) await pressButton(page, 'Mark moved');
+  for (let index = 0; index < cableCount; index += 1) {
+    await pressGuardedButton(page, 'Mark moved');
+  }
 }
 
 export async function chooseCableAction(page: Page, label) {

@@ -43,5 +43,7 @@ export async function searchPorts(page, searchText) {
 /** Sockets are hidden from the accessibility tree, so this taps the position of a socket's number. */
 export async function tapSocket(page, deviceName, socketNumber) {
   const faceplate = page.getByRole('img', { name: new RegExp(`^Front of ${deviceName}`) });
+  // A forced click does not wait for the faceplate to stop moving.
+  await faceplate.hover();
   await faceplate.getByText(String(socketNumber), { exact: true }).click({ force: true });
 }

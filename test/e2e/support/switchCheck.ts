@@ -2,7 +2,14 @@ import { expect, type Page } from '@playwright/test';
 
 import { createCiscoLog } from '@/test/factories/switchOutput';
 
-import { createProject, fillField, getButton, isPhone, pressButton } from './actions';
+import {
+  createProject,
+  fillField,
+  getButton,
+  isPhone,
+  pressButton,
+  pressGuardedButton,
+} from './actions';
 import { chooseHeaderAction, startCutover } from './cutover';
 import { createCsvFile, importFile, openImport } from './importFile';
 
@@ -14,13 +21,6 @@ export async function openSwitchCheck(page: Page) {
 export async function enterSwitchOutput(page: Page, text) {
   await fillField(page, 'Or enter the output', text);
   await pressButton(page, 'Use this text');
-}
-
-/** react-native-web accepts presses only after a passive effect that follows enabling the button. */
-export async function pressGuardedButton(page: Page, name) {
-  await expect(getButton(page, name)).toBeEnabled();
-  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
-  await pressButton(page, name);
 }
 
 /** Waits for each cable to leave the screen, so that every tap marks exactly one. */
